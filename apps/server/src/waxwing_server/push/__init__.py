@@ -1,0 +1,1 @@
+"""Content-free wakes over Web Push."""
