@@ -12,7 +12,7 @@ const SHIPPED_FILES = ['apps/mobile/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'
 
 /** Only the adapters in apps/mobile/src/platform/native import these. */
 const NATIVE_MODULES = [
-  '@notifee/*',
+  'react-native-notify-kit',
   '@op-engineering/*',
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
