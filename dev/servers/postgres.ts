@@ -1,0 +1,48 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** A PostgreSQL role that may create databases. */
+export const DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgresql://postgres:postgres@localhost:5432/postgres';
+
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(DATABASE_URL);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+/** Runs one statement on a connection of its own. */
+export async function queryDatabase<Row extends pg.QueryResultRow>(
+  url: string,
+  sql: string,
+  parameters: unknown[] = [],
+): Promise<Row[]> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return (await client.query<Row>(sql, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns false, and changes nothing, if the database exists. */
+export async function createDatabase(name: string): Promise<boolean> {
+  const rows = await queryDatabase(DATABASE_URL, 'SELECT 1 FROM pg_database WHERE datname = $1', [
+    name,
+  ]);
+  if (rows.length > 0) {
+    return false;
+  }
+  await queryDatabase(DATABASE_URL, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  return true;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  const sql = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`;
+  await queryDatabase(DATABASE_URL, sql);
+}
