@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createUseStyles, radius, spacing, useLargeText } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TEXT_COLORS = { warning: 'warning', danger: 'danger', info: 'textSecondary' } as const;
+
+interface BannerProps {
+  readonly icon: LucideIcon;
+  readonly message: string;
+  readonly tone?: keyof typeof TEXT_COLORS;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A condition that lasts, such as being offline. For the result of an action, use a toast. */
+export function Banner({
+  icon,
+  message,
+  tone = 'warning',
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useLargeText();
+  const color = TEXT_COLORS[tone];
+  return (
+    <View style={[styles.banner, styles[tone], !isLargeText && styles.inline, style]}>
+      <View accessible role="alert" aria-live="polite" style={styles.content}>
+        <Icon icon={icon} size={18} color={color} />
+        <Text variant="note" font="medium" color={color} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            variant="note"
+            font="bold"
+            color={tone === 'info' ? 'accentText' : color}
+            align="center"
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  banner: { borderRadius: radius.control, overflow: 'hidden' },
+  inline: { flexDirection: 'row' },
+  warning: { backgroundColor: colors.warningBackground },
+  danger: { backgroundColor: colors.dangerBackground },
+  info: { backgroundColor: colors.surface },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  message: { flex: 1 },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.md },
+}));

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles, radius, spacing, useDuration, useTheme } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+import { useModalDismissal, type ModalProps } from './useModalDismissal';
+
+interface ConfirmDialogProps extends ModalProps {
+  readonly title: string;
+  /** For a destructive action, names what is lost. */
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly isDestructive?: boolean;
+  /** Runs after `onClose`, once the dialog has left the screen. */
+  readonly onConfirm: () => void;
+}
+
+/** Asks before an action. Keep it mounted, and toggle `isVisible`. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  ...modalProps
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // The library replaces a duration of 0 with one second.
+  const duration = Math.max(useDuration('fade'), 1);
+  const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
+  const cancelDialog = (): void => closeModal();
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      statusBarTranslucent
+      onBackButtonPress={cancelDialog}
+      onBackdropPress={cancelDialog}
+      onModalHide={onHide}
+      onDismiss={onDismiss}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <ScrollView
+        onAccessibilityEscape={cancelDialog}
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" variant="headline">
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => closeModal(onConfirm)}
+        />
+        <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={cancelDialog} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  dialog: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  message: { marginBottom: spacing.md },
+}));

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createUseStyles } from '../theme';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createUseStyles((colors) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

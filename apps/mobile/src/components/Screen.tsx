@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BrandScope, createUseStyles, spacing, useTheme } from '../theme';
+
+/** The space kept under a focused field, so that its error stays visible above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface BodyProps {
+  /** The screen's main actions. They stay at the bottom, above the keyboard. */
+  readonly footer?: ReactNode;
+  readonly contentStyle?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+interface ScreenProps extends BodyProps {
+  /** Stays at the top. Usually an `AppBar`. */
+  readonly header?: ReactNode;
+  /**
+   * `scroll` scrolls the children inside the gutters. `fixed` gives them the whole area between
+   * the header and the keyboard, for a screen that has its own list.
+   */
+  readonly layout?: 'scroll' | 'fixed';
+  readonly isBrand?: boolean;
+}
+
+/** The root of every screen: background, status bar, safe areas and keyboard avoidance. */
+export function Screen({ isBrand = false, ...props }: ScreenProps): ReactElement {
+  const canvas = <Canvas {...props} />;
+  return isBrand ? <BrandScope>{canvas}</BrandScope> : canvas;
+}
+
+function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.canvas,
+        { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: bottom },
+      ]}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {header}
+      {layout === 'scroll' ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
+    </View>
+  );
+}
+
+function ScrollingBody({ footer, contentStyle, children }: BodyProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+function FixedBody({ footer, contentStyle, children }: BodyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <View style={[styles.body, contentStyle]}>{children}</View>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  canvas: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,133 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles, radius, spacing, useDuration } from '../theme';
+import { ListRow, type ListRowProps } from './ListRow';
+import { SectionLabel } from './SectionLabel';
+import { useModalDismissal, type CloseModal, type ModalProps } from './useModalDismissal';
+
+const HANDLE_HEIGHT = 4;
+const HANDLE_MARGIN = 10;
+
+const CloseSheetContext = createContext<CloseModal | null>(null);
+
+interface SheetProps extends ModalProps {
+  /** Names the sheet for screen readers. */
+  readonly label: string;
+  /** Also draws `label` at the top. */
+  readonly showsLabel?: boolean;
+  readonly children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. Keep it mounted, and toggle `isVisible`. */
+export function Sheet({
+  label,
+  showsLabel = false,
+  children,
+  ...modalProps
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const duration = useDuration('sheet');
+  const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
+  const sheet = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const wasOpen = useRef(false);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  const topMargin = insets.top + spacing.xxl;
+  const maxHeight = useWindowDimensions().height - topMargin;
+  const height = Math.min(contentHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN, maxHeight);
+
+  // The library needs a fixed height. Calling `open` again animates to the newly measured one.
+  useEffect(() => {
+    if (isOpen) sheet.current?.open();
+    else if (wasOpen.current) sheet.current?.close();
+    wasOpen.current = isOpen;
+  }, [isOpen, height]);
+
+  const handleHide = useCallback(() => {
+    wasOpen.current = false;
+    onHide?.();
+  }, [onHide]);
+
+  return (
+    <RawBottomSheet
+      ref={sheet}
+      height={height}
+      openDuration={duration}
+      closeDuration={duration}
+      draggable
+      closeOnPressBack
+      onClose={handleHide}
+      customModalProps={{
+        'aria-label': label,
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        onDismiss,
+      }}
+      customAvoidingViewProps={{ behavior: 'padding' }}
+      customStyles={{
+        wrapper: [styles.scrim, { paddingTop: topMargin }],
+        container: styles.sheet,
+        draggableIcon: styles.handle,
+      }}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onAccessibilityEscape={() => closeModal()}
+        onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+      >
+        {showsLabel && <SectionLabel style={styles.label}>{label}</SectionLabel>}
+        <CloseSheetContext value={closeModal}>{children}</CloseSheetContext>
+      </ScrollView>
+    </RawBottomSheet>
+  );
+}
+
+/** Returns the function that closes the enclosing `Sheet` and then runs an action. */
+export function useCloseSheet(): CloseModal {
+  const closeSheet = useContext(CloseSheetContext);
+  if (closeSheet === null) throw new Error('useCloseSheet was called outside a Sheet.');
+  return closeSheet;
+}
+
+/** A row whose `onPress` runs after the sheet has closed. */
+export function SheetAction({
+  onPress,
+  ...props
+}: ListRowProps & { readonly onPress: () => void }): ReactElement {
+  const closeSheet = useCloseSheet();
+  return <ListRow style={useStyles().action} onPress={() => closeSheet(onPress)} {...props} />;
+}
+
+/** Puts content other than rows inside the sheet's gutters. */
+export function SheetContent({ children }: { readonly children: ReactNode }): ReactElement {
+  return <View style={useStyles().content}>{children}</View>;
+}
+
+const useStyles = createUseStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { height: HANDLE_HEIGHT, margin: HANDLE_MARGIN, backgroundColor: colors.border },
+  label: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  action: { paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+}));

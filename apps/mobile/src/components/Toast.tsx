@@ -1,0 +1,81 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { createUseStyles, radius, sizes, spacing, useDuration } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  success: { icon: CircleCheck, color: 'accentText', visibilityMs: 3000 },
+  info: { icon: Info, color: 'textSecondary', visibilityMs: 4000 },
+  error: { icon: CircleAlert, color: 'danger', visibilityMs: 7000 },
+} as const;
+
+type ToastTone = keyof typeof TONES;
+
+/** Reports the result of an action. An open sheet or dialog covers it, so close that first. */
+export function showToast(message: string, tone: ToastTone = 'success'): void {
+  Toast.show({ type: tone, text1: message, visibilityTime: TONES[tone].visibilityMs });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({
+  tone,
+  message,
+}: {
+  readonly tone: ToastTone;
+  readonly message?: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="alert" style={styles.toast}>
+      <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />
+      <Text variant="preview" font="medium" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where screen readers would still find it.
+const config: ToastConfig = {
+  success: ({ isVisible, text1 }) => isVisible && <ToastCard tone="success" message={text1} />,
+  info: ({ isVisible, text1 }) => isVisible && <ToastCard tone="info" message={text1} />,
+  error: ({ isVisible, text1 }) => isVisible && <ToastCard tone="error" message={text1} />,
+};
+
+/** Draws toasts under the app bar, clear of the keyboard and of the screen's main action. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useDuration('fade');
+  return (
+    <Toast
+      config={config}
+      topOffset={insets.top + sizes.appBar + spacing.sm}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  message: { flex: 1 },
+}));

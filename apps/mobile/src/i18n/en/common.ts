@@ -1,0 +1,15 @@
+export const common = {
+  appName: 'Waxwing',
+  back: 'Back',
+  cancel: 'Cancel',
+  save: 'Save',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  verified: 'Verified',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}} at {{time}}',
+  characterCount: '{{used}} of {{limit}} characters',
+} as const;

@@ -1,0 +1,3 @@
+export { formatDate, formatDay, formatDayAndTime, formatListTime, formatTimeOfDay } from './dates';
+export { i18n } from './instance';
+export { isolateText } from './isolateText';

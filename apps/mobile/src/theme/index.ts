@@ -1,0 +1,14 @@
+export { palettes, type ColorName } from './colors';
+export { createUseStyles } from './createUseStyles';
+export { radius, sizes, spacing } from './metrics';
+export { BrandScope, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
+export {
+  fonts,
+  MAX_FONT_SCALE,
+  maxFontScales,
+  typography,
+  type FontName,
+  type TextVariant,
+} from './typography';
+export { useDuration } from './useDuration';
+export { useLargeText } from './useLargeText';
