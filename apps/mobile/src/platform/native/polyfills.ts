@@ -1,0 +1,7 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import 'intl-pluralrules';
+import { install as installCrypto } from 'react-native-quick-crypto';
+
+// Hermes has no `crypto.getRandomValues`, `TextDecoder` or `Intl.PluralRules`.
+installCrypto();
+Object.assign(globalThis, { TextDecoder });
