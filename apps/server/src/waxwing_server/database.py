@@ -1,0 +1,73 @@
+"""Connections to PostgreSQL."""
+
+from collections.abc import Mapping, Sequence
+from functools import partial
+from typing import Any
+
+import asyncpg
+from sqlalchemy import Executable, Row
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+STATEMENT_TIMEOUT_SECONDS = 30
+
+# SQLAlchemy does not wrap the errors that asyncpg raises while connecting.
+DATABASE_ERRORS = (
+    SQLAlchemyError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    OSError,
+)
+
+
+async def open_connection(
+    database_url: str, statement_timeout: float | None = STATEMENT_TIMEOUT_SECONDS
+) -> asyncpg.Connection:
+    """asyncpg parses the URL itself, so libpq parameters such as `sslmode` work."""
+    return await asyncpg.connect(
+        database_url,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=statement_timeout,
+        server_settings={"application_name": "waxwing-server"},
+    )
+
+
+def create_engine(
+    database_url: str, pool_size: int, statement_timeout: float | None = STATEMENT_TIMEOUT_SECONDS
+) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(open_connection, database_url, statement_timeout),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+
+
+class Database:
+    """One worker's connection pool."""
+
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self._engine = create_engine(database_url, pool_size)
+        self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    def open_session(self) -> AsyncSession:
+        """Returns an ORM session for `async with`. What is not committed is rolled back."""
+        return AsyncSession(self._engine, expire_on_commit=False)
+
+    async def execute_statement(
+        self, statement: Executable, parameters: Mapping[str, Any] | None = None
+    ) -> Sequence[Row[Any]]:
+        """Runs and commits `statement` in a single round trip, and returns its rows."""
+        async with self._autocommit_engine.connect() as connection:
+            result = await connection.execute(statement, parameters)
+            return result.all() if result.returns_rows else []
+
+    async def close_connections(self) -> None:
+        """Closes the pooled connections. A later statement opens a new one."""
+        await self._engine.dispose()

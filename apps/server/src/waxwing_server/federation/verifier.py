@@ -1,0 +1,135 @@
+"""Confirms with a remote caller's home server that the host in its address is true."""
+
+import asyncio
+import time
+from collections import Counter
+from enum import Enum, auto
+from http import HTTPStatus
+
+import structlog
+from cachetools import TTLCache
+from pydantic import ValidationError
+
+from waxwing_server.auth.signatures import Caller
+from waxwing_server.errors import ApiError, ErrorCode, RefusedBy
+from waxwing_server.federation.schemas import FederatedAccount
+from waxwing_server.hosts import get_base_url
+from waxwing_server.outbound import OutboundClient, OutboundError, OutboundResponse
+from waxwing_server.policy.cache import PolicyCache
+from waxwing_server.policy.service import is_host_allowed
+from waxwing_server.settings import Settings
+
+CONFIRMATION_TTL_SECONDS = 5 * 60
+REFUSAL_TTL_SECONDS = 30
+# How long a confirmation stands in for a home server that cannot be reached.
+STALE_CONFIRMATION_TTL_SECONDS = 24 * 60 * 60
+MAX_CACHED_ADDRESS_COUNT = 50_000
+MAX_CALL_COUNT = 256
+MAX_CALL_COUNT_PER_HOST = 32
+
+logger = structlog.get_logger()
+
+
+class Verdict(Enum):
+    CONFIRMED = auto()
+    REFUSED = auto()
+    UNKNOWN = auto()
+    UNREACHABLE = auto()
+
+
+def _create_cache(ttl_seconds: int) -> TTLCache[str, Verdict]:
+    # The lambda looks `time.time` up at each call, which lets tests control the clock.
+    return TTLCache(MAX_CACHED_ADDRESS_COUNT, ttl_seconds, timer=lambda: time.time())
+
+
+class SenderVerifier:
+    """Refusals have their own cache, so that a flood of unknown keys evicts no confirmation."""
+
+    def __init__(
+        self, settings: Settings, policy_cache: PolicyCache, outbound: OutboundClient
+    ) -> None:
+        self._settings = settings
+        self._policy_cache = policy_cache
+        self._outbound = outbound
+        self._confirmations = _create_cache(CONFIRMATION_TTL_SECONDS)
+        self._stale_confirmations = _create_cache(STALE_CONFIRMATION_TTL_SECONDS)
+        self._short_lived_verdicts = _create_cache(REFUSAL_TTL_SECONDS)
+        self._calls: dict[str, asyncio.Task[Verdict]] = {}
+        self._call_counts_by_host: Counter[str] = Counter()
+
+    async def verify_sender(self, sender: Caller) -> None:
+        """Raises unless both servers' rules admit the other, and `sender` is active at home."""
+        if not is_host_allowed(await self._policy_cache.get_policy(), sender.host):
+            raise ApiError(ErrorCode.FEDERATION_REFUSED, refused_by=RefusedBy.RECIPIENT)
+        verdict = (
+            self._confirmations.get(sender.address)
+            or self._short_lived_verdicts.get(sender.address)
+            or await self._join_call(sender)
+        )
+        match verdict:
+            case Verdict.REFUSED:
+                raise ApiError(ErrorCode.FEDERATION_REFUSED, refused_by=RefusedBy.SENDER)
+            case Verdict.UNKNOWN:
+                raise ApiError(ErrorCode.SENDER_UNVERIFIED)
+            case Verdict.UNREACHABLE if sender.address not in self._stale_confirmations:
+                raise ApiError(ErrorCode.SENDER_SERVER_UNREACHABLE)
+
+    async def _join_call(self, sender: Caller) -> Verdict:
+        if sender.address not in self._calls:
+            if (
+                len(self._calls) >= MAX_CALL_COUNT
+                or self._call_counts_by_host[sender.host] >= MAX_CALL_COUNT_PER_HOST
+            ):
+                return Verdict.UNREACHABLE
+            self._call_counts_by_host[sender.host] += 1
+            self._calls[sender.address] = asyncio.create_task(self._run_call(sender))
+        return await asyncio.shield(self._calls[sender.address])
+
+    async def _run_call(self, sender: Caller) -> Verdict:
+        try:
+            verdict = await self._ask_home_server(sender)
+        finally:
+            del self._calls[sender.address]
+            # Unlike item assignment, subtraction removes a count that reaches zero.
+            self._call_counts_by_host -= Counter([sender.host])
+        self._cache_verdict(sender.address, verdict)
+        return verdict
+
+    def _cache_verdict(self, address: str, verdict: Verdict) -> None:
+        if verdict is Verdict.CONFIRMED:
+            self._confirmations[address] = self._stale_confirmations[address] = verdict
+        elif verdict is not Verdict.UNREACHABLE:
+            self._short_lived_verdicts[address] = verdict
+            self._stale_confirmations.pop(address, None)
+        elif address in self._stale_confirmations:
+            # Spares each following request of this sender the wait for another timeout.
+            self._short_lived_verdicts[address] = verdict
+
+    async def _ask_home_server(self, sender: Caller) -> Verdict:
+        base_url = get_base_url(
+            sender.host, allow_insecure_loopback=self._settings.allow_insecure_loopback
+        )
+        url = f"{base_url}/federation/accounts/{sender.account_id}?audience={self._settings.host}"
+        try:
+            response = await self._outbound.send_request("GET", url)
+        except OutboundError as error:
+            logger.info("home_server_unreachable", reason=type(error).__name__)
+            return Verdict.UNREACHABLE
+        return _read_verdict(response, sender.address)
+
+
+def _read_verdict(response: OutboundResponse, address: str) -> Verdict:
+    match response.status_code:
+        case HTTPStatus.OK:
+            try:
+                account = FederatedAccount.model_validate_json(response.body)
+            except ValidationError:
+                # Some other site answered, such as a proxy's maintenance page.
+                return Verdict.UNREACHABLE
+            return Verdict.CONFIRMED if account.address == address else Verdict.UNKNOWN
+        case HTTPStatus.FORBIDDEN:
+            return Verdict.REFUSED
+        case HTTPStatus.NOT_FOUND:
+            return Verdict.UNKNOWN
+        case _:
+            return Verdict.UNREACHABLE

@@ -1,0 +1,54 @@
+"""Decides whether a new account is admitted, and with which role."""
+
+from sqlmodel import col, func, or_, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from waxwing_server.accounts.models import Role
+from waxwing_server.errors import ApiError, ErrorCode
+from waxwing_server.invites.codes import normalize_code
+from waxwing_server.invites.models import Invite
+from waxwing_server.policy.models import RegistrationPolicy
+from waxwing_server.policy.service import load_policy
+
+
+async def admit_registration(session: AsyncSession, typed_code: str | None) -> Role:
+    """Applies the registration policy, consumes the invite if there is one, and returns the role.
+
+    A code is checked on an open server too: a mistyped admin invite must not yield a member.
+    """
+    policy = (await load_policy(session)).registration_policy
+    code = normalize_code(typed_code or "")
+    invite = (await session.exec(select(Invite).where(Invite.code == code))).first()
+    if policy is RegistrationPolicy.CLOSED and (invite is None or invite.role is not Role.ADMIN):
+        raise ApiError(ErrorCode.REGISTRATION_CLOSED)
+    if invite is not None:
+        await _consume_invite(session, invite)
+        return invite.role
+    if code:
+        raise ApiError(ErrorCode.INVITE_INVALID)
+    if policy is RegistrationPolicy.INVITE_ONLY:
+        raise ApiError(ErrorCode.INVITE_REQUIRED)
+    return Role.MEMBER
+
+
+async def _consume_invite(session: AsyncSession, invite: Invite) -> None:
+    """One conditional update, so that concurrent registrations cannot exceed `max_uses`."""
+    result = await session.exec(
+        update(Invite)
+        .where(
+            col(Invite.id) == invite.id,
+            ~col(Invite.revoked),
+            col(Invite.uses) < Invite.max_uses,
+            or_(col(Invite.expires_at).is_(None), col(Invite.expires_at) > func.now()),
+        )
+        .values(uses=Invite.uses + 1)
+        .execution_options(synchronize_session=False)
+    )
+    if result.rowcount:
+        return
+    await session.refresh(invite)
+    if invite.revoked:
+        raise ApiError(ErrorCode.INVITE_INVALID)
+    if invite.uses >= invite.max_uses:
+        raise ApiError(ErrorCode.INVITE_EXHAUSTED)
+    raise ApiError(ErrorCode.INVITE_EXPIRED)

@@ -1,0 +1,63 @@
+"""Routes for sending, fetching and acknowledging envelopes."""
+
+from http import HTTPStatus
+
+from fastapi import APIRouter, Request
+
+from waxwing_server.addresses import get_local_account_id
+from waxwing_server.auth.dependencies import AccountDep, SignerDep
+from waxwing_server.context import ContextDep, get_context
+from waxwing_server.errors import ApiError, ErrorCode
+from waxwing_server.limits import MAILBOX_PAGE_SIZE
+from waxwing_server.messages.schemas import (
+    AcknowledgeMessagesRequest,
+    Envelope,
+    MailboxPage,
+    SendMessagesRequest,
+    SendMessagesResponse,
+)
+from waxwing_server.messages.store import Submission
+
+router = APIRouter(tags=["messages"])
+
+
+@router.post("/messages")
+async def send_messages(
+    body: SendMessagesRequest, sender: SignerDep, request: Request
+) -> SendMessagesResponse:
+    """Stores all envelopes or none, and answers after the commit.
+
+    Posting an envelope id again while it is stored adds nothing and returns its `serverMsgId`.
+    """
+    context = get_context(request)
+    if not sender.is_local:
+        await context.sender_verifier.verify_sender(sender)
+    recipient_id = get_local_account_id(body.recipient, context.settings.host)
+    if recipient_id is None:
+        raise ApiError(ErrorCode.NOT_FOUND, "recipient must have this server's host.")
+    # The statement that stores the envelopes also checks the sender's account and the nonce.
+    acceptance = await context.mailboxes.accept_submission(
+        Submission(sender, recipient_id, body.envelopes)
+    )
+    context.sockets.deliver_entries(recipient_id, acceptance.entries)
+    return SendMessagesResponse(server_msg_ids=acceptance.server_msg_ids)
+
+
+@router.get("/messages")
+async def list_messages(account: AccountDep, context: ContextDep) -> MailboxPage:
+    """Returns the oldest unacknowledged envelopes, in the order in which they were accepted."""
+    entries = await context.mailboxes.read_entries(
+        account.id, after_sequence=0, limit=MAILBOX_PAGE_SIZE + 1
+    )
+    return MailboxPage(
+        envelopes=[Envelope(**entry._asdict()) for entry in entries[:MAILBOX_PAGE_SIZE]],
+        has_more=len(entries) > MAILBOX_PAGE_SIZE,
+    )
+
+
+@router.post("/messages/ack", status_code=HTTPStatus.NO_CONTENT)
+async def acknowledge_messages(
+    body: AcknowledgeMessagesRequest, account: AccountDep, context: ContextDep
+) -> None:
+    """Deletes envelopes from the caller's mailbox."""
+    await context.mailboxes.delete_envelopes(account.id, body.server_msg_ids)

@@ -1,0 +1,79 @@
+"""Request rates per IP address and per account, as token buckets in each worker's memory."""
+
+import math
+import time
+from enum import Enum, auto
+from ipaddress import IPv6Address, IPv6Network
+
+from cachetools import LRUCache
+from starlette.types import Scope
+
+from waxwing_server.errors import ApiError, ErrorCode
+from waxwing_server.settings import Settings
+
+MINUTE_SECONDS = 60
+HOUR_SECONDS = 3600
+# Per limit, so that a flood of new keys under one limit cannot reset the buckets of another.
+MAX_BUCKET_COUNT = 50_000
+# One subscriber usually holds a whole /64 network.
+IPV6_PREFIX_LENGTH = 64
+
+
+class RateLimit(Enum):
+    IP_REQUESTS = auto()
+    ACCOUNT_REQUESTS = auto()
+    REGISTRATIONS = auto()
+    ALIAS_LOOKUPS = auto()
+    REPORTS = auto()
+
+
+def get_ip_key(scope: Scope) -> str:
+    """Returns the key under which the request's IP address is counted."""
+    ip_address: str = scope["client"][0] if scope.get("client") else ""
+    if ":" not in ip_address:
+        return ip_address
+    try:
+        ipv6_address = IPv6Address(ip_address)
+    except ValueError:
+        return ip_address
+    return str(
+        ipv6_address.ipv4_mapped
+        or IPv6Network((int(ipv6_address), IPV6_PREFIX_LENGTH), strict=False)
+    )
+
+
+class _TokenBuckets:
+    """Each key may spend `capacity` tokens at once, and regains as many in `period_seconds`."""
+
+    def __init__(self, capacity: int, period_seconds: int) -> None:
+        self._capacity = capacity
+        self._tokens_per_second = capacity / period_seconds
+        self._buckets: LRUCache[str, tuple[float, float]] = LRUCache(MAX_BUCKET_COUNT)
+
+    def take_token(self, key: str) -> None:
+        now = time.time()
+        tokens, updated_at = self._buckets.get(key, (self._capacity, now))
+        tokens = min(self._capacity, tokens + max(0, now - updated_at) * self._tokens_per_second)
+        if tokens < 1:
+            retry_after = math.ceil((1 - tokens) / self._tokens_per_second)
+            raise ApiError(ErrorCode.RATE_LIMITED, retry_after=retry_after)
+        self._buckets[key] = (tokens - 1, now)
+
+
+class RateLimiter:
+    def __init__(self, settings: Settings) -> None:
+        self._is_enabled = settings.rate_limits_enabled
+        rates = {
+            RateLimit.IP_REQUESTS: (settings.requests_per_minute_per_ip, MINUTE_SECONDS),
+            RateLimit.ACCOUNT_REQUESTS: (settings.requests_per_minute_per_account, MINUTE_SECONDS),
+            RateLimit.REGISTRATIONS: (settings.registrations_per_hour, HOUR_SECONDS),
+            RateLimit.ALIAS_LOOKUPS: (settings.alias_lookups_per_hour, HOUR_SECONDS),
+            RateLimit.REPORTS: (settings.reports_per_hour, HOUR_SECONDS),
+        }
+        self._buckets = {limit: _TokenBuckets(*rate) for limit, rate in rates.items()}
+
+    def enforce_limit(self, limit: RateLimit, *keys: str) -> None:
+        """Counts one use for each of `keys`; raises `rate_limited` if one has none left."""
+        if self._is_enabled:
+            for key in keys:
+                self._buckets[limit].take_token(key)
