@@ -35,7 +35,7 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   await notifee.displayNotification({
     id,
     title: escapeMarkup(title),
-    ...(body === undefined ? {} : { body: escapeMarkup(body) }),
+    body: body && escapeMarkup(body),
     android: {
       channelId: CHANNEL_ID,
       category: AndroidCategory.MESSAGE,
