@@ -8,6 +8,7 @@ from hypothesis import HealthCheck, settings
 
 from tests.support.databases import DatabasePool
 from tests.support.servers import run_server
+from waxwing_server.logs import configure_logging
 from waxwing_server.settings import ENVIRONMENT_PREFIX
 
 settings.register_profile(
@@ -18,6 +19,7 @@ settings.register_profile(
     suppress_health_check=list(HealthCheck),
 )
 settings.load_profile("seeded")
+configure_logging()
 
 
 @pytest.fixture(autouse=True)
@@ -65,6 +67,16 @@ def start_worker(exit_stack):
 async def server(start_server):
     """A server with open registration, open federation and no rate limits."""
     return await start_server()
+
+
+@pytest.fixture
+async def admin(server):
+    return await server.register_account("admin")
+
+
+@pytest.fixture
+async def moderator(server):
+    return await server.register_account("moderator")
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from waxwing_server import __version__
 from waxwing_server.accounts.router import router as accounts_router
+from waxwing_server.admin.router import router as admin_router
 from waxwing_server.context import ServerContext
 from waxwing_server.error_handlers import add_error_handlers
 from waxwing_server.federation.router import router as federation_router
@@ -16,6 +17,8 @@ from waxwing_server.middleware import RequestLimitMiddleware
 from waxwing_server.outbound import Resolver, resolve_hostname
 from waxwing_server.policy.router import router as policy_router
 from waxwing_server.prekeys.router import router as prekeys_router
+from waxwing_server.push.router import router as push_router
+from waxwing_server.reports.router import router as reports_router
 from waxwing_server.settings import Settings
 from waxwing_server.sockets.router import SOCKET_PATH, handle_socket
 
@@ -28,6 +31,9 @@ ROUTERS = (
     prekeys_router,
     policy_router,
     federation_router,
+    push_router,
+    reports_router,
+    admin_router,
 )
 
 

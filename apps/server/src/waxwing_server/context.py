@@ -15,6 +15,8 @@ from waxwing_server.jobs import run_scheduled_jobs
 from waxwing_server.messages.store import MailboxStore
 from waxwing_server.outbound import OutboundClient, Resolver
 from waxwing_server.policy.cache import PolicyCache
+from waxwing_server.push.dispatcher import PushDispatcher
+from waxwing_server.push.sender import PushSender
 from waxwing_server.rate_limits import RateLimiter
 from waxwing_server.settings import Settings
 from waxwing_server.sockets.registry import SocketRegistry
@@ -37,6 +39,8 @@ class ServerContext:
             resolver=resolver,
         )
         self.sender_verifier = SenderVerifier(settings, self.policy_cache, self.outbound)
+        self.push_sender = PushSender(self.database, self.outbound, settings.host)
+        self.push_dispatcher = PushDispatcher(self.database, self.push_sender)
 
     @asynccontextmanager
     async def run_services(self) -> AsyncIterator[None]:
@@ -45,6 +49,7 @@ class ServerContext:
             stack.push_async_callback(self.database.close_connections)
             stack.push_async_callback(self.outbound.aclose)
             await stack.enter_async_context(self.events.run_in_background())
+            await stack.enter_async_context(self.push_dispatcher.run_in_background())
             stack.enter_context(run_scheduled_jobs(self.database, self.mailboxes))
             yield
 

@@ -85,6 +85,9 @@ class Problem(ApiModel):
         default=None, description="Unix seconds. Set with `clock_skew`."
     )
     refused_by: RefusedBy | None = Field(default=None, description="Set with `federation_refused`.")
+    invalid_entry: str | None = Field(
+        default=None, description="With `invalid_request`: the submitted text that is not a host."
+    )
     retry_after: int | None = Field(
         default=None, description="Seconds. Set with status 429 and 503."
     )
@@ -99,12 +102,14 @@ class ApiError(Exception):
         detail: str | None = None,
         *,
         refused_by: RefusedBy | None = None,
+        invalid_entry: str | None = None,
         retry_after: int = DEFAULT_RETRY_AFTER_SECONDS,
     ) -> None:
         super().__init__(code)
         self.code = code
         self.detail = detail
         self.refused_by = refused_by
+        self.invalid_entry = invalid_entry
         self.retry_after = retry_after
 
     def to_problem(self) -> Problem:
@@ -116,5 +121,6 @@ class ApiError(Exception):
             detail=self.detail,
             server_time=int(time.time()) if self.code is ErrorCode.CLOCK_SKEW else None,
             refused_by=self.refused_by,
+            invalid_entry=self.invalid_entry,
             retry_after=self.retry_after if status in _RETRYABLE_STATUSES else None,
         )

@@ -13,6 +13,7 @@ from sqlmodel import func, select
 from waxwing_server.auth.nonces import delete_expired_nonces
 from waxwing_server.database import DATABASE_ERRORS, Database
 from waxwing_server.messages.store import MailboxStore
+from waxwing_server.reports.service import delete_expired_reports
 
 INTERVAL_SECONDS = 60
 
@@ -26,6 +27,7 @@ def run_scheduled_jobs(database: Database, mailboxes: MailboxStore) -> Iterator[
     jobs: dict[str, Job] = {
         "delete_expired_nonces": partial(delete_expired_nonces, database),
         "delete_expired_envelopes": mailboxes.delete_expired_envelopes,
+        "delete_expired_reports": partial(delete_expired_reports, database),
     }
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for name, job in jobs.items():

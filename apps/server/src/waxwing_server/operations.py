@@ -6,6 +6,8 @@ from sqlmodel import delete
 
 from waxwing_server.accounts.models import Account, Role
 from waxwing_server.addresses import get_local_account_id
+from waxwing_server.admin.users import change_role
+from waxwing_server.errors import ApiError
 from waxwing_server.events import EventType, publish_event
 from waxwing_server.invites.codes import build_join_link, generate_code
 from waxwing_server.invites.models import Invite
@@ -43,8 +45,10 @@ async def set_role(settings: Settings, typed_address: str, role: Role) -> None:
                 f"No account has the address {address}. Give the full address, which ends in "
                 f"@{settings.host}."
             )
-        account.role = role
-        await publish_event(session, EventType.ACCOUNT_CHANGED, account.id)
+        try:
+            await change_role(session, account.id, role)
+        except ApiError as error:
+            raise ConfigurationError(error.detail or error.code) from None
 
 
 async def clear_one_time_prekeys(settings: Settings) -> int:

@@ -25,6 +25,7 @@ class RateLimit(Enum):
     REGISTRATIONS = auto()
     ALIAS_LOOKUPS = auto()
     REPORTS = auto()
+    CONNECTION_TESTS = auto()
 
 
 def get_ip_key(scope: Scope) -> str:
@@ -69,6 +70,7 @@ class RateLimiter:
             RateLimit.REGISTRATIONS: (settings.registrations_per_hour, HOUR_SECONDS),
             RateLimit.ALIAS_LOOKUPS: (settings.alias_lookups_per_hour, HOUR_SECONDS),
             RateLimit.REPORTS: (settings.reports_per_hour, HOUR_SECONDS),
+            RateLimit.CONNECTION_TESTS: (settings.connection_tests_per_hour, HOUR_SECONDS),
         }
         self._buckets = {limit: _TokenBuckets(*rate) for limit, rate in rates.items()}
 

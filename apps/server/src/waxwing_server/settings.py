@@ -1,6 +1,6 @@
 """The operator's settings. Each is read from the environment variable WAXWING_<FIELD NAME>."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
 from pydantic import (
@@ -37,6 +37,7 @@ def _split_commas(value: object) -> object:
 
 NetworkList = Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(_split_commas)]
 Port = Annotated[int, Field(ge=1, le=65535)]
+MailAddresses = Annotated[str, Field(pattern=r"^[^\r\n]+@[^\r\n]+$")]
 
 
 class Settings(BaseSettings):
@@ -110,6 +111,30 @@ class Settings(BaseSettings):
     reports_per_hour: PositiveInt = 20
     """Reports from one account, and from one IP address."""
 
+    connection_tests_per_hour: PositiveInt = 60
+    """Test pushes and federation tests from one account."""
+
+    smtp_host: str | None = None
+    """The SMTP server for the mail that says a report is waiting. Unset, no mail is sent."""
+
+    smtp_port: Port = 587
+    """The SMTP server's port."""
+
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    """How the SMTP connection is encrypted: starttls, tls (usual on port 465) or none."""
+
+    smtp_username: str | None = None
+    """The SMTP user. Unset, the server does not authenticate."""
+
+    smtp_password: str | None = Field(default=None, repr=False)
+    """The SMTP user's password."""
+
+    report_mail_from: MailAddresses | None = None
+    """The sender of report mail, as in waxwing@example.org."""
+
+    report_mail_to: MailAddresses | None = None
+    """Comma-separated recipients of report mail, as in operator@example.org."""
+
     @field_validator("database_url")
     @classmethod
     def _check_database_url(cls, database_url: str) -> str:
@@ -133,6 +158,13 @@ class Settings(BaseSettings):
         if is_allowed and "host" in info.data and not is_loopback_host(info.data["host"]):
             raise ValueError("requires WAXWING_HOST to be a loopback host, such as localhost:8000")
         return is_allowed
+
+    @field_validator("report_mail_from", "report_mail_to")
+    @classmethod
+    def _require_with_smtp_host(cls, addresses: str | None, info: ValidationInfo) -> str | None:
+        if addresses is None and info.data.get("smtp_host") is not None:
+            raise ValueError("required when WAXWING_SMTP_HOST is set")
+        return addresses
 
 
 def load_settings() -> Settings:

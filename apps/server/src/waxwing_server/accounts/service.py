@@ -1,13 +1,15 @@
 """Registration, lookup and deletion of accounts."""
 
 from nacl.bindings import crypto_core_ed25519_is_valid_point
+from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select
+from sqlmodel import and_, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
 from waxwing_server.accounts.schemas import AccountInfo, RegisterRequest
 from waxwing_server.addresses import ACCOUNT_ID_LENGTH, format_address
+from waxwing_server.admin.staff import ensure_account_deletable
 from waxwing_server.auth.signatures import Caller
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.events import EventType, publish_event
@@ -19,6 +21,7 @@ from waxwing_server.prekeys.service import (
     store_initial_prekeys,
     verify_signed_prekey,
 )
+from waxwing_server.reports.service import count_open_reports
 
 
 def validate_registration(signer: Caller, registration: RegisterRequest) -> None:
@@ -59,11 +62,13 @@ async def describe_account(session: AsyncSession, account: Account, host: str) -
         signed_prekey_id=prekey_state.signed_prekey_id,
         one_time_prekey_count=await count_one_time_prekeys(session, account.id),
         highest_one_time_prekey_id=prekey_state.highest_one_time_prekey_id,
+        open_report_count=await count_open_reports(session, account),
     )
 
 
 async def remove_account(session: AsyncSession, account_id: str) -> None:
     """Foreign keys cascade to the account's prekeys, mailbox and push subscription."""
+    await ensure_account_deletable(session, account_id)
     await session.exec(delete(Account).where(col(Account.id) == account_id))
     await publish_event(session, EventType.ACCOUNT_DISABLED, account_id)
 
@@ -78,7 +83,7 @@ async def load_active_account(session: AsyncSession, account_id: str | None) -> 
 
 async def find_account_by_alias(session: AsyncSession, alias: str) -> Account:
     # Unlike LIKE with a parameter, a range uses the primary key in a prepared statement.
-    has_alias = col(Account.id).between(alias, alias.ljust(ACCOUNT_ID_LENGTH, "z"))
+    has_alias = and_(Account.id >= alias, Account.id <= alias.ljust(ACCOUNT_ID_LENGTH, "z"))
     statement = select(Account).where(has_alias, ~col(Account.suspended)).limit(2)
     accounts = (await session.exec(statement)).all()
     if not accounts:

@@ -7,8 +7,7 @@ from alembic import context
 from sqlalchemy import Connection, text
 
 # Importing the application defines every table.
-import waxwing_server.app
-import waxwing_server.reports.models  # noqa: F401
+import waxwing_server.app  # noqa: F401
 from waxwing_server.database import create_engine
 from waxwing_server.tables import Table
 

@@ -7,8 +7,6 @@ from waxwing_server.context import ContextDep, SessionDep
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.policy.schemas import Health, ServerInfo
 from waxwing_server.policy.service import load_policy
-from waxwing_server.push.models import StoredVapidKey
-from waxwing_server.push.vapid import VapidKey
 
 PROTOCOL_VERSIONS = [1]
 
@@ -18,14 +16,14 @@ router = APIRouter(tags=["server"])
 @router.get("/server-info")
 async def get_server_info(context: ContextDep, session: SessionDep) -> ServerInfo:
     """Describes the server to an app that is about to join it. Needs no signature."""
+    vapid_key = await context.push_sender.get_vapid_key()
     policy = await load_policy(session)
-    vapid_private_key = (await session.exec(select(StoredVapidKey.private_key))).one()
     return ServerInfo(
         name=context.settings.server_name,
         host=context.settings.host,
         registration_policy=policy.registration_policy,
         protocol_versions=PROTOCOL_VERSIONS,
-        vapid_public_key=VapidKey.from_bytes(vapid_private_key).public_key,
+        vapid_public_key=vapid_key.public_key,
     )
 
 

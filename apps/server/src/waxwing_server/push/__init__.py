@@ -1,1 +1,0 @@
-"""Content-free wakes over Web Push."""
