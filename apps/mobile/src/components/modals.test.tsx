@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { renderUi } from '../../test/renderUi';
+import { Button, ConfirmDialog, Sheet, SheetAction } from '.';
+
+function DeleteFlow({ onDelete = () => {}, onPin = () => {} }) {
+  const [openModal, setOpenModal] = useState<'sheet' | 'dialog' | null>(null);
+  const closeModal = () => setOpenModal(null);
+  return (
+    <>
+      <Button label="Actions" onPress={() => setOpenModal('sheet')} />
+      <Sheet label="Message" isVisible={openModal === 'sheet'} onClose={closeModal}>
+        <SheetAction title="Pin" onPress={onPin} />
+        <SheetAction title="Delete for me" onPress={() => setOpenModal('dialog')} />
+      </Sheet>
+      <ConfirmDialog
+        isVisible={openModal === 'dialog'}
+        title="Delete this message?"
+        message="It cannot be restored."
+        confirmLabel="Delete"
+        onConfirm={onDelete}
+        onClose={closeModal}
+      />
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function waitUntilClosed() {
+  await waitFor(() => expect(screen.queryByTestId('modal')).not.toBeOnTheScreen());
+}
+
+beforeAll(() => {
+  jest.useFakeTimers();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
+
+describe('Sheet', () => {
+  it('runs an action only after it has closed', async () => {
+    const onPin = jest.fn();
+    renderUi(<DeleteFlow onPin={onPin} />);
+    await pressButton('Actions');
+    await pressButton('Pin');
+    expect(onPin).not.toHaveBeenCalled();
+    await waitUntilClosed();
+    expect(onPin).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a second action pressed while it closes', async () => {
+    const onPin = jest.fn();
+    renderUi(<DeleteFlow onPin={onPin} />);
+    await pressButton('Actions');
+    fireEvent.press(screen.getByRole('button', { name: 'Pin' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Delete for me' }));
+    await waitUntilClosed();
+    expect(onPin).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens again after the back button has closed it', async () => {
+    renderUi(<DeleteFlow />);
+    await pressButton('Actions');
+    fireEvent(screen.getByTestId('modal'), 'requestClose');
+    await waitUntilClosed();
+    await pressButton('Actions');
+    expect(screen.getByRole('button', { name: 'Pin' })).toBeOnTheScreen();
+  });
+});
+
+describe('ConfirmDialog', () => {
+  it.each([
+    ['Delete', 1],
+    ['Cancel', 0],
+  ])('after "%s" has confirmed %i times', async (buttonName, expectedCount) => {
+    const onDelete = jest.fn();
+    renderUi(<DeleteFlow onDelete={onDelete} />);
+    await pressButton('Actions');
+    await pressButton('Delete for me');
+    await pressButton(buttonName);
+    await waitUntilClosed();
+    expect(onDelete).toHaveBeenCalledTimes(expectedCount);
+  });
+});

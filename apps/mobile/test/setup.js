@@ -1,0 +1,20 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
+// With reduced motion, a test does not wait for sheets and dialogs to animate.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => true),
+}));
+
+require('react-native-reanimated').setUpTests();
+
+// The preset's window is 750 dp wide with a font scale of 2.
+const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window, screen: window });

@@ -1,0 +1,11 @@
+import type { PreviewPlatform } from './platform';
+
+declare global {
+  interface Window {
+    /**
+     * The stand-ins of the running app, for end-to-end tests and the control panel. It is set just
+     * before the app first renders.
+     */
+    phone: PreviewPlatform;
+  }
+}

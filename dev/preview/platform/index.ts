@@ -1,0 +1,73 @@
+import { systemClock } from '@waxwing/client';
+
+import {
+  createStandInPlatform,
+  DEFAULT_SETTINGS,
+  type DeviceSettings,
+  type StandInPlatform,
+} from '../../stand-ins';
+import { addPasteField } from './camera';
+import { nobleCrypto } from './crypto';
+import { openDatabaseFiles, type PreviewDatabaseFiles } from './database-files';
+import { createLocalStorage, createPersistentObject } from './storage';
+import { createTransports } from './transports';
+
+export interface PreviewSettings extends DeviceSettings {
+  isInAirplaneMode: boolean;
+}
+
+export interface PreviewPlatform extends StandInPlatform {
+  readonly databaseFiles: PreviewDatabaseFiles;
+  readonly settings: PreviewSettings;
+  /** Applies `changes` at once. They survive a reload. */
+  changeSettings(changes: Partial<PreviewSettings>): void;
+}
+
+/** One phone, whose data is kept under `profile`. Resolves to null if another tab is that phone. */
+export async function createPreviewPlatform(profile: string): Promise<PreviewPlatform | null> {
+  const namespace = `waxwing-${encodeURIComponent(profile)}`;
+  const databaseFiles = await openDatabaseFiles(namespace);
+  if (databaseFiles === null) return null;
+
+  const settings = createPersistentObject<PreviewSettings>(`${namespace}/device`, {
+    ...DEFAULT_SETTINGS,
+    isInAirplaneMode: false,
+  });
+  const platform: StandInPlatform = createStandInPlatform(
+    {
+      ...createTransports(() => platform.network),
+      crypto: nobleCrypto,
+      secureStorage: createLocalStorage(`${namespace}/keychain/`),
+      settingsStorage: createLocalStorage(`${namespace}/settings/`),
+      databaseFiles,
+      clock: systemClock,
+      allowsLoopbackHosts: true,
+      reportError: (error) => console.error(error),
+    },
+    settings,
+  );
+
+  function updateNetwork(): void {
+    const isConnected = navigator.onLine && !settings.isInAirplaneMode;
+    if (isConnected !== platform.network.isConnected) platform.network.setConnected(isConnected);
+  }
+  updateNetwork();
+  window.addEventListener('online', updateNetwork);
+  window.addEventListener('offline', updateNetwork);
+  document.addEventListener('visibilitychange', () =>
+    platform.lifecycle.setForeground(!document.hidden),
+  );
+  // The browser may refuse its clipboard. The stand-in keeps the text either way.
+  platform.clipboard.onCopy((text) => navigator.clipboard.writeText(text).catch(() => {}));
+
+  return {
+    ...platform,
+    databaseFiles,
+    qrScanner: addPasteField(platform.qrScanner),
+    settings,
+    changeSettings(changes) {
+      Object.assign(settings, changes);
+      updateNetwork();
+    },
+  };
+}
