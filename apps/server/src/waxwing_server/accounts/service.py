@@ -3,7 +3,7 @@
 from nacl.bindings import crypto_core_ed25519_is_valid_point
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import and_, col, delete, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
@@ -81,9 +81,13 @@ async def load_active_account(session: AsyncSession, account_id: str | None) -> 
     return account
 
 
+def build_id_prefix_filter(prefix: str) -> ColumnElement[bool]:
+    """Unlike LIKE with a parameter, a range uses the primary key in a prepared statement."""
+    return (col(Account.id) >= prefix) & (col(Account.id) <= prefix.ljust(ACCOUNT_ID_LENGTH, "z"))
+
+
 async def find_account_by_alias(session: AsyncSession, alias: str) -> Account:
-    # Unlike LIKE with a parameter, a range uses the primary key in a prepared statement.
-    has_alias = and_(Account.id >= alias, Account.id <= alias.ljust(ACCOUNT_ID_LENGTH, "z"))
+    has_alias = build_id_prefix_filter(alias)
     statement = select(Account).where(has_alias, ~col(Account.suspended)).limit(2)
     accounts = (await session.exec(statement)).all()
     if not accounts:
