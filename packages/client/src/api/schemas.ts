@@ -1,0 +1,126 @@
+// Any server can answer with anything, so responses are validated. Each schema is checked against
+// the type that is generated from the server's OpenAPI file.
+import {
+  createBytesSchema,
+  envelopeIdSchema,
+  envelopeKindSchema,
+  isValidAddress,
+  isValidHost,
+} from '@waxwing/protocol';
+import { z } from 'zod';
+import type { components } from './schema.generated';
+
+export type ApiSchemas = components['schemas'];
+
+/** A schema that accepts the JSON form of the API type `Name`. */
+export type SchemaFor<Name extends keyof ApiSchemas> = z.ZodType<
+  unknown,
+  Partial<ApiSchemas[Name]>
+>;
+
+const keySchema = createBytesSchema(32);
+const prekeyIdSchema = z.uint32().positive();
+
+export const addressSchema = z.string().refine(isValidAddress);
+export const roleSchema = z.enum(['member', 'moderator', 'admin']);
+export const registrationPolicySchema = z.enum(['open', 'invite_only', 'closed']);
+
+const errorCodeSchema = z.enum({
+  invalid_signature: 'invalid_signature',
+  clock_skew: 'clock_skew',
+  nonce_reused: 'nonce_reused',
+  account_unknown: 'account_unknown',
+  registration_closed: 'registration_closed',
+  invite_required: 'invite_required',
+  invite_invalid: 'invite_invalid',
+  invite_expired: 'invite_expired',
+  invite_exhausted: 'invite_exhausted',
+  account_suspended: 'account_suspended',
+  role_required: 'role_required',
+  sender_unverified: 'sender_unverified',
+  federation_refused: 'federation_refused',
+  not_found: 'not_found',
+  alias_ambiguous: 'alias_ambiguous',
+  last_admin: 'last_admin',
+  payload_too_large: 'payload_too_large',
+  invalid_request: 'invalid_request',
+  rate_limited: 'rate_limited',
+  mailbox_full: 'mailbox_full',
+  sender_server_unreachable: 'sender_server_unreachable',
+  unavailable: 'unavailable',
+} satisfies { [Code in ApiSchemas['ErrorCode']]: Code });
+
+export const problemSchema = z.object({
+  code: errorCodeSchema,
+  serverTime: z.int().nullish(),
+  refusedBy: z.enum(['recipient', 'sender']).nullish(),
+}) satisfies SchemaFor<'Problem'>;
+
+export const serverInfoSchema = z.object({
+  name: z.string(),
+  host: z.string().refine(isValidHost),
+  registrationPolicy: registrationPolicySchema,
+  protocolVersions: z.array(z.number()),
+  vapidPublicKey: z.string(),
+}) satisfies SchemaFor<'ServerInfo'>;
+
+export const accountInfoSchema = z.object({
+  role: roleSchema,
+  suspended: z.boolean(),
+  signedPrekeyId: z.uint32(),
+  oneTimePrekeyCount: z.uint32(),
+  highestOneTimePrekeyId: z.uint32(),
+  openReportCount: z.uint32().nullish(),
+}) satisfies SchemaFor<'AccountInfo'>;
+
+export const keyBundleSchema = z.object({
+  identityKey: keySchema,
+  signedPrekey: z.object({
+    id: prekeyIdSchema,
+    publicKey: keySchema,
+    signature: createBytesSchema(64),
+  }),
+  oneTimePrekey: z.object({ id: prekeyIdSchema, publicKey: keySchema }).nullable(),
+}) satisfies SchemaFor<'KeyBundle'>;
+
+export const resolvedAliasSchema = z.object({
+  address: addressSchema,
+  identityKey: keySchema,
+}) satisfies SchemaFor<'ResolvedAlias'>;
+
+export const sendMessagesResponseSchema = z.object({
+  serverMsgIds: z.array(z.string()),
+}) satisfies SchemaFor<'SendMessagesResponse'>;
+
+export const envelopeSchema = z.object({
+  id: envelopeIdSchema,
+  sender: addressSchema,
+  kind: envelopeKindSchema,
+  ciphertext: z.string(),
+  receivedAt: z.string(),
+}) satisfies SchemaFor<'Envelope'>;
+
+/** Only the id is required here, so that a malformed envelope can still be acknowledged. */
+const mailboxEntrySchema = z.looseObject({ serverMsgId: z.string() });
+
+export const mailboxPageSchema = z.object({
+  envelopes: z.array(mailboxEntrySchema),
+  hasMore: z.boolean(),
+});
+
+export const socketEventSchema = z.discriminatedUnion('type', [
+  mailboxEntrySchema.extend({ type: z.literal(['message', 'delivered']) }),
+  problemSchema.extend({ type: z.literal('error') }),
+  z.object({ type: z.literal(['ready', 'pong', 'prekeys-low', 'account-changed']) }),
+]) satisfies z.ZodType<{ type: ApiSchemas['SocketEvent']['type'] }>;
+
+/** For a route whose response body is not used. */
+export const ignoredBodySchema = z.unknown();
+
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+export type AccountInfo = z.infer<typeof accountInfoSchema>;
+export type Envelope = z.infer<typeof envelopeSchema>;
+export type MailboxEntry = z.infer<typeof mailboxEntrySchema>;
+export type MailboxPage = z.infer<typeof mailboxPageSchema>;
+export type SocketEvent = z.infer<typeof socketEventSchema>;
+export type Role = z.infer<typeof roleSchema>;

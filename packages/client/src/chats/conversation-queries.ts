@@ -1,0 +1,88 @@
+import {
+  CONTACT_COLUMNS,
+  convertContactRow,
+  type Contact,
+  type ContactRow,
+} from '../contacts/contact';
+import type { Direction, MessageState, MessageType } from '../messages/message';
+import { buildPage, PAGE_SIZE, type Page } from '../page';
+import type { SqlValue } from '../platform/interfaces';
+import type { Queries } from '../storage/database';
+
+/** More than any list row can show. */
+const PREVIEW_LENGTH = 300;
+
+export interface LastMessage {
+  readonly direction: Direction;
+  readonly type: MessageType;
+  readonly state: MessageState | null;
+  /** The start of the text. Empty unless `type` is `text`. */
+  readonly preview: string;
+}
+
+/** A row of the chat list or of the list of requests. */
+export interface Conversation {
+  readonly contact: Contact;
+  readonly lastMessage: LastMessage | null;
+  /** The time of the last message, or of opening the chat if it has none. */
+  readonly time: number;
+  readonly unreadCount: number;
+  readonly firstUnreadSequence: number | null;
+  readonly hasPinnedMessage: boolean;
+  readonly draft: string;
+}
+
+interface ConversationRow extends ContactRow, Omit<LastMessage, 'direction'> {
+  readonly cursor: number;
+  readonly direction: Direction | null;
+  readonly time: number;
+  readonly unreadCount: number;
+  readonly firstUnreadSequence: number | null;
+  readonly hasPinnedMessage: number;
+  readonly draft: string;
+}
+
+const SELECT_CONVERSATIONS = `
+  SELECT ${CONTACT_COLUMNS}, activity_order AS cursor, draft,
+    latest.direction, latest.type, latest.state, coalesce(latest.time, activity_at) AS time,
+    iif(latest.type = 'text', substr(latest.body, 1, ${PREVIEW_LENGTH}), '') AS preview,
+    (SELECT count(*) FROM messages WHERE contact_id = contacts.id AND is_unread) AS unreadCount,
+    (SELECT min(sequence) FROM messages WHERE contact_id = contacts.id AND is_unread)
+      AS firstUnreadSequence,
+    EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_pinned) AS hasPinnedMessage
+  FROM contacts LEFT JOIN messages AS latest
+    ON latest.sequence = (SELECT max(sequence) FROM messages WHERE contact_id = contacts.id)`;
+
+function convertConversationRow(row: ConversationRow): Conversation {
+  const { direction, type, state, preview } = row;
+  return {
+    contact: convertContactRow(row),
+    lastMessage: direction === null ? null : { direction, type, state, preview },
+    time: row.time,
+    unreadCount: row.unreadCount,
+    firstUnreadSequence: row.firstUnreadSequence,
+    hasPinnedMessage: row.hasPinnedMessage === 1,
+    draft: row.draft,
+  };
+}
+
+export async function getConversation(queries: Queries, contactId: number): Promise<Conversation> {
+  const sql = `${SELECT_CONVERSATIONS} WHERE contacts.id = ?`;
+  return convertConversationRow(await queries.getRow<ConversationRow>(sql, contactId));
+}
+
+/** Lists the conversations whose contact meets the SQL `condition`, by last activity. */
+export async function listConversations(
+  queries: Queries,
+  cursor: number,
+  condition: string,
+  ...parameters: SqlValue[]
+): Promise<Page<Conversation>> {
+  const rows = await queries.getRows<ConversationRow>(
+    `${SELECT_CONVERSATIONS} WHERE activity_order < ? AND ${condition}
+     ORDER BY activity_order DESC LIMIT ${PAGE_SIZE}`,
+    cursor,
+    ...parameters,
+  );
+  return buildPage(rows, convertConversationRow);
+}

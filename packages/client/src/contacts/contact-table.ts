@@ -1,0 +1,97 @@
+import { getAccountId } from '@waxwing/protocol';
+import { foldText } from '../search/tokens';
+import type { Queries, Transaction } from '../storage/database';
+import {
+  CONTACT_COLUMNS,
+  convertContactRow,
+  type Contact,
+  type ContactRow,
+  type ContactStatus,
+} from './contact';
+
+export async function getContact(queries: Queries, contactId: number): Promise<Contact> {
+  const sql = `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE id = ?`;
+  return convertContactRow(await queries.getRow<ContactRow>(sql, contactId));
+}
+
+export async function findContact(queries: Queries, address: string): Promise<Contact | null> {
+  const sql = `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE address = ?`;
+  const row = await queries.findRow<ContactRow>(sql, address);
+  return row === null ? null : convertContactRow(row);
+}
+
+/** A contact that did not exist starts as `declined`, which no list shows. */
+export async function getOrCreateContact(
+  transaction: Transaction,
+  address: string,
+): Promise<Contact> {
+  const contact = await findContact(transaction, address);
+  if (contact !== null) return contact;
+  const { id } = await transaction.getRow<{ id: number }>(
+    `INSERT INTO contacts (address, account_id, status) VALUES (?, ?, 'declined') RETURNING id`,
+    address,
+    getAccountId(address),
+  );
+  return getContact(transaction, id);
+}
+
+/** Null until a session with the contact has existed. */
+export async function findIdentityKey(
+  queries: Queries,
+  contactId: number,
+): Promise<Uint8Array | null> {
+  const sql = 'SELECT identity_key AS identityKey FROM contacts WHERE id = ?';
+  return (await queries.getRow<{ identityKey: Uint8Array | null }>(sql, contactId)).identityKey;
+}
+
+export async function setContactStatus(
+  transaction: Transaction,
+  contactId: number,
+  status: ContactStatus,
+): Promise<void> {
+  await transaction.runStatement('UPDATE contacts SET status = ? WHERE id = ?', status, contactId);
+  transaction.markContactChanged(contactId);
+}
+
+export async function setContactName(
+  transaction: Transaction,
+  contactId: number,
+  column: 'nickname' | 'received_name',
+  name: string | null,
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE contacts SET ${column} = ?, folded_${column} = ? WHERE id = ?`,
+    name,
+    name === null ? null : foldText(name),
+    contactId,
+  );
+  transaction.markContactChanged(contactId);
+}
+
+export async function setContactFlag(
+  transaction: Transaction,
+  contactId: number,
+  column: 'is_verified' | 'has_key_mismatch' | 'has_used_unknown_prekey',
+  value: boolean,
+): Promise<void> {
+  const sql = `UPDATE contacts SET ${column} = ? WHERE id = ?`;
+  await transaction.runStatement(sql, Number(value), contactId);
+  transaction.markContactChanged(contactId);
+}
+
+/** Moves the conversation to the top of its list. The order is a counter, not a clock. */
+export async function recordActivity(
+  transaction: Transaction,
+  contactId: number,
+  time: number,
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE contacts
+     SET activity_order = (SELECT coalesce(max(activity_order), 0) + 1 FROM contacts),
+         activity_at = ?
+     WHERE id = ?`,
+    time,
+    contactId,
+  );
+  transaction.markContactChanged(contactId);
+}

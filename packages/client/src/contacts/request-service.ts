@@ -1,0 +1,63 @@
+import { listConversations, type Conversation } from '../chats/conversation-queries';
+import type { ClientContext } from '../context';
+import { ClientError } from '../errors';
+import type { Outbox } from '../outbox/outbox';
+import { FIRST_CURSOR, type Page } from '../page';
+import { IS_OPEN_REQUEST, isBlocked } from './contact';
+import { getContact } from './contact-table';
+import { findLookAlike, type LookAlike } from './look-alike';
+import { acceptContact, declineContact } from './transitions';
+
+export interface MessageRequest extends Conversation {
+  readonly lookAlike: LookAlike | null;
+}
+
+/** Conversations that unknown senders started. Nothing goes to a sender before acceptance. */
+export class RequestService {
+  constructor(
+    private readonly context: ClientContext,
+    private readonly outbox: Outbox,
+  ) {}
+
+  /** Most recent first. */
+  listRequests(cursor: number = FIRST_CURSOR): Promise<Page<MessageRequest>> {
+    return this.context.database.runQueries(async (queries) => {
+      const page = await listConversations(queries, cursor, IS_OPEN_REQUEST);
+      const items: MessageRequest[] = [];
+      for (const conversation of page.items) {
+        const lookAlike = await findLookAlike(queries, conversation.contact);
+        items.push({ ...conversation, lookAlike });
+      }
+      return { ...page, items };
+    });
+  }
+
+  /** Moves the request to the chat list, and releases its receipts and resend requests. */
+  async acceptRequest(contactId: number): Promise<void> {
+    await this.context.database.runTransaction(async (transaction) => {
+      const contact = await getContact(transaction, contactId);
+      if (isBlocked(contact)) {
+        throw new ClientError('blocked', { contactId, address: contact.address });
+      }
+      await acceptContact(this.context, transaction, contactId);
+    });
+    this.outbox.startSending(contactId);
+  }
+
+  /** Deletes the messages. The session stays, so the sender's next message opens a new request. */
+  declineRequest(contactId: number): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
+      const { status } = await getContact(transaction, contactId);
+      if (status === 'request') await declineContact(transaction, contactId);
+    });
+  }
+
+  declineAllRequests(): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
+      const sql = `SELECT id FROM contacts WHERE ${IS_OPEN_REQUEST}`;
+      for (const { id } of await transaction.getRows<{ id: number }>(sql)) {
+        await declineContact(transaction, id);
+      }
+    });
+  }
+}

@@ -1,0 +1,90 @@
+import type { MailboxEntry } from '../api/schemas';
+import { CoalescedTask } from '../coalesced-task';
+import { deleteBlocks, listPendingUnblockIds } from '../contacts/block-table';
+import { canSendTo } from '../contacts/contact';
+import type { ClientContext } from '../context';
+import { ClientError } from '../errors';
+import type { Outbox } from '../outbox/outbox';
+import { processEntries, type EntrySource } from './process-entries';
+
+/** The size of a mailbox page. Past it, the socket's envelopes are left for a fetch. */
+const MAX_WAITING_ENTRIES = 100;
+
+/** Takes envelopes from the mailbox and the socket, one batch at a time, and acknowledges them. */
+export class Inbox {
+  private readonly task = new CoalescedTask(() => this.processWaitingWork());
+  private socketEntries: MailboxEntry[] = [];
+  /** Whether the mailbox may hold an envelope that the socket will not deliver. */
+  private needsFetch = true;
+
+  constructor(
+    private readonly context: ClientContext,
+    private readonly outbox: Outbox,
+  ) {}
+
+  /** Resolves once the mailbox has been emptied. */
+  fetchMailbox(): Promise<void> {
+    this.needsFetch = true;
+    return this.task.run();
+  }
+
+  receiveFromSocket(entry: MailboxEntry): Promise<void> {
+    if (this.socketEntries.length < MAX_WAITING_ENTRIES) this.socketEntries.push(entry);
+    else this.needsFetch = true;
+    return this.task.run();
+  }
+
+  private async processWaitingWork(): Promise<void> {
+    const { socketEntries, needsFetch } = this;
+    this.socketEntries = [];
+    this.needsFetch = false;
+    try {
+      const isComplete = !needsFetch && (await this.processBatch(socketEntries, 'socket'));
+      if (!isComplete) await this.emptyMailbox();
+    } catch (error) {
+      this.needsFetch = true;
+      throw error;
+    }
+  }
+
+  private async emptyMailbox(): Promise<void> {
+    const { api, database } = this.context;
+    // Read first: only a fetch that starts after an unblock has all that was sent during the block.
+    const unblockIds = await database.runQueries(listPendingUnblockIds);
+    let previousFirstId: string | undefined;
+    for (;;) {
+      const { envelopes, hasMore } = await api.fetchMailboxPage();
+      const firstId = envelopes[0]?.serverMsgId;
+      if (firstId === undefined) break;
+      // A server that ignores acknowledgements would otherwise keep this loop running.
+      if (firstId === previousFirstId) throw new ClientError('invalid_response');
+      previousFirstId = firstId;
+      await this.processBatch(envelopes, 'mailbox');
+      if (!hasMore) break;
+    }
+    if (unblockIds.length > 0) {
+      await database.runTransaction((transaction) => deleteBlocks(transaction, unblockIds));
+    }
+  }
+
+  /** Commits, then acknowledges. Returns whether every entry was processed. */
+  private async processBatch(entries: MailboxEntry[], source: EntrySource): Promise<boolean> {
+    const { api, database, events } = this.context;
+    const { processedEntries, receivers } = await database.runTransaction((transaction) =>
+      processEntries(this.context, transaction, entries, source),
+    );
+    for (const { contact, needsAnnouncement } of receivers) {
+      if (needsAnnouncement) events.emit('incomingMessage', { contactId: contact.id });
+    }
+    try {
+      const serverMsgIds = processedEntries.map(({ serverMsgId }) => serverMsgId);
+      if (serverMsgIds.length > 0) await api.acknowledgeEnvelopes({ serverMsgIds });
+    } finally {
+      // After the acknowledgement, because a server drops a resend while it stores the original.
+      for (const { contact } of receivers) {
+        if (canSendTo(contact)) this.outbox.startSending(contact.id);
+      }
+    }
+    return processedEntries.length === entries.length;
+  }
+}

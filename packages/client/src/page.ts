@@ -1,0 +1,18 @@
+/** One page of a list. Pass `nextCursor` back to read the following page. */
+export interface Page<Item> {
+  readonly items: Item[];
+  readonly nextCursor: number | null;
+}
+
+/** Lists are ordered by a descending integer, so the first page starts above every value. */
+export const FIRST_CURSOR = Number.MAX_SAFE_INTEGER;
+
+export const PAGE_SIZE = 50;
+
+/** Builds a page from the result of a query with `LIMIT PAGE_SIZE`. */
+export function buildPage<Row extends { cursor: number }, Item>(
+  rows: Row[],
+  convertRow: (row: Row) => Item,
+): Page<Item> {
+  return { items: rows.map(convertRow), nextCursor: rows[PAGE_SIZE - 1]?.cursor ?? null };
+}

@@ -1,0 +1,43 @@
+const COMBINING_ACCENT = /[\u0300-\u036f]/g;
+const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/gu;
+const TYPOGRAPHIC_APOSTROPHE = /[\u2018\u2019]/g;
+const TYPOGRAPHIC_QUOTE = /[\u201c\u201d]/g;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+/** Punctuation, symbols, and the letters of scripts that put no space between words. */
+const SINGLE_CHARACTER_TOKEN =
+  /[\p{P}\p{S}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]/gu;
+const SEPARATOR = /[\s\p{Cc}]+/u;
+
+/** Removes the differences that a search ignores: case, accents and compatibility forms. */
+export function foldText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENT, '')
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(TYPOGRAPHIC_APOSTROPHE, "'")
+    .replace(TYPOGRAPHIC_QUOTE, '"')
+    .normalize('NFC');
+}
+
+function separateTokens(foldedText: string): string {
+  return foldedText.replace(SINGLE_CHARACTER_TOKEN, ' $& ');
+}
+
+/** The text that the search index stores for a message: its tokens, with spaces between. */
+export function buildSearchTokens(body: string): string {
+  return separateTokens(foldText(body));
+}
+
+/**
+ * An FTS5 query for messages that contain the start of every word in `text`. Each word is a
+ * quoted phrase, so nothing in it acts as syntax. Returns null if there is no word.
+ */
+export function buildMatchQuery(text: string): string | null {
+  const phrases = foldText(text)
+    .split(SEPARATOR)
+    .filter((word) => word !== '')
+    .map((word) => `"${separateTokens(word).replace(/"/g, '""')}"*`);
+  return phrases.length > 0 ? phrases.join(' ') : null;
+}

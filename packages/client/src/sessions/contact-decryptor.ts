@@ -1,0 +1,109 @@
+import {
+  createResponderSession,
+  decryptEnvelope,
+  equalBytes,
+  isNextMessage,
+  ProtocolError,
+  type Header,
+  type ParsedCiphertext,
+  type Session,
+} from '@waxwing/protocol';
+import type { Envelope } from '../api/schemas';
+import { setContactFlag } from '../contacts/contact-table';
+import type { ClientContext } from '../context';
+import {
+  deleteOneTimePrekey,
+  findOneTimePrivateKey,
+  findSignedPrekey,
+} from '../prekeys/prekey-table';
+import type { Transaction } from '../storage/database';
+import { addSession, findSession, saveSession } from './session-store';
+
+/**
+ * Decrypts one contact's envelopes inside one transaction. It holds the current session in memory,
+ * so call `saveCurrentSession` before the commit.
+ */
+export class ContactDecryptor {
+  private unsavedSession: Session | null = null;
+
+  constructor(
+    private readonly context: ClientContext,
+    private readonly transaction: Transaction,
+    private readonly contactId: number,
+  ) {}
+
+  /** Whether the sender wrote no envelope between the last one decrypted and this one. */
+  async isNextEnvelope(header: Header): Promise<boolean> {
+    const session = await this.findExistingSession(header);
+    if (session !== null) return isNextMessage(session.ratchet, header.ratchet);
+    return header.prekey !== null && header.ratchet.messageNumber === 0;
+  }
+
+  /** Returns the content, or null if the envelope cannot be decrypted, which changes no key. */
+  async decryptContent(
+    envelope: Envelope,
+    ciphertext: ParsedCiphertext,
+  ): Promise<Uint8Array | null> {
+    const { platform, identity } = this.context;
+    const { header } = ciphertext;
+    try {
+      const existingSession = await this.findExistingSession(header);
+      const session = existingSession ?? (await this.createSession(envelope.sender, header));
+      if (session === null) return null;
+      const metadata = { ...envelope, recipient: identity.address };
+      const result = decryptEnvelope(platform.crypto, session, metadata, ciphertext);
+
+      if (session !== this.unsavedSession) await this.saveCurrentSession();
+      if (existingSession === null) await this.storeNewSession(result.session, header);
+      this.unsavedSession = result.session;
+      return result.content;
+    } catch (error) {
+      if (error instanceof ProtocolError) return null;
+      throw error;
+    }
+  }
+
+  async saveCurrentSession(): Promise<void> {
+    if (this.unsavedSession === null) return;
+    await saveSession(this.transaction, this.contactId, this.unsavedSession);
+    this.unsavedSession = null;
+  }
+
+  private async findExistingSession({ sessionId }: Header): Promise<Session | null> {
+    if (this.unsavedSession !== null && equalBytes(this.unsavedSession.id, sessionId)) {
+      return this.unsavedSession;
+    }
+    return findSession(this.transaction, this.contactId, sessionId);
+  }
+
+  /** Returns null unless `header` is a prekey header whose prekeys are still stored. */
+  private async createSession(sender: string, header: Header): Promise<Session | null> {
+    const { prekey } = header;
+    if (prekey === null) return null;
+    let oneTimePrivateKey: Uint8Array | null = null;
+    if (prekey.oneTimePrekeyId !== null) {
+      oneTimePrivateKey = await findOneTimePrivateKey(this.transaction, prekey.oneTimePrekeyId);
+      if (oneTimePrivateKey === null) {
+        await setContactFlag(this.transaction, this.contactId, 'has_used_unknown_prekey', true);
+        return null;
+      }
+    }
+    const signedPrekey = await findSignedPrekey(this.transaction, prekey.signedPrekeyId);
+    if (signedPrekey === null) return null;
+    const { platform, identity } = this.context;
+    const prekeys = { signedPrekey, oneTimePrivateKey };
+    return createResponderSession(
+      platform.crypto,
+      identity,
+      sender,
+      { ...header, prekey },
+      prekeys,
+    );
+  }
+
+  private async storeNewSession(session: Session, { prekey }: Header): Promise<void> {
+    await addSession(this.transaction, this.contactId, session);
+    const oneTimePrekeyId = prekey?.oneTimePrekeyId ?? null;
+    if (oneTimePrekeyId !== null) await deleteOneTimePrekey(this.transaction, oneTimePrekeyId);
+  }
+}
