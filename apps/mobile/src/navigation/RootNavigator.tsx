@@ -1,0 +1,70 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { AdminScreen } from '../screens/admin/AdminScreen';
+import { ReportsScreen } from '../screens/admin/ReportsScreen';
+import { BlockedScreen } from '../screens/blocked/BlockedScreen';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { IdentityScreen } from '../screens/identity/IdentityScreen';
+import { KeyMismatchScreen } from '../screens/new-chat/KeyMismatchScreen';
+import { NewChatScreen } from '../screens/new-chat/NewChatScreen';
+import { ConnectScreen } from '../screens/onboarding/ConnectScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { getActiveAccount } from '../store/accounts-store';
+import { ClientContext } from '../store/useClient';
+import { useServices } from '../store/useServices';
+import { useTheme } from '../theme';
+import type { RouteParameters } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+/** The screens of the active account. Each account has its own stack, so nothing carries over. */
+export function RootNavigator(): ReactElement | null {
+  const { accounts, platform } = useServices();
+  const phase = useStore(accounts.state, (state) => state.phase);
+  const account = useStore(accounts.state, getActiveAccount);
+  const { isDark, colors } = useTheme();
+  if (phase === 'loading') return null;
+
+  const client = account?.status === 'ready' ? account.client : null;
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <ClientContext key={client?.id} value={client}>
+      <NavigationContainer
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+        documentTitle={{ enabled: false }}
+        onReady={() => void platform.lifecycle.hideSplashScreen()}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {client !== null && (
+            <Stack.Group>
+              <Stack.Screen name="Chats" component={ChatsScreen} />
+              <Stack.Screen name="NewChat" component={NewChatScreen} />
+              <Stack.Screen name="KeyMismatch" component={KeyMismatchScreen} />
+              <Stack.Screen name="Conversation" component={ConversationScreen} />
+              <Stack.Screen name="Requests" component={RequestsScreen} />
+              <Stack.Screen name="Blocked" component={BlockedScreen} />
+              <Stack.Screen name="Profile" component={ProfileScreen} />
+              <Stack.Screen name="Report" component={ReportScreen} />
+              <Stack.Screen name="Identity" component={IdentityScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Admin" component={AdminScreen} />
+              <Stack.Screen name="Reports" component={ReportsScreen} />
+            </Stack.Group>
+          )}
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Connect" component={ConnectScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ClientContext>
+  );
+}

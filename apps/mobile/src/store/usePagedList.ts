@@ -1,0 +1,37 @@
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+export interface PagedList<Item> {
+  /** Undefined until the first page has been read. */
+  readonly items: Item[] | undefined;
+  readonly error: Error | null;
+  readonly isLoadingMore: boolean;
+  /** Reads the next page, if there is one. Give it to a list's `onEndReached`. */
+  readonly loadMore: () => void;
+  readonly reload: () => void;
+}
+
+/** A list that is read a page at a time. `readPage` gets no cursor for the first page. */
+export function usePagedList<Item, Cursor>(
+  queryKey: QueryKey,
+  readPage: (cursor?: Cursor) => Promise<{ items: Item[]; nextCursor: Cursor | null }>,
+): PagedList<Item> {
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery(
+    {
+      queryKey,
+      queryFn: ({ pageParam }) => readPage(pageParam as Cursor | undefined),
+      initialPageParam: undefined as Cursor | undefined,
+      getNextPageParam: (page) => page.nextCursor,
+    },
+  );
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  return {
+    items,
+    error,
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+    reload: () => void refetch(),
+  };
+}
