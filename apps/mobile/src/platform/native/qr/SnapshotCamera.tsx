@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { StyleSheet } from 'react-native';
 import { Camera, type CameraRef } from 'react-native-vision-camera';
 import type { QrCameraProps } from '../../interfaces';
-import { decodeQrFrame, type Frame } from './decode-frame';
+import { decodeQrFrame, type Frame } from './decode-qr-frame';
 
 /** Decoding this many pixels blocks JavaScript for about 60 ms in an interpreter. */
 const FRAME_PIXEL_COUNT = 360 * 800;
