@@ -18,7 +18,7 @@ export const workletsPlugin: Plugin = {
         filename,
         configFile: false,
         retainLines: true,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [[require.resolve('react-native-worklets/plugin'), { omitNativeOnlyData: true }]],
       });
       return { code: result?.code ?? code, map: null };

@@ -30,7 +30,7 @@ export function ContactName({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%', gap: 6 },
   centered: { justifyContent: 'center' },
   name: { flexShrink: 1 },
 });

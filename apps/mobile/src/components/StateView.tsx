@@ -91,7 +91,7 @@ export function LoadingView({ message }: Pick<StateViewProps, 'message'>): React
 }
 
 const useStyles = createUseStyles((colors) => ({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xl },
   illustration: { alignItems: 'center', marginBottom: spacing.sm },
   tile: {
     width: 72,
@@ -103,5 +103,5 @@ const useStyles = createUseStyles((colors) => ({
   neutral: { backgroundColor: colors.surface },
   warning: { backgroundColor: colors.warningBackground },
   danger: { backgroundColor: colors.dangerBackground },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  actions: { gap: spacing.sm, marginTop: spacing.sm, marginHorizontal: spacing.lg },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createUseStyles, spacing } from '../theme';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ interface TabsProps<Key extends string> {
   readonly onSelect: (key: Key) => void;
 }
 
-/** A tab bar that scrolls sideways when its labels do not fit. */
+/** A tab bar that wraps when its labels do not fit, so that no tab is hidden. */
 export function Tabs<Key extends string>({
   tabs,
   selectedKey,
@@ -19,45 +19,43 @@ export function Tabs<Key extends string>({
 }: TabsProps<Key>): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {tabs.map(({ key, label }) => {
-          const isSelected = key === selectedKey;
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onSelect(key)}
-              style={styles.tab}
-            >
-              <View style={styles.label}>
-                <Text
-                  variant="preview"
-                  font={isSelected ? 'semibold' : 'medium'}
-                  color={isSelected ? 'textPrimary' : 'textSecondary'}
-                >
-                  {label}
-                </Text>
-                {isSelected && <View style={styles.underline} />}
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+    <View role="tablist" style={styles.bar}>
+      {tabs.map(({ key, label }) => {
+        const isSelected = key === selectedKey;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(key)}
+            style={styles.tab}
+          >
+            <View style={styles.label}>
+              <Text
+                variant="preview"
+                font={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+              >
+                {label}
+              </Text>
+              {isSelected && <View style={styles.underline} />}
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createUseStyles((colors) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   label: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   underline: {
     position: 'absolute',
