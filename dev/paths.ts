@@ -4,3 +4,5 @@ import { fileURLToPath } from 'node:url';
 export function resolveProjectPath(relativePath: string): string {
   return fileURLToPath(new URL(`../${relativePath}`, import.meta.url));
 }
+
+export const PREVIEW_CONFIG_FILE = resolveProjectPath('dev/preview/vite.config.ts');

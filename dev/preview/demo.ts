@@ -8,7 +8,7 @@ const IMPORTED_IMAGE_KEY = 'demo-image-id';
  * Resolves to false if there is no such demo.
  */
 export async function loadDemo(platform: PreviewPlatform, name: string): Promise<boolean> {
-  const response = await fetch(`/demo/${encodeURIComponent(name.toLowerCase())}.json`, {
+  const response = await fetch(`/demo/${encodeURIComponent(name)}.json`, {
     headers: { Accept: 'application/json' },
   });
   if (!response.ok) return false;

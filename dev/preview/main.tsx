@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../../apps/mobile/src/App';
 import { createServices } from '../../apps/mobile/src/services';
+import { loadDemo } from './demo';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewPlatform } from './platform';
 import { ignoreBackListeners, simulateFontScale, simulateInsets } from './simulate-device';
@@ -13,7 +14,8 @@ import { ignoreBackListeners, simulateFontScale, simulateInsets } from './simula
 const MAX_PHONE_WIDTH = 700;
 
 const parameters = new URLSearchParams(location.search);
-const profile = parameters.get('profile') ?? parameters.get('demo') ?? 'default';
+const demo = parameters.get('demo')?.toLowerCase();
+const profile = parameters.get('profile') ?? demo ?? 'default';
 
 async function startPhone(): Promise<ReactElement> {
   const platform = await createPreviewPlatform(profile);
@@ -22,6 +24,13 @@ async function startPhone(): Promise<ReactElement> {
       <p role="alert" className="notice">
         The phone “{profile}” is open in another tab. Close that tab and reload, or add{' '}
         <code>?profile=NAME</code> to the address for a second phone.
+      </p>
+    );
+  }
+  if (demo && !(await loadDemo(platform, demo))) {
+    return (
+      <p role="alert" className="notice">
+        There is no demo account “{demo}”. <code>npm run dev</code> lists them.
       </p>
     );
   }

@@ -62,4 +62,8 @@ export function createBase64Schema(length: number) {
   return z.base64().refine((value) => countBase64Bytes(value) === length);
 }
 
+export function hasUniqueIds(items: { id: unknown }[]) {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
 export const addressSchema = z.string().regex(/^[a-z2-7]{26}@[a-z0-9.-]+(:\d+)?$/);

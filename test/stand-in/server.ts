@@ -168,6 +168,7 @@ export class StandInServer {
 
   deleteAccount(address: string) {
     Reflect.deleteProperty(this.state.accounts, address);
+    this.sockets.sendEvent(address, { type: 'account-changed' });
     this.sockets.closeSockets(address);
   }
 

@@ -48,9 +48,11 @@ export class SocketHub {
   private authenticateSocket(socket: FakeSocket, frame: SocketFrame) {
     try {
       if (frame.type !== 'authenticate') {
-        throw new Problem('invalid_request');
+        throw new Problem('invalid_signature');
       }
       const address = this.server.authenticator.authenticate(frame, SIGNED_CONTENT, 'account');
+      // An account has one live socket: a new one replaces the previous.
+      this.closeSockets(address);
       this.addressesBySocket.set(socket, address);
       socket.emitFrame({ type: 'ready' });
     } catch (error) {

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Clock, HttpRequest, HttpTransport, SocketTransport } from '@waxwing/client';
+import type { HttpRequest } from '@waxwing/client';
 import {
   buildServerUrl,
   buildSignatureHeaders,
@@ -11,14 +11,9 @@ import {
   signRequest,
 } from '@waxwing/protocol';
 
+import type { Transports } from '../../dev/node/headless-phone';
 import { crypto } from '../../dev/node/platform';
 import type { EnvelopeKind, SocketFrame } from '../stand-in';
-
-export interface Transports {
-  http: HttpTransport;
-  sockets: SocketTransport;
-  clock: Clock;
-}
 
 export interface CallOptions {
   body?: unknown;

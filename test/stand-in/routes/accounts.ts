@@ -31,7 +31,8 @@ function describeAccount(server: StandInServer, account: Account) {
     signedPrekeyId: account.signedPrekey.id,
     oneTimePrekeyCount: account.oneTimePrekeys.length,
     highestOneTimePrekeyId: account.highestOneTimePrekeyId,
-    openReportCount: account.role === 'member' ? undefined : openReports.length,
+    openReportCount:
+      account.role === 'member' || account.suspended ? undefined : openReports.length,
   };
 }
 
@@ -51,11 +52,11 @@ function admitAccount(server: StandInServer, inviteCode: string): Role {
   if (!invite || invite.revoked) {
     throw new Problem('invite_invalid');
   }
-  if (invite.expiresAt !== null && invite.expiresAt <= server.clock.getTime()) {
-    throw new Problem('invite_expired');
-  }
   if (invite.uses >= invite.maxUses) {
     throw new Problem('invite_exhausted');
+  }
+  if (invite.expiresAt !== null && invite.expiresAt <= server.clock.getTime()) {
+    throw new Problem('invite_expired');
   }
   invite.uses += 1;
   return invite.role;

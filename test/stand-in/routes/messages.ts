@@ -2,7 +2,7 @@ import { getHost } from '@waxwing/protocol';
 import { z } from 'zod';
 
 import { Problem } from '../problems';
-import { addressSchema, countBase64Bytes, parseBody, type Route } from '../route';
+import { addressSchema, countBase64Bytes, hasUniqueIds, parseBody, type Route } from '../route';
 import type { MailboxQuota, StandInServer } from '../server';
 import type { StoredEnvelope } from '../state';
 
@@ -16,7 +16,7 @@ const envelopeSchema = z.object({
 });
 const submissionSchema = z.object({
   recipient: addressSchema,
-  envelopes: z.array(envelopeSchema).min(1).max(20),
+  envelopes: z.array(envelopeSchema).min(1).max(20).refine(hasUniqueIds),
 });
 const acknowledgementSchema = z.object({ serverMsgIds: z.array(z.string()).max(1000) });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { HOUR } from '../../support/fake-clock';
 import { Problem } from '../problems';
-import { createBase64Schema, parseBody, type Route } from '../route';
+import { createBase64Schema, hasUniqueIds, parseBody, type Route } from '../route';
 import type { StandInServer } from '../server';
 import { checkSignedPrekey } from '../signatures';
 import type { Account, Prekey } from '../state';
@@ -12,7 +12,10 @@ const LOW_ONE_TIME_PREKEY_COUNT = 20;
 
 const prekeySchema = z.object({ id: z.uint32().min(1), publicKey: createBase64Schema(32) });
 export const signedPrekeySchema = prekeySchema.extend({ signature: createBase64Schema(64) });
-export const oneTimePrekeysSchema = z.array(prekeySchema).max(MAX_ONE_TIME_PREKEY_COUNT);
+export const oneTimePrekeysSchema = z
+  .array(prekeySchema)
+  .max(MAX_ONE_TIME_PREKEY_COUNT)
+  .refine(hasUniqueIds);
 
 const uploadSchema = z.object({
   oneTimePrekeys: oneTimePrekeysSchema.nullish(),
@@ -83,7 +86,13 @@ export const prekeyRoutes: Route[] = [
     path: '/resolve/{alias}',
     access: 'federated',
     handle({ server, parameters }) {
-      const alias = parseBody(z.string().regex(/^[a-z2-7]{5}$/), parameters.alias);
+      const alias = parseBody(
+        z
+          .string()
+          .toLowerCase()
+          .regex(/^[a-z2-7]{5}$/),
+        parameters.alias,
+      );
       const [account, otherAccount] = Object.values(server.state.accounts).filter(
         ({ address, suspended }) => address.startsWith(alias) && !suspended,
       );

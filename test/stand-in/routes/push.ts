@@ -35,7 +35,7 @@ export const pushRoutes: Route[] = [
         throw new Problem('not_found');
       }
       server.push.sendPush(caller);
-      return { result: 'delivered' };
+      return { result: 'accepted', statusCode: 201 };
     },
   },
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { Problem } from '../problems';
 import { addressSchema, parseBody, type Route } from '../route';
 
 const MAX_NOTE_LENGTH = 500;
@@ -20,14 +21,18 @@ export const reportRoutes: Route[] = [
     access: 'federated',
     handle({ server, caller, body }) {
       const { reportedAddress, reason, note = null } = parseBody(reportSchema, body);
+      if (reportedAddress === caller) {
+        throw new Problem('invalid_request');
+      }
       server.getActiveAccount(reportedAddress);
-      const isRepeat = server.state.reports.some(
+      const openReport = server.state.reports.find(
         (report) =>
           report.status === 'open' &&
           report.reporterAddress === caller &&
           report.reportedAddress === reportedAddress,
       );
-      if (isRepeat) {
+      if (openReport) {
+        Object.assign(openReport, { reason, note: note ?? openReport.note });
         return;
       }
       server.state.reports.push({
