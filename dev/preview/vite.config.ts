@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { workletsPlugin } from './worklets-plugin';
+import { workletsPlugin } from './worklets-plugin.ts';
 
 const require = createRequire(import.meta.url);
 

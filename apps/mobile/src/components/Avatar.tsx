@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { radius } from '../theme';
-import { CELL_SIZE, createAvatarPattern } from './avatarPattern';
+import { CELL_SIZE, createAvatarPattern } from './avatar-pattern';
 
 const MARGIN = 12;
 const CANVAS_SIZE = 2 * (CELL_SIZE + MARGIN);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderUi } from '../../test/renderUi';
+import { renderUi } from '../../test/render-ui';
 import { Badge, Button, ContactName, showToast, SwitchRow, TextField } from '.';
 
 describe('Button', () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { renderUi } from '../../test/renderUi';
+import { renderUi } from '../../test/render-ui';
 import { Button, ConfirmDialog, Sheet, SheetAction } from '.';
 
 function DeleteFlow({ onDelete = () => {}, onPin = () => {} }) {

@@ -1,5 +1,5 @@
 export { palettes, type ColorName } from './colors';
-export { createUseStyles } from './createUseStyles';
+export { createUseStyles } from './create-use-styles';
 export { radius, sizes, spacing } from './metrics';
 export { BrandScope, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export {

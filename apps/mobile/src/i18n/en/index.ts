@@ -6,7 +6,7 @@ import { common } from './common';
 import { conversation } from './conversation';
 import { errors } from './errors';
 import { identity } from './identity';
-import { newChat } from './newChat';
+import { newChat } from './new-chat';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { profile } from './profile';

@@ -1,4 +1,4 @@
-import { createAvatarPattern } from './avatarPattern';
+import { createAvatarPattern } from './avatar-pattern';
 
 const ACCOUNT_IDS = Array.from(
   { length: 200 },
