@@ -1,7 +1,7 @@
 from contextlib import suppress
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from waxwing_server.hosts import (
@@ -88,7 +88,6 @@ def test_normalization_refuses_text_without_a_host(text):
         normalize_host(text)
 
 
-@settings(derandomize=True, deadline=None, database=None)
 @given(st.text() | st.text("aZ09.-:/@*ü "))
 def test_normalization_returns_a_valid_fixed_point_or_refuses(text):
     with suppress(InvalidHostError):

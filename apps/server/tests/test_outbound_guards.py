@@ -13,6 +13,7 @@ from waxwing_server.outbound import (
     PrivateAddressError,
     ResponseTooLargeError,
     UnreachableError,
+    resolve_hostname,
 )
 
 PUBLIC_ADDRESS = "1.2.3.4"
@@ -27,7 +28,7 @@ def requests():
 @pytest.fixture
 def create_client(requests):
     def create(*addresses, respond=lambda _: httpx.Response(200), **options):
-        async def resolve_hostname(_):
+        async def resolve_to_addresses(_):
             return [ip_address(address) for address in addresses]
 
         def handle_request(request):
@@ -37,7 +38,7 @@ def create_client(requests):
         defaults = {
             "allowed_private_networks": [],
             "allow_insecure_loopback": False,
-            "resolver": resolve_hostname,
+            "resolver": resolve_to_addresses,
         }
         return OutboundClient(transport=httpx.MockTransport(handle_request), **defaults | options)
 
@@ -187,3 +188,7 @@ async def test_unknown_name_is_unreachable(create_client):
 
     with pytest.raises(UnreachableError):
         await create_client(resolver=fail_resolution).send_request("GET", URL)
+
+
+async def test_system_resolver_expands_a_numeric_name_for_the_address_check():
+    assert await resolve_hostname("127.1") == [ip_address("127.0.0.1")]

@@ -3,16 +3,13 @@
 import asyncio
 import ssl
 from contextlib import aclosing
-from ipaddress import ip_address, ip_network
+from ipaddress import ip_network
 
 import pytest
 
-from tests.certificates import create_certificate
+from tests.support.certificates import create_certificate
+from tests.support.servers import resolve_to_loopback
 from waxwing_server.outbound import OutboundClient, UnreachableError
-
-
-async def resolve_to_loopback(_):
-    return [ip_address("127.0.0.1")]
 
 
 async def answer_request(reader, writer):

@@ -27,7 +27,7 @@ class InvalidHostError(ValueError):
 
 
 def is_valid_host(host: str) -> bool:
-    """Return whether `host` is in wire form, which has exactly one spelling per server."""
+    """Returns whether `host` is in wire form, which has exactly one spelling per server."""
     match = _HOST_PATTERN.fullmatch(host)
     if match is None:
         return False
@@ -42,7 +42,7 @@ def is_valid_host(host: str) -> bool:
 
 
 def normalize_host(text: str) -> str:
-    """Return the wire form of a pasted host, URL, link, user address or `*.` pattern."""
+    """Returns the wire form of a pasted host, URL, link, user address or `*.` pattern."""
     authority = re.split(r"[/\\?#]", _SCHEME_PATTERN.sub("", text.strip()), maxsplit=1)[0]
     hostname, separator, port = authority.rpartition("@")[2].partition(":")
     hostname = hostname.removeprefix("*").strip(".")
@@ -57,7 +57,7 @@ def normalize_host(text: str) -> str:
 
 
 def is_loopback_host(host: str) -> bool:
-    """Return whether `host`, with or without a port, names this machine (RFC 6761)."""
+    """Returns whether `host`, with or without a port, names this machine (RFC 6761)."""
     hostname = host.partition(":")[0]
     if hostname == "localhost" or hostname.endswith(".localhost"):
         return True
@@ -68,23 +68,23 @@ def is_loopback_host(host: str) -> bool:
 
 
 def get_base_url(host: str, *, allow_insecure_loopback: bool) -> str:
-    """Return the URL of the server at `host`, without a trailing slash."""
+    """Returns the URL of the server at `host`, without a trailing slash."""
     scheme = "http" if allow_insecure_loopback and is_loopback_host(host) else "https"
     return f"{scheme}://{host}"
 
 
 def matches_allowlist(host: str, entries: Iterable[str]) -> bool:
-    """Return whether an entry names exactly the domain of `host`."""
+    """Returns whether an entry names exactly the domain of `host`."""
     return not _list_matching_entries(host, include_parent_domains=False).isdisjoint(entries)
 
 
 def matches_blocklist(host: str, entries: Iterable[str]) -> bool:
-    """Return whether an entry names the domain of `host` or one of its parent domains."""
+    """Returns whether an entry names the domain of `host` or one of its parent domains."""
     return not _list_matching_entries(host, include_parent_domains=True).isdisjoint(entries)
 
 
 def _list_matching_entries(host: str, *, include_parent_domains: bool) -> set[str]:
-    """Return every entry that would match `host`. An entry without a port matches any port."""
+    """Returns every entry that would match `host`. An entry without a port matches any port."""
     hostname, separator, port = host.partition(":")
     domains = {hostname}
     if include_parent_domains:

@@ -7,8 +7,11 @@ against server-side request forgery and against slow or endless responses.
 import asyncio
 import socket
 from collections.abc import Awaitable, Callable, Mapping, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, suppress
 from dataclasses import dataclass
+from functools import partial
+from http import HTTPStatus
 from ipaddress import IPv4Address, IPv4Network, IPv6Address, IPv6Network, ip_address, ip_network
 from typing import cast
 
@@ -25,6 +28,8 @@ TIMEOUT_SECONDS = 5.0
 CONNECT_TIMEOUT_SECONDS = 3.0
 MAX_RESPONSE_BYTES = 64 * 1024
 
+# uvloop resolves on two threads, which callers with slow name servers could occupy.
+_RESOLVER_EXECUTOR = ThreadPoolExecutor(max_workers=64, thread_name_prefix="resolver")
 _GLOBAL_UNICAST_NETWORK = IPv6Network("2000::/3")
 _NAT64_NETWORK = IPv6Network("64:ff9b::/96")
 # Special-purpose ranges that `is_global` accepts in some supported Python versions.
@@ -70,15 +75,22 @@ class OutboundResponse:
     headers: httpx.Headers
     body: bytes
 
+    @property
+    def is_temporary_failure(self) -> bool:
+        return self.status_code == HTTPStatus.TOO_MANY_REQUESTS or httpx.codes.is_server_error(
+            self.status_code
+        )
+
 
 async def resolve_hostname(hostname: str) -> list[IpAddress]:
-    """Resolve `hostname` with the system resolver."""
-    records = await asyncio.get_running_loop().getaddrinfo(hostname, None, type=socket.SOCK_STREAM)
+    """Resolves `hostname` with the system resolver."""
+    look_up = partial(socket.getaddrinfo, hostname, None, type=socket.SOCK_STREAM)
+    records = await asyncio.get_running_loop().run_in_executor(_RESOLVER_EXECUTOR, look_up)
     return [ip_address(socket_address[0]) for *_, socket_address in records]
 
 
 def is_public_address(address: IpAddress) -> bool:
-    """Return whether `address` is a unicast address on the public internet."""
+    """Returns whether `address` is a unicast address on the public internet."""
     if isinstance(address, IPv6Address):
         if address in _NAT64_NETWORK:
             return is_public_address(IPv4Address(address.packed[-4:]))
@@ -112,11 +124,11 @@ class OutboundClient:
         )
 
     async def aclose(self) -> None:
-        """Close all connections."""
+        """Closes all connections."""
         await self._transport.aclose()
 
     def parse_url(self, url: str) -> httpx.URL:
-        """Parse `url`, and raise `InvalidUrlError` if no request may be sent to it."""
+        """Parses `url`, and raises `InvalidUrlError` if no request may be sent to it."""
         try:
             parsed_url = httpx.URL(url)
             hostname = parsed_url.host
@@ -136,7 +148,7 @@ class OutboundClient:
         headers: Mapping[str, str] | None = None,
         content: bytes | None = None,
     ) -> OutboundResponse:
-        """Send one request and read its response, or raise an `OutboundError`."""
+        """Sends one request and reads its response, or raises an `OutboundError`."""
         request = httpx.Request(method, self.parse_url(url), headers=headers, content=content)
         try:
             async with asyncio.timeout(self._timeout_seconds):
@@ -168,7 +180,7 @@ class OutboundClient:
     async def _send_to_address(
         self, request: httpx.Request, address: IpAddress
     ) -> OutboundResponse:
-        """Connect to `address` itself, so that a second DNS answer cannot redirect the request."""
+        """Connects to `address` itself, so that a second DNS answer cannot redirect the request."""
         pinned_request = httpx.Request(
             request.method,
             request.url.copy_with(host=str(address)),

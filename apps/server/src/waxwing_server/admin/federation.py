@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterable
 from http import HTTPStatus
 
-import httpx
 from pydantic import ValidationError
 
 from waxwing_server.addresses import ACCOUNT_ID_LENGTH
@@ -67,8 +66,7 @@ async def _ask_other_server(context: ServerContext, host: str) -> FederationTest
     settings = context.settings
     base_url = get_base_url(host, allow_insecure_loopback=settings.allow_insecure_loopback)
     info_response = await context.outbound.send_request("GET", f"{base_url}/server-info")
-    status_code = info_response.status_code
-    if status_code == HTTPStatus.TOO_MANY_REQUESTS or httpx.codes.is_server_error(status_code):
+    if info_response.is_temporary_failure:
         return FederationTestResult.UNREACHABLE
     if not _is_server_info(info_response, host):
         return FederationTestResult.NOT_WAXWING

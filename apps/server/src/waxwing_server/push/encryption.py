@@ -17,17 +17,17 @@ _LAST_RECORD_DELIMITER = b"\x02"
 
 
 def generate_private_key() -> ec.EllipticCurvePrivateKey:
-    """Generate a P-256 key."""
+    """Generates a P-256 key."""
     return ec.generate_private_key(ec.SECP256R1())
 
 
 def encode_public_key(public_key: ec.EllipticCurvePublicKey) -> bytes:
-    """Return the uncompressed point of `public_key`."""
+    """Returns the uncompressed point of `public_key`."""
     return public_key.public_bytes(Encoding.X962, PublicFormat.UncompressedPoint)
 
 
 def decode_public_key(point: bytes) -> ec.EllipticCurvePublicKey:
-    """Decode a P-256 point, and raise `ValueError` if it is not on the curve."""
+    """Decodes a P-256 point, and raises `ValueError` if it is not on the curve."""
     return ec.EllipticCurvePublicKey.from_encoded_point(ec.SECP256R1(), point)
 
 
@@ -39,7 +39,7 @@ def encrypt_payload(
     sender_key: ec.EllipticCurvePrivateKey,
     salt: bytes,
 ) -> bytes:
-    """Return the request body of a push. `sender_key` and `salt` must be new for each call."""
+    """Returns the request body of a push. `sender_key` and `salt` must be new for each call."""
     sender_public_key = encode_public_key(sender_key.public_key())
     ecdh_secret = sender_key.exchange(ec.ECDH(), decode_public_key(receiver_public_key))
     key_info = b"WebPush: info\0" + receiver_public_key + sender_public_key

@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import text
-from sqlmodel import col, func, update
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.database import Database
@@ -78,12 +78,19 @@ async def queue_mailbox_wakes(database: Database, scan_start: datetime | None) -
 async def queue_wakes(session: AsyncSession, account_ids: Sequence[str]) -> None:
     """Queues a wake for each of `account_ids` that has a subscription, when `session` commits."""
     earliest_time = col(PushSubscription.last_attempt_at) + MIN_WAKE_INTERVAL
-    await session.exec(
-        update(PushSubscription)
+    # Locking in a fixed order keeps concurrent calls from deadlocking.
+    idle_account_ids = (
+        select(PushSubscription.account_id)
         .where(
             col(PushSubscription.account_id).in_(account_ids),
             col(PushSubscription.wake_due_at).is_(None),
         )
+        .order_by(PushSubscription.account_id)
+        .with_for_update(key_share=True)
+    )
+    await session.exec(
+        update(PushSubscription)
+        .where(col(PushSubscription.account_id).in_(idle_account_ids))
         .values(wake_due_at=func.greatest(func.now(), earliest_time))
     )
 

@@ -70,18 +70,18 @@ class PushSender:
         except OutboundError:
             return PushOutcome(result=PushResult.UNREACHABLE)
         return PushOutcome(
-            result=_classify_status(response.status_code),
+            result=_classify_response(response),
             status_code=response.status_code,
             retry_after=_read_retry_after(response),
         )
 
 
-def _classify_status(status_code: int) -> PushResult:
-    if httpx.codes.is_success(status_code):
+def _classify_response(response: OutboundResponse) -> PushResult:
+    if httpx.codes.is_success(response.status_code):
         return PushResult.ACCEPTED
-    if status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.GONE):
+    if response.status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.GONE):
         return PushResult.GONE
-    if status_code == HTTPStatus.TOO_MANY_REQUESTS or httpx.codes.is_server_error(status_code):
+    if response.is_temporary_failure:
         return PushResult.UNAVAILABLE
     return PushResult.REJECTED
 

@@ -25,20 +25,20 @@ class VapidKey:
 
     @classmethod
     def generate(cls) -> Self:
-        """Generate a new key."""
+        """Generates a new key."""
         return cls(generate_private_key())
 
     @classmethod
     def from_bytes(cls, private_value: bytes) -> Self:
-        """Load a key from the output of `to_bytes`."""
+        """Loads a key from the output of `to_bytes`."""
         return cls(ec.derive_private_key(int.from_bytes(private_value), ec.SECP256R1()))
 
     def to_bytes(self) -> bytes:
-        """Return the private scalar."""
+        """Returns the private scalar."""
         return self._private_key.private_numbers().private_value.to_bytes(_PRIVATE_KEY_LENGTH)
 
     def create_authorization(self, endpoint: httpx.URL, *, subject: str) -> str:
-        """Return the `Authorization` header for `endpoint`. `subject` is the server's URL."""
+        """Returns the `Authorization` header for `endpoint`. `subject` is the server's URL."""
         claims = {
             "aud": f"{endpoint.scheme}://{endpoint.netloc.decode('ascii')}",
             "exp": datetime.now(UTC) + TOKEN_LIFETIME,

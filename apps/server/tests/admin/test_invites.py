@@ -1,0 +1,99 @@
+from datetime import datetime, timedelta
+
+import pytest
+
+from tests.admin.paging import fetch_all_pages
+from tests.support.clients import get_error
+from waxwing_server.accounts.models import Role
+from waxwing_server.invites.models import Invite
+
+
+async def post_invite(client, **fields):
+    return await client.post("/admin/invites", {"kind": "server", "maxUses": 1} | fields)
+
+
+async def create_invite(client, **fields):
+    return (await post_invite(client, **fields)).raise_for_status().json()
+
+
+async def list_invites(client):
+    return (await client.get("/admin/invites")).json()["items"]
+
+
+async def register_with_invite(server, invite):
+    return await server.create_client().register(invite_code=invite["code"])
+
+
+async def test_policy_change_applies_to_the_next_registration(server, admin):
+    await admin.put("/admin/policy", {"registrationPolicy": "invite_only"})
+
+    assert (await admin.get("/admin/policy")).json() == {"registrationPolicy": "invite_only"}
+    assert get_error(await server.create_client().register()) == (403, "invite_required")
+
+
+async def test_single_use_invite_is_refused_the_second_time(server, admin):
+    invite = await create_invite(admin)
+
+    (await register_with_invite(server, invite)).raise_for_status()
+
+    assert get_error(await register_with_invite(server, invite)) == (403, "invite_exhausted")
+    assert await list_invites(admin) == [invite | {"uses": 1, "state": "exhausted"}]
+
+
+async def test_invite_always_grants_the_member_role(server, admin):
+    invite = await create_invite(admin, role="admin")
+
+    assert (await register_with_invite(server, invite)).json()["role"] == "member"
+
+
+async def test_revoked_invite_is_refused(server, moderator):
+    invite = await create_invite(moderator)
+
+    response = await moderator.post(f"/admin/invites/{invite['id']}/revoke")
+
+    assert response.json()["state"] == "revoked"
+    assert get_error(await register_with_invite(server, invite)) == (403, "invite_invalid")
+
+
+async def test_expiry_counts_from_creation(admin):
+    invite = await create_invite(admin, expiresInSeconds=3600)
+
+    created_at, expires_at = map(datetime.fromisoformat, (invite["createdAt"], invite["expiresAt"]))
+    assert (invite["state"], expires_at - created_at) == ("active", timedelta(hours=1))
+
+
+async def test_invite_past_its_expiry_is_listed_as_expired(server, admin):
+    await create_invite(admin, expiresInSeconds=3600)
+
+    await server.execute_sql("UPDATE invite SET expires_at = now() - interval '1 minute'")
+
+    assert (await list_invites(admin))[0]["state"] == "expired"
+
+
+async def test_only_a_contact_invite_links_to_its_creator(server, admin):
+    plain, contact = await create_invite(admin), await create_invite(admin, kind="contact")
+
+    prefix = f"waxwing://join/{server.host}?code="
+    assert plain["link"] == f"{prefix}{plain['code']}"
+    assert contact["link"] == f"{prefix}{contact['code']}&contact={admin.address}"
+
+
+async def test_admin_invite_can_be_neither_listed_nor_revoked(server, admin):
+    invite = Invite(code="0123456789AB", role=Role.ADMIN, max_uses=1)
+    await server.add_rows(invite)
+
+    assert await list_invites(admin) == []
+    assert get_error(await admin.post(f"/admin/invites/{invite.id}/revoke")) == (404, "not_found")
+
+
+@pytest.mark.parametrize(
+    "fields", [{"maxUses": 0}, {"maxUses": 2**31}, {"expiresInSeconds": 0}, {"kind": "admin"}]
+)
+async def test_invalid_invite_is_refused(admin, fields):
+    assert get_error(await post_invite(admin, **fields)) == (422, "invalid_request")
+
+
+async def test_invites_are_paged_newest_first(admin):
+    first, second, third = [await create_invite(admin) for _ in range(3)]
+
+    assert await fetch_all_pages(admin, "/admin/invites") == [[third, second], [first]]
