@@ -79,7 +79,7 @@ textarea:focus {
 }
 
 .panel {
-  width: 250px;
+  width: 280px;
   color: #0a2628;
 }
 
