@@ -18,3 +18,6 @@ require('react-native-reanimated').setUpTests();
 // The preset's window is 750 dp wide with a font scale of 2.
 const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window, screen: window });
+
+// TanStack Query defers its renders to a timer, which would fire outside React's `act`.
+require('@tanstack/react-query').notifyManager.setScheduler(queueMicrotask);

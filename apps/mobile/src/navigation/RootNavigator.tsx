@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -21,35 +20,33 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { getActiveAccount } from '../store/accounts-store';
 import { ClientContext } from '../store/useClient';
 import { useServices } from '../store/useServices';
-import { useTheme } from '../theme';
+import { AccountNavigationContainer } from './AccountNavigationContainer';
 import type { RouteParameters } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
 /** The screens of the active account. Each account has its own stack, so nothing carries over. */
 export function RootNavigator(): ReactElement | null {
-  const { accounts, platform } = useServices();
+  const { accounts } = useServices();
   const phase = useStore(accounts.state, (state) => state.phase);
   const account = useStore(accounts.state, getActiveAccount);
-  const { isDark, colors } = useTheme();
   if (phase === 'loading') return null;
 
   const client = account?.status === 'ready' ? account.client : null;
-  const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
     <ClientContext key={client?.id} value={client}>
-      <NavigationContainer
-        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-        documentTitle={{ enabled: false }}
-        onReady={() => void platform.lifecycle.hideSplashScreen()}
-      >
+      <AccountNavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {client !== null && (
             <Stack.Group>
               <Stack.Screen name="Chats" component={ChatsScreen} />
               <Stack.Screen name="NewChat" component={NewChatScreen} />
               <Stack.Screen name="KeyMismatch" component={KeyMismatchScreen} />
-              <Stack.Screen name="Conversation" component={ConversationScreen} />
+              <Stack.Screen
+                name="Conversation"
+                component={ConversationScreen}
+                getId={({ params }) => String(params.contactId)}
+              />
               <Stack.Screen name="Requests" component={RequestsScreen} />
               <Stack.Screen name="Blocked" component={BlockedScreen} />
               <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -64,7 +61,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} />
         </Stack.Navigator>
-      </NavigationContainer>
+      </AccountNavigationContainer>
     </ClientContext>
   );
 }

@@ -29,6 +29,13 @@ export type RouteParameters = {
   Reports: undefined;
 };
 
+/** A route's name with its parameters. */
+export type Route = {
+  [Name in keyof RouteParameters]: undefined extends RouteParameters[Name]
+    ? { readonly name: Name; readonly params?: RouteParameters[Name] }
+    : { readonly name: Name; readonly params: RouteParameters[Name] };
+}[keyof RouteParameters];
+
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
   RouteParameters,
   Name
