@@ -5,6 +5,7 @@ import sys
 import traceback
 
 import structlog
+from structlog.processors import CallsiteParameter, CallsiteParameterAdder
 from structlog.typing import EventDict, Processor, WrappedLogger
 
 
@@ -30,6 +31,7 @@ def configure_logging() -> None:
         structlog.stdlib.add_log_level,
         structlog.stdlib.add_logger_name,
         structlog.processors.TimeStamper(fmt="iso"),
+        CallsiteParameterAdder([CallsiteParameter.PROCESS]),
         _describe_exception,
     ]
     structlog.configure(

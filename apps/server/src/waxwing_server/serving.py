@@ -1,6 +1,8 @@
 """Runs the application in uvicorn worker processes."""
 
 import os
+import signal
+import sys
 import tempfile
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -57,6 +59,8 @@ def create_worker_app() -> FastAPI:
 def run_server(settings: Settings, bind: str, port: int, worker_count: int) -> None:
     """Returns after SIGTERM or SIGINT, once the requests in progress have been answered."""
     configure_logging()
+    # After its shutdown uvicorn raises the signal again, which by default would skip the clean-up.
+    signal.signal(signal.SIGTERM, lambda _signal, _frame: sys.exit(0))
     with _serve_metrics(settings):
         logger.info("server_starting", version=__version__, port=port, workers=worker_count)
         uvicorn.run(
