@@ -1,1 +1,19 @@
-export const blocked = {} as const;
+export const blocked = {
+  title: 'Blocked',
+  explanation: 'Messages from these people are discarded on this phone. They aren’t told.',
+  loadFailed: 'Couldn’t read the list',
+  unblock: 'Unblock',
+  unblockLabel: 'Unblock {{name}}',
+  unblockPending: 'Unblock pending. It takes effect once this phone reaches your server.',
+  blockDialog: {
+    title: 'Block {{name}}?',
+    message:
+      'Their new messages are discarded, and yours that are still waiting aren’t sent. They aren’t told, and you can unblock them at any time.',
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  empty: {
+    title: 'Nobody is blocked',
+    message: 'You can block someone from their request or their profile. They aren’t told.',
+  },
+} as const;

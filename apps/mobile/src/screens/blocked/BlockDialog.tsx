@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Contact } from '@waxwing/client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, showToast } from '../../components';
+import { describeError, isolateText } from '../../i18n';
+import { useClient } from '../../store/useClient';
+
+interface BlockDialogProps {
+  /** The dialog is visible while this is not null. */
+  readonly contact: Contact | null;
+  readonly onClose: () => void;
+  readonly onBlocked: (contact: Contact) => void;
+}
+
+/** Asks for confirmation, then blocks the contact and reports the result. */
+export function BlockDialog({ contact, onClose, onBlocked }: BlockDialogProps): ReactElement {
+  const { t } = useTranslation('blocked', { keyPrefix: 'blockDialog' });
+  const client = useClient();
+  const block = useMutation({
+    mutationFn: ({ id }: Contact) => client.blocks.blockContact(id),
+    onSuccess: (_result, blockedContact) => {
+      showToast(t('done', { name: isolateText(blockedContact.name) }));
+      onBlocked(blockedContact);
+    },
+    onError: (error) => showToast(describeError(error), 'error'),
+  });
+  return (
+    <ConfirmDialog
+      isVisible={contact !== null}
+      isDestructive
+      title={t('title', { name: isolateText(contact?.name ?? '') })}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      onClose={onClose}
+      onConfirm={() => contact && block.mutate(contact)}
+    />
+  );
+}

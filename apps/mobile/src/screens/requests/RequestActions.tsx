@@ -1,0 +1,21 @@
+import type { Contact } from '@waxwing/client';
+import type { ReactElement } from 'react';
+
+import { RequestButtons } from './RequestButtons';
+import { useRequestActions, type RequestOutcome } from './useRequestActions';
+
+interface RequestActionsProps {
+  readonly contact: Contact;
+  readonly onDone: (outcome: RequestOutcome) => void;
+}
+
+/** The actions of an opened request, with their dialogs. */
+export function RequestActions({ contact, onDone }: RequestActionsProps): ReactElement {
+  const { startAction, dialogs } = useRequestActions(onDone);
+  return (
+    <>
+      <RequestButtons contact={contact} onAction={startAction} />
+      {dialogs}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Contact } from '@waxwing/client';
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components';
+import { isolateText } from '../../i18n';
+import { spacing, useLargeText } from '../../theme';
+import type { RequestAction, StartRequestAction } from './useRequestActions';
+
+interface RequestButtonsProps {
+  readonly contact: Contact;
+  readonly onAction: StartRequestAction;
+}
+
+/** Accept, Decline, Block and Report. It has no state, so a recycled row can hold it. */
+export function RequestButtons({ contact, onAction }: RequestButtonsProps): ReactElement {
+  const { t } = useTranslation('requests');
+  const isLargeText = useLargeText();
+  const getButtonProps = (action: RequestAction): ComponentProps<typeof Button> => ({
+    label: t(action),
+    accessibilityLabel: t('actionLabel', { action: t(action), name: isolateText(contact.name) }),
+    isCompact: true,
+    onPress: () => onAction(action, contact),
+  });
+  const mainButtonStyle = !isLargeText && styles.half;
+  return (
+    <View style={styles.buttons}>
+      <View style={[styles.main, !isLargeText && styles.inline]}>
+        <Button style={mainButtonStyle} {...getButtonProps('accept')} />
+        <Button style={mainButtonStyle} variant="secondary" {...getButtonProps('decline')} />
+      </View>
+      <View style={styles.protective}>
+        <Button variant="dangerText" icon={Ban} {...getButtonProps('block')} />
+        <Button variant="dangerText" icon={Flag} {...getButtonProps('report')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.xs },
+  main: { gap: spacing.sm },
+  inline: { flexDirection: 'row' },
+  half: { flex: 1 },
+  protective: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+});
