@@ -5,7 +5,6 @@ const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@exodus/bytes',
   '@noble',
   '@scure',
   '@shopify/flash-list',

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 import 'intl-pluralrules';
 import { install as installCrypto } from 'react-native-quick-crypto';
 

@@ -1,4 +1,4 @@
-import { fromBase64, fromBase64url, toBase64, toBase64url } from '@exodus/bytes/base64.js';
+import { base64, base64urlnopad } from '@scure/base';
 import { AppRegistry } from 'react-native';
 import type { PushService } from '../../interfaces';
 import NativeUnifiedPush from '../specs/NativeUnifiedPush';
@@ -14,12 +14,12 @@ export function createPushService(): PushService {
 
   return {
     async register({ instance, distributorId, vapidPublicKey }) {
-      const vapid = toBase64url(fromBase64(vapidPublicKey));
+      const vapid = base64urlnopad.encode(base64.decode(vapidPublicKey));
       const endpoint = await NativeUnifiedPush.register(instance, distributorId, vapid);
       return {
         endpoint: endpoint.url,
-        p256dh: toBase64(fromBase64url(endpoint.publicKey)),
-        auth: toBase64(fromBase64url(endpoint.authSecret)),
+        p256dh: base64.encode(base64urlnopad.decode(endpoint.publicKey)),
+        auth: base64.encode(base64urlnopad.decode(endpoint.authSecret)),
       };
     },
 
