@@ -18,6 +18,8 @@ const extensions = [
 ];
 /** Some React Native libraries publish JSX in `.js` files. */
 const moduleTypes = { '.js': 'jsx' } as const;
+/** SQLite fetches `sqlite3.wasm` by that name, so assets get no hash. */
+const output = { assetFileNames: 'assets/[name][extname]' };
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
@@ -38,6 +40,6 @@ export default defineConfig(({ mode }) => ({
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [workletsPlugin] },
   },
-  worker: { format: 'es' },
-  build: { chunkSizeWarningLimit: 4000, rolldownOptions: { moduleTypes } },
+  worker: { format: 'es', rolldownOptions: { output } },
+  build: { chunkSizeWarningLimit: 4000, rolldownOptions: { moduleTypes, output } },
 }));

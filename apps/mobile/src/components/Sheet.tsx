@@ -5,7 +5,6 @@ import {
   useEffect,
   useRef,
   useState,
-  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -42,7 +41,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const duration = useDuration('sheet');
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
-  const sheet = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  const sheet = useRef<{ open(): void; close(): void }>(null);
   const wasOpen = useRef(false);
   const [contentHeight, setContentHeight] = useState(0);
 
