@@ -6,17 +6,22 @@ export const devServers = {
   remote: new ServerProcess({ port: 8102, databaseName: 'waxwing_dev_8102', name: 'Relay' }),
 };
 
-/** Creates the database if it is missing or `shouldReset` is set, and returns whether it did. */
-export async function startDevServer(
-  server: ServerProcess,
-  shouldReset: boolean,
-): Promise<boolean> {
-  const { databaseName } = server.options;
-  if (shouldReset) {
-    await dropDatabase(databaseName);
-  }
-  const isNew = await createDatabase(databaseName);
-  await runServerCommand(server, 'migrate');
-  await server.start();
-  return isNew;
+/** Creates each database that is missing, or all if `shouldReset`. Returns whether any is new. */
+export async function createDevDatabases(shouldReset: boolean): Promise<boolean> {
+  const results = await Promise.all(
+    Object.values(devServers).map(async ({ options: { databaseName } }) => {
+      if (shouldReset) await dropDatabase(databaseName);
+      return createDatabase(databaseName);
+    }),
+  );
+  return results.includes(true);
+}
+
+export async function startDevServers(): Promise<void> {
+  await Promise.all(
+    Object.values(devServers).map(async (server) => {
+      await runServerCommand(server, 'migrate');
+      await server.start();
+    }),
+  );
 }

@@ -1,14 +1,13 @@
-import { execa, type ResultPromise } from 'execa';
-
 import { resolveProjectPath } from '../paths';
+import { Service } from '../servers/service';
 
 export const METRO_PORT = 8081;
 
-/** Starts the bundler that a debug build on a phone or an emulator loads the app from. */
-export function startMetro(): ResultPromise<{ all: true; reject: false }> {
-  return execa(
-    resolveProjectPath('node_modules/.bin/react-native'),
-    ['start', '--port', String(METRO_PORT), '--host', '127.0.0.1', '--no-interactive'],
-    { cwd: resolveProjectPath('apps/mobile'), all: true, reject: false },
-  );
-}
+/** The bundler that a debug build on a phone or an emulator loads the app from. */
+export const metro = new Service({
+  name: 'Metro',
+  command: resolveProjectPath('node_modules/.bin/react-native'),
+  commandArguments: ['start', '--port', `${METRO_PORT}`, '--host', '127.0.0.1', '--no-interactive'],
+  workingDirectory: resolveProjectPath('apps/mobile'),
+  readinessUrl: `http://127.0.0.1:${METRO_PORT}/status`,
+});

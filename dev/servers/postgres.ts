@@ -6,10 +6,9 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://postgres:postgres@localhost:5432/postgres';
 
+/** Does not throw on a malformed `DATABASE_URL`, which the prerequisite check explains. */
 export function getDatabaseUrl(name: string): string {
-  const url = new URL(DATABASE_URL);
-  url.pathname = `/${name}`;
-  return url.href;
+  return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 /** Runs one statement on a connection of its own. */

@@ -8,6 +8,9 @@ import { preview } from 'vite';
 
 import { PREVIEW_CONFIG_FILE, resolveProjectPath } from '../paths';
 
+/** They keep the libraries' warnings, some of which depend on the names of components. */
+const DEVELOPMENT_OPTIONS = ['--mode', 'development', '--minify', 'false'];
+
 export interface ServedPreview {
   readonly url: string;
   dispose(): Promise<void>;
@@ -18,10 +21,9 @@ export async function servePreviewBuild(): Promise<ServedPreview> {
   const outDir = await mkdtemp(join(tmpdir(), 'waxwing-preview-'));
   const removeOutput = (): Promise<void> => rm(outDir, { recursive: true, force: true });
   try {
-    // A development build keeps React's warnings. It runs in a subprocess because of NODE_ENV.
     await execa(
       resolveProjectPath('node_modules/.bin/vite'),
-      ['build', '--config', PREVIEW_CONFIG_FILE, '--mode', 'development', '--outDir', outDir],
+      ['build', '--config', PREVIEW_CONFIG_FILE, '--outDir', outDir, ...DEVELOPMENT_OPTIONS],
       { env: { NODE_ENV: 'development' } },
     );
   } catch (error) {

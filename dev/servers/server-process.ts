@@ -1,8 +1,8 @@
-import { execa, type ResultPromise } from 'execa';
+import { execa } from 'execa';
 
-import { waitUntil } from '../node/wait-until';
 import { resolveProjectPath } from '../paths';
 import { getDatabaseUrl } from './postgres';
+import { Service } from './service';
 
 export const SERVER_COMMAND = resolveProjectPath('apps/server/.venv/bin/waxwing-server');
 
@@ -41,64 +41,37 @@ export async function createInvite(
   return { link, code: new URL(link).searchParams.get('code') ?? '' };
 }
 
-/** A real server on `localhost:port`. It can be stopped and started again on the same data. */
-export class ServerProcess implements ServerDescription {
+/** A real server on `localhost:port`. `processId` is the process that supervises the workers. */
+export class ServerProcess extends Service implements ServerDescription {
   readonly host: string;
   readonly url: string;
   readonly databaseUrl: string;
   readonly environment: Readonly<Record<string, string>>;
-  /** Standard output and standard error of every run so far. */
-  log = '';
-  private subprocess?: ResultPromise;
+  readonly options: ServerOptions;
 
-  constructor(readonly options: ServerOptions) {
-    this.host = `localhost:${options.port}`;
-    this.url = `http://${this.host}`;
-    this.databaseUrl = getDatabaseUrl(options.databaseName);
-    this.environment = {
-      WAXWING_DATABASE_URL: this.databaseUrl,
-      WAXWING_HOST: this.host,
-      WAXWING_SERVER_NAME: options.name ?? this.host,
+  constructor(options: ServerOptions) {
+    const { port, databaseName, name, workerCount = 1, settings } = options;
+    const host = `localhost:${port}`;
+    const url = `http://${host}`;
+    const environment = {
+      WAXWING_DATABASE_URL: getDatabaseUrl(databaseName),
+      WAXWING_HOST: host,
+      WAXWING_SERVER_NAME: name ?? host,
       WAXWING_ALLOW_INSECURE_LOOPBACK: 'true',
       WAXWING_RATE_LIMITS_ENABLED: 'false',
-      ...options.settings,
+      ...settings,
     };
-  }
-
-  /** The id of the process that supervises the workers. */
-  get processId(): number | undefined {
-    return this.subprocess?.pid;
-  }
-
-  /** Resolves once `/health` answers. */
-  async start(): Promise<void> {
-    const { port, workerCount = 1 } = this.options;
-    const subprocess = execa(
-      SERVER_COMMAND,
-      ['serve', '--port', String(port), '--workers', String(workerCount)],
-      { env: this.environment, all: true, buffer: false, reject: false, stdin: 'ignore' },
-    );
-    this.subprocess = subprocess;
-    subprocess.all.setEncoding('utf8').on('data', (text: string) => (this.log += text));
-    let hasExited = false;
-    void subprocess.then(() => (hasExited = true));
-    await waitUntil(`${this.url}/health answers`, () => {
-      if (hasExited) {
-        throw new Error(`The server ${this.host} exited while starting:\n${this.log}`);
-      }
-      return fetch(`${this.url}/health`).then(
-        (response) => response.ok,
-        () => false,
-      );
+    super({
+      name: host,
+      command: SERVER_COMMAND,
+      commandArguments: ['serve', '--port', `${port}`, '--workers', `${workerCount}`],
+      environment,
+      readinessUrl: `${url}/health`,
     });
-  }
-
-  async waitForExit(): Promise<void> {
-    await this.subprocess;
-  }
-
-  async stop(): Promise<void> {
-    this.subprocess?.kill();
-    await this.waitForExit();
+    this.host = host;
+    this.url = url;
+    this.databaseUrl = environment.WAXWING_DATABASE_URL;
+    this.environment = environment;
+    this.options = options;
   }
 }

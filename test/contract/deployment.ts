@@ -1,26 +1,16 @@
 import { afterAll, beforeAll, describe, expect } from 'vitest';
 
 import type { Transports } from '../../dev/node/headless-phone';
-import type { FederationRules, RegistrationPolicy, Role } from '../stand-in';
 import { RawAccount } from '../support/raw-account';
+import type { ServerAdmin } from '../support/server-admin';
 
 export const MAILBOX_ENVELOPES_PER_SENDER = 120;
-
-/** What an operator or an admin can do to a server under test. */
-export interface ContractServer {
-  host: string;
-  setRegistrationPolicy(policy: RegistrationPolicy): Promise<void>;
-  setFederationRules(rules: FederationRules): Promise<void>;
-  /** Returns the code of a single-use invite. */
-  createInvite(role: Role): Promise<string>;
-  suspendAccount(address: string): Promise<void>;
-}
 
 /** Two servers with open registration that federate with each other. */
 export interface Deployment {
   transports: Transports;
-  home: ContractServer;
-  remote: ContractServer;
+  home: ServerAdmin;
+  remote: ServerAdmin;
   dispose(): Promise<void>;
 }
 

@@ -1,8 +1,9 @@
 import { InMemoryNetwork } from '../stand-in';
 import { FakeClock } from '../support/fake-clock';
-import { type ContractServer, type Deployment, MAILBOX_ENVELOPES_PER_SENDER } from './deployment';
+import type { ServerAdmin } from '../support/server-admin';
+import { type Deployment, MAILBOX_ENVELOPES_PER_SENDER } from './deployment';
 
-function addServer(network: InMemoryNetwork, host: string): ContractServer {
+function addServer(network: InMemoryNetwork, host: string): ServerAdmin {
   const server = network.addServer(host);
   server.limits.mailboxPerSender.envelopeCount = MAILBOX_ENVELOPES_PER_SENDER;
   return {
