@@ -63,6 +63,16 @@ async def test_handling_a_report_updates_the_badge_of_other_staff(admin, moderat
         assert await socket.receive_event() == {"type": "account-changed"}
 
 
+async def test_deleting_a_reported_account_updates_the_badge(admin, alice, bob):
+    await submit_report(alice, bob)
+
+    async with admin.open_socket() as socket:
+        await bob.delete("/account")
+
+        assert await socket.receive_event() == {"type": "account-changed"}
+    assert await get_open_report_count(admin) == 0
+
+
 async def test_moderator_cannot_suspend_an_admin_through_a_report(admin, moderator, alice):
     await submit_report(alice, admin)
 

@@ -21,7 +21,7 @@ from waxwing_server.prekeys.service import (
     store_initial_prekeys,
     verify_signed_prekey,
 )
-from waxwing_server.reports.service import count_open_reports
+from waxwing_server.reports.service import announce_account_deletion, count_open_reports
 
 
 def validate_registration(signer: Caller, registration: RegisterRequest) -> None:
@@ -69,6 +69,7 @@ async def describe_account(session: AsyncSession, account: Account, host: str) -
 async def remove_account(session: AsyncSession, account_id: str) -> None:
     """Foreign keys cascade to the account's prekeys, mailbox and push subscription."""
     await ensure_account_deletable(session, account_id)
+    await announce_account_deletion(session, account_id)
     await session.exec(delete(Account).where(col(Account.id) == account_id))
     await publish_event(session, EventType.ACCOUNT_DISABLED, account_id)
 

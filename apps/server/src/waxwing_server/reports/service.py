@@ -76,6 +76,12 @@ async def announce_report_change(session: AsyncSession, reported_id: str) -> lis
     return reviewer_ids
 
 
+async def announce_account_deletion(session: AsyncSession, account_id: str) -> None:
+    """Call it before the deletion, which takes the open reports about the account with it."""
+    if await session.scalar(select(exists().where(IS_OPEN, col(Report.reported_id) == account_id))):
+        await announce_report_change(session, account_id)
+
+
 async def build_visibility_filter(session: AsyncSession, viewer: Account) -> ColumnElement[bool]:
     """Hides reports about `viewer`, unless no other admin could handle them."""
     if is_sole_admin(viewer, await list_active_staff(session)):
