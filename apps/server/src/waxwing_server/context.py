@@ -8,6 +8,7 @@ from fastapi import Depends
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import HTTPConnection
 
+from waxwing_server.auth.nonces import NonceStore
 from waxwing_server.database import Database
 from waxwing_server.events import EventListener
 from waxwing_server.federation.verifier import SenderVerifier
@@ -31,6 +32,7 @@ class ServerContext:
         self.events = EventListener(settings.database_url, self.database)
         self.rate_limiter = RateLimiter(settings)
         self.policy_cache = PolicyCache(self.database, self.events)
+        self.nonces = NonceStore(self.database)
         self.mailboxes = MailboxStore(self.database, settings)
         self.sockets = SocketRegistry(self.events)
         self.outbound = OutboundClient(
@@ -50,7 +52,7 @@ class ServerContext:
             stack.push_async_callback(self.outbound.aclose)
             await stack.enter_async_context(self.events.run_in_background())
             await stack.enter_async_context(self.push_dispatcher.run_in_background())
-            stack.enter_context(run_scheduled_jobs(self.database, self.mailboxes))
+            stack.enter_context(run_scheduled_jobs(self.database, self.nonces, self.mailboxes))
             yield
 
 

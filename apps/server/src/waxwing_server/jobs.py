@@ -10,7 +10,7 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel import func, select
 
-from waxwing_server.auth.nonces import delete_expired_nonces
+from waxwing_server.auth.nonces import NonceStore
 from waxwing_server.database import DATABASE_ERRORS, Database
 from waxwing_server.messages.store import MailboxStore
 from waxwing_server.reports.service import delete_expired_reports
@@ -23,9 +23,11 @@ logger = structlog.get_logger()
 
 
 @contextmanager
-def run_scheduled_jobs(database: Database, mailboxes: MailboxStore) -> Iterator[None]:
+def run_scheduled_jobs(
+    database: Database, nonces: NonceStore, mailboxes: MailboxStore
+) -> Iterator[None]:
     jobs: dict[str, Job] = {
-        "delete_expired_nonces": partial(delete_expired_nonces, database),
+        "delete_expired_nonces": nonces.delete_expired_nonces,
         "delete_expired_envelopes": mailboxes.delete_expired_envelopes,
         "delete_expired_reports": partial(delete_expired_reports, database),
     }

@@ -1,5 +1,6 @@
 """Runs the application in uvicorn worker processes."""
 
+import gc
 import os
 import signal
 import sys
@@ -53,6 +54,8 @@ def create_worker_app() -> FastAPI:
         from waxwing_server.metrics import MetricsMiddleware
 
         app.add_middleware(MetricsMiddleware)
+    # Keeps the garbage collector from rescanning every imported module while requests wait.
+    gc.freeze()
     return app
 
 

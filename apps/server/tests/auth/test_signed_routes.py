@@ -5,7 +5,6 @@ import time
 import pytest
 
 from tests.support.clients import get_error
-from waxwing_server.auth.nonces import delete_expired_nonces
 
 
 @pytest.fixture(params=["GET /messages", "POST /messages"])
@@ -74,6 +73,6 @@ async def test_expiry_keeps_every_nonce_whose_timestamp_could_still_be_valid(ser
         " ('kept', now() - interval '600 s'), ('expired', now() - interval '700 s')"
     )
 
-    await delete_expired_nonces(server.context.database)
+    await server.context.nonces.delete_expired_nonces()
 
     assert await server.execute_sql("SELECT nonce FROM seen_nonce") == [(b"kept",)]

@@ -8,7 +8,6 @@ from waxwing_server.accounts import service
 from waxwing_server.accounts.schemas import AccountInfo, Alias, RegisterRequest, ResolvedAlias
 from waxwing_server.addresses import format_address
 from waxwing_server.auth.dependencies import AccountDep, AnyAccountDep, CallerDep, SignerDep
-from waxwing_server.auth.nonces import record_nonce
 from waxwing_server.context import ContextDep, SessionDep
 from waxwing_server.rate_limits import RateLimit, get_ip_key
 
@@ -26,7 +25,7 @@ async def register_account(
     """Registers the signing key. Repeating it succeeds and changes nothing."""
     context.rate_limiter.enforce_limit(RateLimit.REGISTRATIONS, get_ip_key(request.scope))
     service.validate_registration(signer, body)
-    await record_nonce(context.database, signer.nonce)
+    await context.nonces.record_nonce(signer.nonce)
     account = await service.register_account(session, signer, body)
     account_info = await service.describe_account(session, account, context.settings.host)
     await session.commit()

@@ -5,7 +5,6 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from waxwing_server.accounts.models import Account, Role
-from waxwing_server.auth.nonces import load_account_and_record_nonce, record_nonce
 from waxwing_server.auth.signatures import (
     Caller,
     RequestContent,
@@ -37,8 +36,8 @@ async def authenticate_account(
 ) -> Account:
     if not signer.is_local:
         raise ApiError(ErrorCode.ACCOUNT_UNKNOWN)
-    return await load_account_and_record_nonce(
-        context.database, signer.account_id, signer.nonce, allow_suspended=allow_suspended
+    return await context.nonces.load_account_and_record_nonce(
+        signer.account_id, signer.nonce, allow_suspended=allow_suspended
     )
 
 
@@ -51,7 +50,7 @@ async def _require_caller(request: Request, signer: SignerDep) -> Caller:
         await authenticate_account(context, signer)
     else:
         await context.sender_verifier.verify_sender(signer)
-        await record_nonce(context.database, signer.nonce)
+        await context.nonces.record_nonce(signer.nonce)
     return signer
 
 

@@ -5,10 +5,11 @@ from http import HTTPStatus
 from fastapi import APIRouter, Request
 
 from waxwing_server.addresses import get_local_account_id
-from waxwing_server.auth.dependencies import AccountDep, SignerDep
+from waxwing_server.auth.dependencies import AccountDep, SignerDep, authenticate_account
 from waxwing_server.context import ContextDep, get_context
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.limits import MAILBOX_PAGE_SIZE
+from waxwing_server.messages.routing import SignedBodyRoute
 from waxwing_server.messages.schemas import (
     AcknowledgeMessagesRequest,
     Envelope,
@@ -21,23 +22,22 @@ from waxwing_server.messages.store import Submission
 router = APIRouter(tags=["messages"])
 
 
-@router.post("/messages")
 async def send_messages(
-    body: SendMessagesRequest, sender: SignerDep, request: Request
+    body: SendMessagesRequest, signer: SignerDep, request: Request
 ) -> SendMessagesResponse:
     """Stores all envelopes or none, and answers after the commit.
 
     Posting an envelope id again while it is stored adds nothing and returns its `serverMsgId`.
     """
     context = get_context(request)
-    if not sender.is_local:
-        await context.sender_verifier.verify_sender(sender)
+    if not signer.is_local:
+        await context.sender_verifier.verify_sender(signer)
     recipient_id = get_local_account_id(body.recipient, context.settings.host)
     if recipient_id is None:
         raise ApiError(ErrorCode.NOT_FOUND, "recipient must have this server's host.")
     # The statement that stores the envelopes also checks the sender's account and the nonce.
     acceptance = await context.mailboxes.accept_submission(
-        Submission(sender, recipient_id, body.envelopes)
+        Submission(signer, recipient_id, body.envelopes)
     )
     context.sockets.deliver_entries(recipient_id, acceptance.entries)
     return SendMessagesResponse(server_msg_ids=acceptance.server_msg_ids)
@@ -55,9 +55,22 @@ async def list_messages(account: AccountDep, context: ContextDep) -> MailboxPage
     )
 
 
-@router.post("/messages/ack", status_code=HTTPStatus.NO_CONTENT)
 async def acknowledge_messages(
-    body: AcknowledgeMessagesRequest, account: AccountDep, context: ContextDep
+    body: AcknowledgeMessagesRequest, signer: SignerDep, request: Request
 ) -> None:
     """Deletes envelopes from the caller's mailbox."""
+    context = get_context(request)
+    account = await authenticate_account(context, signer)
     await context.mailboxes.delete_envelopes(account.id, body.server_msg_ids)
+
+
+router.add_api_route(
+    "/messages", send_messages, methods=["POST"], route_class_override=SignedBodyRoute
+)
+router.add_api_route(
+    "/messages/ack",
+    acknowledge_messages,
+    methods=["POST"],
+    status_code=HTTPStatus.NO_CONTENT,
+    route_class_override=SignedBodyRoute,
+)

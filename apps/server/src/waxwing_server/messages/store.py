@@ -34,20 +34,18 @@ _ACCEPT_SUBMISSIONS = text("""
 """)
 
 _READ_ENVELOPES = text("""
-    SELECT query.number, page.*
-    FROM unnest(
-        CAST(:account_ids AS text[]), CAST(:after_sequences AS bigint[]), CAST(:limits AS int[])
-    ) WITH ORDINALITY AS query (account_id, after_sequence, row_limit, number)
-    CROSS JOIN LATERAL (
-        SELECT sequence, CAST(server_msg_id AS text), id, sender, kind, ciphertext, received_at
-        FROM envelope
-        WHERE recipient_id = query.account_id AND sequence > query.after_sequence
-        ORDER BY sequence LIMIT query.row_limit
-    ) AS page
-    ORDER BY query.number, page.sequence
+    SELECT query_number, (entry).sequence, CAST((entry).server_msg_id AS text), (entry).id,
+        (entry).sender, (entry).kind, (entry).ciphertext, (entry).received_at
+    FROM read_envelopes(:account_ids, :after_sequences, :limits)
 """)
 
-_DELETE_ENVELOPES = text("SELECT delete_envelopes(:account_id, :server_msg_ids)")
+# Each call locks its mailbox, so the calls run in the order in which sends lock mailboxes.
+_DELETE_ENVELOPES = text("""
+    SELECT delete_envelopes(account_id, CAST(string_to_array(server_msg_ids, ' ') AS uuid[]))
+    FROM unnest(CAST(:account_ids AS text[]), CAST(:server_msg_ids AS text[]))
+        AS deletion (account_id, server_msg_ids)
+    ORDER BY account_id COLLATE "C"
+""")
 
 _LIST_EXPIRED_ENVELOPES = text("""
     SELECT recipient_id, array_agg(CAST(server_msg_id AS text)) AS server_msg_ids
@@ -95,6 +93,11 @@ class _PageQuery(NamedTuple):
     limit: int
 
 
+class _Deletion(NamedTuple):
+    account_id: str
+    server_msg_ids: list[str]
+
+
 class MailboxStore:
     def __init__(self, database: Database, settings: Settings) -> None:
         self._database = database
@@ -102,6 +105,7 @@ class MailboxStore:
         self._worker_id = uuid4()
         self._submission_batcher = Batcher(self._accept_submissions)
         self._page_batcher = Batcher(self._read_pages)
+        self._deletion_batcher = Batcher(self._run_deletions)
 
     async def accept_submission(self, submission: Submission) -> Acceptance:
         """Checks the accounts, the nonce and the quotas, and commits all envelopes or none."""
@@ -135,9 +139,7 @@ class MailboxStore:
     async def delete_envelopes(self, account_id: str, server_msg_ids: list[str]) -> None:
         """Ignores ids that are not in the mailbox of `account_id`."""
         uuids = list(filter(_UUID_PATTERN.fullmatch, server_msg_ids))
-        await self._database.execute_statement(
-            _DELETE_ENVELOPES, {"account_id": account_id, "server_msg_ids": uuids}
-        )
+        await self._deletion_batcher.submit_item(_Deletion(account_id, uuids))
 
     async def delete_expired_envelopes(self) -> None:
         parameters = {
@@ -197,3 +199,11 @@ class MailboxStore:
         for number, *columns in await self._database.execute_statement(_READ_ENVELOPES, parameters):
             pages[number - 1].append(MailboxEntry(*columns))
         return pages
+
+    async def _run_deletions(self, deletions: list[_Deletion]) -> list[None]:
+        parameters = {
+            "account_ids": [deletion.account_id for deletion in deletions],
+            "server_msg_ids": [" ".join(deletion.server_msg_ids) for deletion in deletions],
+        }
+        await self._database.execute_statement(_DELETE_ENVELOPES, parameters)
+        return [None] * len(deletions)
