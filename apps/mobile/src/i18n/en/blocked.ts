@@ -5,6 +5,10 @@ export const blocked = {
   unblock: 'Unblock',
   unblockLabel: 'Unblock {{name}}',
   unblockPending: 'Unblock pending. It takes effect once this phone reaches your server.',
+  unblockDialog: {
+    title: 'Unblock {{name}}?',
+    message: 'They can write to you again. What they sent while blocked stays discarded.',
+  },
   blockDialog: {
     title: 'Block {{name}}?',
     message:

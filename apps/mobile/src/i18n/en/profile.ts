@@ -1,1 +1,41 @@
-export const profile = {} as const;
+export const profile = {
+  loadFailed: 'Couldn’t read this profile',
+  receivedName: 'Calls themself “{{name}}”',
+  ownChoice: 'The name they chose',
+  noName: 'Hasn’t shared a name yet',
+  request: 'This is a request. They get nothing from you until you accept it.',
+  blocked: 'You blocked this person. Their messages are discarded.',
+  nickname: {
+    label: 'Nickname',
+    placeholder: 'Add',
+    hint: 'Saved as you type. Only you see it.',
+    tooLong: 'Not saved. A nickname can have {{limit}} characters at most.',
+    discardTitle: 'Discard this nickname?',
+    discardMessage: 'What you last typed couldn’t be saved.',
+  },
+  copyAddress: 'Copy address',
+  addressCopied: 'Address copied',
+  alias: 'Alias',
+  copyAlias: 'Copy alias',
+  aliasCopied: 'Alias copied',
+  safety: {
+    title: 'Safety number',
+    unverified: 'Not verified',
+    explanation:
+      'Both phones show this number. If yours and theirs are the same, you’re writing to the right person and nobody else can read along.',
+    unavailable: 'The number appears once a message from this person has been read on this phone.',
+    scan: 'Scan their code',
+    markVerified: 'Mark as verified',
+  },
+  block: 'Block',
+  report: 'Report',
+  deleteChat: {
+    action: 'Delete chat',
+    title: 'Delete the chat with {{name}}?',
+    message:
+      'Its messages, pins and draft are deleted from this phone, and can’t be recovered. The other person keeps their copy.',
+    done: 'Chat deleted',
+  },
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;

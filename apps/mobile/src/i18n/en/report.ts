@@ -1,1 +1,21 @@
-export const report = {} as const;
+export const report = {
+  title: 'Report',
+  reason: 'Reason',
+  reasons: { spam: 'Spam', harassment: 'Harassment', other: 'Other' },
+  reasonRequired: 'Choose a reason.',
+  note: 'Note (optional)',
+  notePlaceholder: 'What happened?',
+  noteTooLong: 'A note can have {{limit}} characters at most.',
+  alsoBlock: 'Also block',
+  alsoBlockHint: 'Works even if the report can’t be sent.',
+  alreadyBlocked: 'This person is blocked',
+  recipients:
+    'This goes to the admins of {{host}}, this person’s server. They see your address, the reason and your note. None of your messages are sent.',
+  send: 'Send report',
+  sent: 'Report sent to {{host}}',
+  sentAndBlocked: 'Blocked, and report sent to {{host}}',
+  failed: 'Report not sent. {{cause}}',
+  failedButBlocked: 'Blocked, but the report wasn’t sent. {{cause}}',
+  discardTitle: 'Discard this report?',
+  discardMessage: 'It hasn’t been sent, and your note will be lost.',
+} as const;

@@ -1,7 +1,46 @@
+import { isBlocked, type ContactProfile } from '@waxwing/client';
+import Ban from 'lucide-react-native/icons/ban';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { LoadingView } from '../../components';
+import { AppBar, Banner, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { LookAlikeWarning } from '../requests/LookAlikeWarning';
+import { IdentitySection } from './IdentitySection';
+import { ModerationSection } from './ModerationSection';
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileLoader } from './ProfileLoader';
+import { SafetySection } from './SafetySection';
 
-export function ProfileScreen(): ReactElement {
-  return <LoadingView />;
+function ProfileNotices({ profile }: { readonly profile: ContactProfile }): ReactElement {
+  const { t } = useTranslation(['profile', 'errors']);
+  const isOpenRequest = profile.status === 'request' && !isBlocked(profile);
+  return (
+    <>
+      {profile.hasKeyMismatch && (
+        <Banner icon={ShieldAlert} tone="danger" message={t('errors:key_mismatch')} />
+      )}
+      {isBlocked(profile) && <Banner icon={Ban} tone="danger" message={t('blocked')} />}
+      {isOpenRequest && <Banner icon={Inbox} tone="info" message={t('request')} />}
+      {!profile.isVerified && <LookAlikeWarning lookAlike={profile.lookAlike} />}
+    </>
+  );
+}
+
+export function ProfileScreen({ navigation, route }: ScreenProps<'Profile'>): ReactElement {
+  return (
+    <ProfileLoader contactId={route.params.contactId}>
+      {(profile) => (
+        <Screen key={profile.id} header={<AppBar onBack={navigation.goBack} />}>
+          <ProfileHeader contact={profile} />
+          <ProfileNotices profile={profile} />
+          <IdentitySection contact={profile} />
+          <SafetySection profile={profile} />
+          <ModerationSection contact={profile} />
+        </Screen>
+      )}
+    </ProfileLoader>
+  );
 }

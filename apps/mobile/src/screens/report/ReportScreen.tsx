@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { LoadingView } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProfileLoader } from '../profile/ProfileLoader';
+import { ReportForm } from './ReportForm';
 
-export function ReportScreen(): ReactElement {
-  return <LoadingView />;
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  return (
+    <ProfileLoader contactId={route.params.contactId}>
+      {(profile) => <ReportForm key={profile.id} contact={profile} />}
+    </ProfileLoader>
+  );
 }

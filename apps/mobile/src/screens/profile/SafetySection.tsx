@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ContactProfile } from '@waxwing/client';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Icon,
+  ListRow,
+  SafetyNumber,
+  Section,
+  SectionLabel,
+  showToast,
+  SwitchRow,
+  Text,
+} from '../../components';
+import { describeError } from '../../i18n';
+import { useClient } from '../../store/useClient';
+import { spacing } from '../../theme';
+
+/** The safety number, and the two ways to verify it. */
+export function SafetySection({ profile }: { readonly profile: ContactProfile }): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const client = useClient();
+  const navigation = useNavigation();
+  const { id: contactId, isVerified, safetyNumber } = profile;
+  const setVerified = useMutation({
+    mutationFn: (value: boolean) => client.contacts.setVerified(contactId, value),
+    onError: (error) => showToast(describeError(error), 'error'),
+  });
+  return (
+    <Section>
+      <View style={styles.number}>
+        <View style={styles.heading}>
+          <SectionLabel>{t('safety.title')}</SectionLabel>
+          <View style={styles.status}>
+            {isVerified && <Icon icon={ShieldCheck} size={16} color="accentText" />}
+            <Text
+              variant="caption"
+              font="semibold"
+              color={isVerified ? 'accentText' : 'textSecondary'}
+            >
+              {isVerified ? t('common:verified') : t('safety.unverified')}
+            </Text>
+          </View>
+        </View>
+        {safetyNumber !== null && <SafetyNumber digits={safetyNumber} />}
+        <Text variant="caption" color="textSecondary">
+          {t(safetyNumber === null ? 'safety.unavailable' : 'safety.explanation')}
+        </Text>
+      </View>
+      <ListRow
+        icon={ScanLine}
+        tone="accent"
+        title={t('safety.scan')}
+        onPress={() => navigation.navigate('Scanner', { purpose: 'verification', contactId })}
+      />
+      {(safetyNumber !== null || isVerified) && (
+        <SwitchRow
+          icon={ShieldCheck}
+          title={t('safety.markVerified')}
+          isChecked={isVerified}
+          onChange={setVerified.mutate}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { gap: spacing.sm, padding: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
