@@ -21,6 +21,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 .with-insets > [style*='safe-area-inset-top'] {
   padding: 54px 0 26px !important;

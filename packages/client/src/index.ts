@@ -23,6 +23,7 @@ export {
   type MessageType,
   type Quote,
 } from './messages/message';
+export type { MessageWindow, WindowEntry, WindowRange } from './messages/message-window';
 export type { Page } from './page';
 export { createAxiosTransport } from './platform/axios-transport';
 export type * from './platform/interfaces';
@@ -30,4 +31,5 @@ export { systemClock } from './platform/system-clock';
 export { createWebSocketTransport } from './platform/websocket-transport';
 export type { MessageMatch } from './search/search-service';
 export { foldText } from './search/tokens';
+export { buildSnippet } from './search/snippet';
 export type { Change } from './storage/database';

@@ -24,6 +24,7 @@ export interface LastMessage {
 export interface Conversation {
   readonly contact: Contact;
   readonly lastMessage: LastMessage | null;
+  readonly lastSequence: number | null;
   /** The time of the last message, or of opening the chat if it has none. */
   readonly time: number;
   readonly unreadCount: number;
@@ -35,6 +36,7 @@ export interface Conversation {
 interface ConversationRow extends ContactRow, Omit<LastMessage, 'direction'> {
   readonly cursor: number;
   readonly direction: Direction | null;
+  readonly lastSequence: number | null;
   readonly time: number;
   readonly unreadCount: number;
   readonly firstUnreadSequence: number | null;
@@ -43,7 +45,7 @@ interface ConversationRow extends ContactRow, Omit<LastMessage, 'direction'> {
 }
 
 const SELECT_CONVERSATIONS = `
-  SELECT ${CONTACT_COLUMNS}, activity_order AS cursor, draft,
+  SELECT ${CONTACT_COLUMNS}, activity_order AS cursor, draft, latest.sequence AS lastSequence,
     latest.direction, latest.type, latest.state, coalesce(latest.time, activity_at) AS time,
     iif(latest.type = 'text', substr(latest.body, 1, ${PREVIEW_LENGTH}), '') AS preview,
     (SELECT count(*) FROM messages WHERE contact_id = contacts.id AND is_unread) AS unreadCount,
@@ -58,6 +60,7 @@ function convertConversationRow(row: ConversationRow): Conversation {
   return {
     contact: convertContactRow(row),
     lastMessage: direction === null ? null : { direction, type, state, preview },
+    lastSequence: row.lastSequence,
     time: row.time,
     unreadCount: row.unreadCount,
     firstUnreadSequence: row.firstUnreadSequence,

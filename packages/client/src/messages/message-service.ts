@@ -10,6 +10,7 @@ import { checkTextLength } from '../text-input';
 import { deleteMessage } from './deletion';
 import { MAX_PINS_PER_CONVERSATION, type Message } from './message';
 import { insertMessage, selectMessages } from './message-table';
+import { readMessageWindow, type MessageWindow, type WindowRange } from './message-window';
 
 async function checkRecipient(queries: Queries, contactId: number): Promise<void> {
   const contact = await getContact(queries, contactId);
@@ -107,19 +108,10 @@ export class MessageService {
     });
   }
 
-  /** The `limit` messages directly before `sequence`, or the latest ones if it is null. */
-  async listMessagesBefore(
-    contactId: number,
-    sequence: number | null,
-    limit: number,
-  ): Promise<Message[]> {
-    const messages = await this.listMessages(
-      contactId,
-      'messages.sequence < ? ORDER BY messages.sequence DESC LIMIT ?',
-      sequence ?? Number.MAX_SAFE_INTEGER,
-      limit,
+  readWindow(contactId: number, range: WindowRange): Promise<MessageWindow> {
+    return this.context.database.runQueries((queries) =>
+      readMessageWindow(queries, contactId, range),
     );
-    return messages.reverse();
   }
 
   /** The first `limit` messages at or after `sequence`. */

@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isBlocked, type Conversation, type Message } from '@waxwing/client';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorView, LoadingView, StateView } from '../../components';
+import { describeError, isolateText } from '../../i18n';
+import { usePinnedMessages } from '../../store/conversation-queries';
+import { useIsInForeground } from '../../store/useIsInForeground';
+import { usePendingMessages } from '../../store/usePendingMessages';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { MessageProvider } from './MessageProvider';
+import { PinnedBar } from './PinnedBar';
+import { RestrictedFooter } from './RestrictedFooter';
+import { useTimeline, type OpeningParameters } from './useTimeline';
+
+interface ConversationBodyProps {
+  readonly conversation: Conversation;
+  readonly parameters: OpeningParameters;
+}
+
+/** Everything under the header: pins, messages, and the composer or what replaces it. */
+export function ConversationBody({
+  conversation,
+  parameters,
+}: ConversationBodyProps): ReactElement {
+  const { t } = useTranslation('conversation');
+  const { contact } = conversation;
+  const isFocused = useIsFocused();
+  const isActive = useIsInForeground() && isFocused;
+  const timeline = useTimeline(conversation, parameters, isActive);
+  const { window } = timeline;
+  const pins = usePinnedMessages(contact.id);
+  const { pendingEntries, sendMessage } = usePendingMessages(
+    contact.id,
+    window?.entries.at(-1)?.sequence ?? 0,
+  );
+  const [original, setOriginal] = useState<Message | null>(null);
+  const canSend = contact.status === 'accepted' && !isBlocked(contact) && !contact.hasKeyMismatch;
+
+  async function sendText(text: string): Promise<void> {
+    setOriginal(null);
+    timeline.jumpToLatest();
+    try {
+      await sendMessage(text, original);
+    } catch (error) {
+      setOriginal((current) => current ?? original);
+      throw error;
+    }
+  }
+
+  function renderMessages(): ReactElement {
+    const error = timeline.error ?? pins.error;
+    if (error) {
+      const reload = (): void => {
+        timeline.reload();
+        void pins.refetch();
+      };
+      return <ErrorView title={t('loadFailed')} message={describeError(error)} onRetry={reload} />;
+    }
+    if (window === undefined || pins.isPending) return <LoadingView />;
+    if (window.entries.length + pendingEntries.length === 0) {
+      const message = t('empty.message', { name: isolateText(contact.name) });
+      return <StateView icon={LockKeyhole} title={t('empty.title')} message={message} />;
+    }
+    return (
+      <MessageList
+        key={window.generation}
+        conversation={conversation}
+        timeline={timeline}
+        window={window}
+        pendingEntries={pendingEntries}
+        isActive={isActive}
+      />
+    );
+  }
+
+  return (
+    <MessageProvider
+      contact={contact}
+      canSend={canSend}
+      onReply={setOriginal}
+      onDeleted={({ sequence }) =>
+        setOriginal((current) => (current?.sequence === sequence ? null : current))
+      }
+      onJump={timeline.jumpToMessage}
+    >
+      <PinnedBar pins={pins.data ?? []} />
+      {renderMessages()}
+      {canSend ? (
+        <Composer
+          conversation={conversation}
+          isActive={isActive}
+          original={original}
+          onCancelReply={() => setOriginal(null)}
+          onSend={sendText}
+        />
+      ) : (
+        <RestrictedFooter contact={contact} />
+      )}
+    </MessageProvider>
+  );
+}

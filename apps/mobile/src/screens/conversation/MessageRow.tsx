@@ -1,0 +1,122 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { WindowEntry } from '@waxwing/client';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, SectionLabel, Text } from '../../components';
+import { formatDay } from '../../i18n';
+import { useCurrentDay } from '../../store/useCurrentDay';
+import { createUseStyles, radius, spacing } from '../../theme';
+import type { Row } from './build-rows';
+import { describeContent } from './describe-message';
+import { listMessageActions } from './message-actions';
+import { MessageBubble } from './MessageBubble';
+import { SwipeToReply } from './SwipeToReply';
+import { useMessageContext } from './useMessageContext';
+
+interface MessageRowProps {
+  readonly row: Row;
+  readonly isHighlighted: boolean;
+}
+
+/** Every read of the window makes new objects, so rows are compared by value. */
+function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
+export const MessageRow = memo(function MessageRow({
+  row: { entry, startsDay, unreadCount, continuesRun },
+  isHighlighted,
+}: MessageRowProps): ReactElement {
+  const { t } = useTranslation('conversation');
+  const styles = useStyles();
+  const { canSend, runAction } = useMessageContext();
+  const isNotice = entry.type === 'placeholder' || entry.type === 'unrecoverable';
+  return (
+    <View style={!continuesRun && styles.startOfRun}>
+      {startsDay && <DaySeparator time={entry.time} />}
+      {unreadCount > 0 && (
+        <View style={styles.divider}>
+          <View style={styles.line} />
+          <SectionLabel color="accentText">
+            {t('unreadDivider', { count: unreadCount })}
+          </SectionLabel>
+          <View style={styles.line} />
+        </View>
+      )}
+      <SwipeToReply
+        isEnabled={listMessageActions(entry, canSend).includes('reply')}
+        onReply={() => runAction('reply', entry)}
+      >
+        <View style={styles.content}>
+          {isHighlighted && <View testID="message-highlight" style={styles.highlight} />}
+          {isNotice ? <RecoveryNotice entry={entry} /> : <MessageBubble message={entry} />}
+        </View>
+      </SwipeToReply>
+    </View>
+  );
+}, arePropsEqual);
+
+function DaySeparator({ time }: { readonly time: number }): ReactElement {
+  const styles = useStyles();
+  const today = useCurrentDay();
+  return (
+    <SectionLabel align="center" style={styles.day}>
+      {formatDay(time, today)}
+    </SectionLabel>
+  );
+}
+
+/** One notice for a whole run of messages that could not be decrypted. */
+function RecoveryNotice({ entry }: { readonly entry: WindowEntry }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.notice}>
+      <Icon icon={entry.type === 'placeholder' ? RefreshCw : CircleAlert} size={16} />
+      <Text variant="caption" color="textSecondary" style={styles.noticeText}>
+        {describeContent(entry.type, entry.body, entry.runLength)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  startOfRun: { paddingTop: spacing.sm },
+  day: { paddingTop: spacing.sm, paddingBottom: 10 },
+  divider: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+  content: { paddingHorizontal: 14, paddingVertical: 1 },
+  highlight: {
+    position: 'absolute',
+    top: -1,
+    bottom: -1,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.accentText,
+    opacity: 0.25,
+  },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '92%',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: radius.card,
+  },
+  noticeText: { flexShrink: 1 },
+}));

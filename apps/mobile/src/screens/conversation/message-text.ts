@@ -1,0 +1,52 @@
+import { LinkifyIt, type Match } from 'linkify-it';
+
+const DIRECTION_CONTROLS = /\p{Bidi_Control}/gu;
+const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/u;
+const FIRST_LETTER = /\p{L}/u;
+const RIGHT_TO_LEFT_LETTER =
+  /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Thaana}\p{Script=Syriac}\p{Script=Nko}\p{Script=Adlam}]/u;
+const HOST = /^(?:https?:\/\/)?([^/?#]*)/i;
+
+/** The empty schema is a bare domain. Mail addresses match too, so that their hosts do not. */
+const WEB_SCHEMAS = ['http:', 'https:', ''];
+
+const linkify = new LinkifyIt({ fuzzyLink: true });
+
+export interface TextSegment {
+  readonly text: string;
+  /** Null for plain text. */
+  readonly url: string | null;
+}
+
+/** A host that mixes ASCII letters with others, or hides a character, can imitate another. */
+function isHonestWebLink({ schema, raw }: Match): boolean {
+  const host = HOST.exec(raw)?.[1] ?? '';
+  const isMixedHost = /[a-z]/i.test(host) && /\P{ASCII}/u.test(host);
+  return WEB_SCHEMAS.includes(schema) && !isMixedHost && !INVISIBLE_CHARACTER.test(raw);
+}
+
+/**
+ * Splits a message into plain text and web links. A message with a link loses its direction
+ * controls, so that each link is drawn in the order in which it is opened.
+ */
+export function splitLinks(body: string): TextSegment[] {
+  const text = body.replace(DIRECTION_CONTROLS, '');
+  const links = (linkify.match(text) ?? []).filter(isHonestWebLink);
+  if (links.length === 0) return [{ text: body, url: null }];
+
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const { schema, raw, index, lastIndex } of links) {
+    // Android finds no app for a scheme in capitals.
+    const url = schema === '' ? `https://${raw}` : schema + raw.slice(schema.length);
+    segments.push({ text: text.slice(offset, index), url: null }, { text: raw, url });
+    offset = lastIndex;
+  }
+  segments.push({ text: text.slice(offset), url: null });
+  return segments.filter((segment) => segment.text !== '');
+}
+
+/** The direction of a paragraph is that of its first letter. */
+export function isRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(FIRST_LETTER.exec(text)?.[0] ?? '');
+}
