@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { UiProvider } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/accounts/CrashScreen';
 import type { Services } from './services';
 import { ServicesContext } from './store/useServices';
 
@@ -11,7 +13,12 @@ export function App({ services }: { readonly services: Services }): ReactElement
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryCache}>
         <UiProvider appearance="system">
-          <RootNavigator />
+          <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={(error) => services.platform.reportError(error)}
+          >
+            <RootNavigator />
+          </ErrorBoundary>
         </UiProvider>
       </QueryClientProvider>
     </ServicesContext>

@@ -2,10 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { HomeScreen } from '../screens/accounts/HomeScreen';
+import { RegisterAgainScreen } from '../screens/accounts/RegisterAgainScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { ReportsScreen } from '../screens/admin/ReportsScreen';
 import { BlockedScreen } from '../screens/blocked/BlockedScreen';
-import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { IdentityScreen } from '../screens/identity/IdentityScreen';
 import { KeyMismatchScreen } from '../screens/new-chat/KeyMismatchScreen';
@@ -22,6 +23,7 @@ import { ClientContext } from '../store/useClient';
 import { useServices } from '../store/useServices';
 import { AccountNavigationContainer } from './AccountNavigationContainer';
 import type { RouteParameters } from './routes';
+import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
@@ -30,36 +32,47 @@ export function RootNavigator(): ReactElement | null {
   const { accounts } = useServices();
   const phase = useStore(accounts.state, (state) => state.phase);
   const account = useStore(accounts.state, getActiveAccount);
+  useIncomingLinks();
   if (phase === 'loading') return null;
 
   const client = account?.status === 'ready' ? account.client : null;
   return (
-    <ClientContext key={client?.id} value={client}>
+    <ClientContext key={account?.id ?? phase} value={client}>
       <AccountNavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {phase === 'loaded' && account === null ? (
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          ) : (
+            <Stack.Screen name="Chats" component={HomeScreen} />
+          )}
           {client !== null && (
             <Stack.Group>
-              <Stack.Screen name="Chats" component={ChatsScreen} />
               <Stack.Screen name="NewChat" component={NewChatScreen} />
               <Stack.Screen name="KeyMismatch" component={KeyMismatchScreen} />
               <Stack.Screen
                 name="Conversation"
                 component={ConversationScreen}
                 getId={({ params }) => String(params.contactId)}
+                // A swipe to the right replies, so on iOS only the screen's edge goes back.
+                options={{ fullScreenGestureEnabled: false }}
               />
               <Stack.Screen name="Requests" component={RequestsScreen} />
               <Stack.Screen name="Blocked" component={BlockedScreen} />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Report" component={ReportScreen} />
               <Stack.Screen name="Identity" component={IdentityScreen} />
+              <Stack.Screen name="RegisterAgain" component={RegisterAgainScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="Admin" component={AdminScreen} />
               <Stack.Screen name="Reports" component={ReportsScreen} />
             </Stack.Group>
           )}
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="Connect" component={ConnectScreen} />
-          <Stack.Screen name="Scanner" component={ScannerScreen} />
+          {phase === 'loaded' && (
+            <Stack.Group>
+              <Stack.Screen name="Connect" component={ConnectScreen} />
+              <Stack.Screen name="Scanner" component={ScannerScreen} />
+            </Stack.Group>
+          )}
         </Stack.Navigator>
       </AccountNavigationContainer>
     </ClientContext>

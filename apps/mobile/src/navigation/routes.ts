@@ -24,6 +24,7 @@ export type RouteParameters = {
   Profile: { contactId: number };
   Report: { contactId: number };
   Identity: undefined;
+  RegisterAgain: undefined;
   Settings: undefined;
   Admin: undefined;
   Reports: undefined;

@@ -21,6 +21,11 @@ export function listClients({ accounts }: AccountsState): Client[] {
   return accounts.flatMap((account) => (account.status === 'ready' ? [account.client] : []));
 }
 
+/** Whether opening the accounts again may succeed once the phone has been unlocked. */
+function isStorageLocked({ phase, accounts }: AccountsState): boolean {
+  return phase === 'failed' || accounts.some(({ status }) => status === 'keychain_locked');
+}
+
 /** The accounts on this phone, and which of them is on screen. */
 export class AccountsStore {
   readonly state: StoreApi<AccountsState> = createStore<AccountsState>(() => ({
@@ -32,6 +37,9 @@ export class AccountsStore {
 
   constructor(private readonly platform: Platform) {
     this.manager = new AccountManager(platform, (accounts) => this.state.setState({ accounts }));
+    platform.lifecycle.onChange((isInForeground) => {
+      if (isInForeground && isStorageLocked(this.state.getState())) void this.loadAccounts();
+    });
   }
 
   /** Opens the stored accounts, and tries again those that were unavailable. Never rejects. */
@@ -44,7 +52,8 @@ export class AccountsStore {
         selectedId: selectedId ?? storedId,
       }));
     } catch {
-      this.state.setState({ phase: 'failed' });
+      // Accounts that are already open keep working.
+      this.state.setState(({ phase }) => ({ phase: phase === 'loaded' ? phase : 'failed' }));
     }
   }
 

@@ -1,20 +1,25 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 export interface PagedList<Item> {
   /** Undefined until the first page has been read. */
   readonly items: Item[] | undefined;
   readonly error: Error | null;
+  readonly hasMore: boolean;
   readonly isLoadingMore: boolean;
   /** Reads the next page, if there is one. Give it to a list's `onEndReached`. */
   readonly loadMore: () => void;
   readonly reload: () => void;
 }
 
-/** A list that is read a page at a time. `readPage` gets no cursor for the first page. */
+/**
+ * A list that is read a page at a time. `readPage` gets no cursor for the first page. With
+ * `keepsPreviousItems`, the items of the last `queryKey` stay until those of the new one are read.
+ */
 export function usePagedList<Item, Cursor>(
   queryKey: QueryKey,
   readPage: (cursor?: Cursor) => Promise<{ items: Item[]; nextCursor: Cursor | null }>,
+  { keepsPreviousItems = false } = {},
 ): PagedList<Item> {
   const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery(
     {
@@ -22,12 +27,14 @@ export function usePagedList<Item, Cursor>(
       queryFn: ({ pageParam }) => readPage(pageParam as Cursor | undefined),
       initialPageParam: undefined as Cursor | undefined,
       getNextPageParam: (page) => page.nextCursor,
+      placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     },
   );
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   return {
     items,
     error,
+    hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

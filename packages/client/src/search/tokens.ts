@@ -30,14 +30,26 @@ export function buildSearchTokens(body: string): string {
   return separateTokens(foldText(body));
 }
 
+/** Whether a token can start at `offset`, which counts UTF-16 code units. */
+export function isTokenBoundary(foldedText: string, offset: number): boolean {
+  const before = separateTokens(foldedText.slice(Math.max(offset - 2, 0), offset));
+  const after = separateTokens(foldedText.slice(offset, offset + 2));
+  return offset === 0 || SEPARATOR.test(before.slice(-1) + after.slice(0, 1));
+}
+
+export function listQueryWords(text: string): string[] {
+  return foldText(text)
+    .split(SEPARATOR)
+    .filter((word) => word !== '');
+}
+
 /**
  * An FTS5 query for messages that contain the start of every word in `text`. Each word is a
  * quoted phrase, so nothing in it acts as syntax. Returns null if there is no word.
  */
 export function buildMatchQuery(text: string): string | null {
-  const phrases = foldText(text)
-    .split(SEPARATOR)
-    .filter((word) => word !== '')
-    .map((word) => `"${separateTokens(word).replace(/"/g, '""')}"*`);
+  const phrases = listQueryWords(text).map(
+    (word) => `"${separateTokens(word).replace(/"/g, '""')}"*`,
+  );
   return phrases.length > 0 ? phrases.join(' ') : null;
 }

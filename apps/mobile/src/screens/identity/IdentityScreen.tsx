@@ -1,7 +1,90 @@
+import { useMutation } from '@tanstack/react-query';
+import { formatLink, getAccountId, getAlias } from '@waxwing/protocol';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { LoadingView } from '../../components';
+import {
+  AddressText,
+  AppBar,
+  Avatar,
+  Button,
+  ContactName,
+  QrCode,
+  Screen,
+  showToast,
+  Text,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAccountProfile } from '../../store/account-queries';
+import { useClient } from '../../store/useClient';
+import { useServices } from '../../store/useServices';
+import { spacing } from '../../theme';
 
-export function IdentityScreen(): ReactElement {
-  return <LoadingView />;
+/** The active account's address, in the forms that another person can use. */
+export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactElement {
+  const { t } = useTranslation('identity');
+  const { clipboard, sharing } = useServices().platform;
+  const client = useClient();
+  const { address } = client;
+  const profile = useAccountProfile(client).data;
+  const link = formatLink({ kind: 'contact', address });
+
+  const share = useMutation({
+    mutationFn: () => sharing.shareText(t('shareText', { link })),
+    onError: () => showToast(t('shareFailed'), 'error'),
+  });
+
+  function copyAddress(): void {
+    clipboard.copyText(address);
+    showToast(t('copied'));
+  }
+
+  return (
+    <Screen
+      isBrand
+      header={<AppBar onBack={navigation.goBack} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Button variant="secondary" icon={Copy} label={t('copyAddress')} onPress={copyAddress} />
+          <Button
+            icon={Share}
+            label={t('share')}
+            isLoading={share.isPending}
+            onPress={share.mutate}
+          />
+        </>
+      }
+    >
+      <View style={styles.heading}>
+        <Avatar accountId={getAccountId(address)} size={72} />
+        <View style={styles.names}>
+          <ContactName
+            role="heading"
+            variant="title"
+            align="center"
+            numberOfLines={3}
+            name={profile?.displayName ?? t('title')}
+          />
+          <Text variant="preview" color="textSecondary" align="center">
+            {t('alias')}{' '}
+            <Text variant="preview" font="medium" color="accentText">
+              {getAlias(address)}
+            </Text>
+          </Text>
+        </View>
+      </View>
+      <QrCode value={link} label={t('qrCode')} />
+      <AddressText address={address} align="center" />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter, paddingTop: 0 },
+  heading: { alignItems: 'center', gap: spacing.md },
+  names: { alignSelf: 'stretch', gap: 2 },
+});

@@ -1,7 +1,116 @@
-import type { ReactElement } from 'react';
+import { formatShortAddress, MAX_NAME_LENGTH } from '@waxwing/protocol';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { LoadingView } from '../../components';
+import { AppBar, Button, ErrorText, Icon, Screen, Text, TextField } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { DiscardGuard } from '../profile/DiscardGuard';
+import { validateDisplayName, validateInviteCode } from './connect-form';
+import { InviteCodeField } from './InviteCodeField';
+import { ServerFields } from './ServerFields';
+import { useConnectForm } from './useConnectForm';
 
-export function ConnectScreen(): ReactElement {
-  return <LoadingView />;
+/** Creates the first account, or another one. */
+export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const state = useConnectForm();
+  const { form, invite, serverInfo, isSubmitting } = state;
+  const { errors, dirtyFields } = form.formState;
+
+  const link = route.params?.link;
+  const consumeLink = useEffectEvent((text: string) => {
+    state.applyLink(text);
+    // Scanning the same code again must count as a change.
+    navigation.setParams({ link: undefined });
+  });
+  useEffect(() => {
+    if (link !== undefined) consumeLink(link);
+  }, [link]);
+
+  function getInviteHint(inviteCode: string): string | undefined {
+    if (invite?.contactAddress) {
+      return t('inviteCode.contactHint', { address: formatShortAddress(invite.contactAddress) });
+    }
+    const policy = serverInfo?.registrationPolicy ?? 'open';
+    return inviteCode === '' ? t(`inviteCode.hint.${policy}`) : undefined;
+  }
+
+  return (
+    <Screen
+      isBrand
+      header={<AppBar onBack={navigation.goBack} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {errors.root?.message !== undefined && <ErrorText message={errors.root.message} />}
+          <Button label={t('create')} isLoading={isSubmitting} onPress={state.submitForm} />
+        </>
+      }
+    >
+      <Text role="heading" variant="title">
+        {t('title')}
+      </Text>
+      <ServerFields state={state} />
+      <Controller
+        control={form.control}
+        name="inviteCode"
+        rules={{ validate: validateInviteCode }}
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <InviteCodeField
+            ref={ref}
+            value={value}
+            hint={getInviteHint(value)}
+            error={fieldState.error?.message}
+            readOnly={isSubmitting}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onFocus={state.confirmTypedServer}
+            onChangeText={(text) => state.applyPastedLink(value, text) || onChange(text)}
+            onSubmitEditing={() => form.setFocus('displayName')}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="displayName"
+        rules={{ validate: validateDisplayName }}
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <TextField
+            ref={ref}
+            label={t('name.label')}
+            value={value}
+            error={fieldState.error?.message}
+            characterLimit={MAX_NAME_LENGTH}
+            readOnly={isSubmitting}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onFocus={state.confirmTypedServer}
+            onChangeText={onChange}
+          />
+        )}
+      />
+      <View style={styles.warning}>
+        <Icon icon={KeyRound} size={20} color="warning" />
+        <Text variant="note" color="textSecondary" style={styles.warningText}>
+          {t('lostPhoneWarning')}
+        </Text>
+      </View>
+      <DiscardGuard
+        hasUnsavedText={dirtyFields.displayName === true}
+        title={t('discard.title')}
+        message={t('discard.message')}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter, paddingTop: 0 },
+  warning: { flexDirection: 'row', gap: spacing.md },
+  warningText: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { getHost } from '@waxwing/protocol';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AddressText,
+  AppBar,
+  Button,
+  Card,
+  ErrorText,
+  Screen,
+  showToast,
+  Text,
+} from '../../components';
+import { describeError } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useClient } from '../../store/useClient';
+import { findJoinLink, isInviteError } from '../onboarding/connect-form';
+import { InviteCodeField } from '../onboarding/InviteCodeField';
+
+/** Registers the same key with a server that no longer has the account. */
+export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  const client = useClient();
+  const [inviteCode, setInviteCode] = useState('');
+
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: () =>
+      client.account.registerAccount(findJoinLink(inviteCode)?.inviteCode ?? inviteCode),
+    onSuccess: () => {
+      client.retryNow();
+      showToast(t('registerAgain.success'));
+    },
+  });
+  const submitForm = (): void => mutate(undefined, { onSuccess: () => navigation.popToTop() });
+
+  return (
+    <Screen
+      header={<AppBar title={t('registerAgain.title')} onBack={navigation.goBack} />}
+      footer={
+        <>
+          {error !== null && !isInviteError(error) && <ErrorText message={describeError(error)} />}
+          <Button label={t('registerAgain.title')} isLoading={isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <Text color="textSecondary">
+        {t('registerAgain.explanation', { host: getHost(client.address) })}
+      </Text>
+      <Card>
+        <AddressText address={client.address} />
+      </Card>
+      <InviteCodeField
+        value={inviteCode}
+        hint={t('registerAgain.inviteHint')}
+        error={isInviteError(error) ? describeError(error) : null}
+        readOnly={isPending}
+        enterKeyHint="done"
+        onChangeText={(text) => {
+          setInviteCode(text);
+          reset();
+        }}
+      />
+    </Screen>
+  );
+}

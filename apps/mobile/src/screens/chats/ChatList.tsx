@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Conversation } from '@waxwing/client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ErrorView, FAB_CLEARANCE, LoadingView } from '../../components';
+import { describeError } from '../../i18n';
+import { useCurrentDay } from '../../store/useCurrentDay';
+import type { PagedList } from '../../store/usePagedList';
+import { ChatRow } from './ChatRow';
+import { EmptyChats } from './EmptyChats';
+
+interface ChatListProps {
+  readonly chats: PagedList<Conversation>;
+  /** Scrolls with the rows, so that it cannot fill the screen at large text sizes. */
+  readonly header: ReactElement;
+}
+
+export function ChatList({ chats, header }: ChatListProps): ReactElement {
+  const { t } = useTranslation('chats');
+  const currentDay = useCurrentDay();
+  if (chats.error !== null) {
+    return (
+      <ErrorView
+        title={t('loadFailed')}
+        message={describeError(chats.error)}
+        onRetry={chats.reload}
+      />
+    );
+  }
+  if (chats.items === undefined) return <LoadingView />;
+  if (chats.items.length === 0) {
+    return (
+      <>
+        {header}
+        <EmptyChats />
+      </>
+    );
+  }
+  return (
+    <FlashList
+      data={chats.items}
+      renderItem={({ item }) => <ChatRow conversation={item} currentDay={currentDay} />}
+      keyExtractor={({ contact }) => String(contact.id)}
+      ListHeaderComponent={header}
+      onEndReached={chats.loadMore}
+      // Otherwise a chat that moves to the top would be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: FAB_CLEARANCE } });

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Conversation, MessageMatch } from '@waxwing/client';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ErrorView, SectionLabel, StateView } from '../../components';
+import { describeError } from '../../i18n';
+import { useChatMatches, useMessageMatches } from '../../store/chat-queries';
+import { useCurrentDay } from '../../store/useCurrentDay';
+import { spacing } from '../../theme';
+import { ChatRow } from './ChatRow';
+import { MessageMatchRow } from './MessageMatchRow';
+
+type SectionName = 'chats' | 'messages';
+type SearchItem = SectionName | Conversation | MessageMatch;
+
+function buildSection(name: SectionName, items: readonly SearchItem[]): SearchItem[] {
+  return items.length === 0 ? [] : [name, ...items];
+}
+
+function getItemType(item: SearchItem): string {
+  if (typeof item === 'string') return 'section';
+  return 'sequence' in item ? 'message' : 'chat';
+}
+
+function getItemKey(item: SearchItem): string {
+  if (typeof item === 'string') return item;
+  return 'sequence' in item ? `message-${item.sequence}` : `chat-${item.contact.id}`;
+}
+
+/** The chats whose name matches `query`, followed by the messages that do. */
+export function SearchResults({ query }: { readonly query: string }): ReactElement | null {
+  const { t } = useTranslation('chats');
+  const currentDay = useCurrentDay();
+  const chats = useChatMatches(query);
+  const messages = useMessageMatches(query);
+
+  const error = chats.error ?? messages.error;
+  if (error !== null) {
+    const reloadResults = (): void => {
+      chats.reload();
+      messages.reload();
+    };
+    return (
+      <ErrorView
+        title={t('search.failed')}
+        message={describeError(error)}
+        onRetry={reloadResults}
+      />
+    );
+  }
+  if (chats.items === undefined || messages.items === undefined) return null;
+
+  const items = [
+    ...buildSection('chats', chats.items),
+    ...buildSection('messages', chats.hasMore ? [] : messages.items),
+  ];
+  if (items.length === 0) {
+    return (
+      <StateView
+        icon={SearchX}
+        title={t('search.noResults')}
+        message={t('search.noResultsMessage')}
+      />
+    );
+  }
+
+  function renderItem({ item }: { item: SearchItem }): ReactElement {
+    if (typeof item === 'string') {
+      return <SectionLabel style={styles.section}>{t(`search.${item}`)}</SectionLabel>;
+    }
+    return 'sequence' in item ? (
+      <MessageMatchRow match={item} query={query} currentDay={currentDay} />
+    ) : (
+      <ChatRow conversation={item} currentDay={currentDay} />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      onEndReached={chats.hasMore ? chats.loadMore : messages.loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

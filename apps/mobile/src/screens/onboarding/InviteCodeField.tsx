@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../../components';
+
+export function InviteCodeField(
+  props: Omit<ComponentProps<typeof TextField>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation('onboarding');
+  return (
+    <TextField
+      isMono
+      label={t('inviteCode.label')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { seedDemo } from '../../dev/demo/seed';
+import { expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './support/capture-screen';
+
+const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
+
+test('chats', async ({ openPhone, servers, startServer }) => {
+  const home = await startServer({ name: 'Harbour Street' });
+  const images = await seedDemo({ home, remote: servers.remote });
+  const page = await openPhone({ image: images.get('alex') });
+  await expect(page.getByRole('button', { name: /Mara Lindqvist/ })).toBeVisible();
+  await captureScreen(page, 'list');
+
+  await page.getByRole('searchbox').fill('ma');
+  await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
+  await captureScreen(page, 'search');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(page.getByText('No results')).toBeVisible();
+  await captureScreen(page, 'search-no-results');
+  await page.getByRole('button', { name: 'Clear search' }).click();
+
+  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await expect(page.getByText(/^You’re offline/)).toBeVisible();
+  await captureScreen(page, 'offline');
+  await home.stop();
+  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
+  await expect(page.getByText(/^Your server isn’t answering/)).toBeVisible();
+  await captureScreen(page, 'server-not-answering');
+  await home.start();
+  await page.reload();
+
+  await page.getByRole('button', { name: /^Accounts and settings/ }).click();
+  await expect(page.getByRole('button', { name: /^Server admin/ })).toBeVisible();
+  await captureScreen(page, 'switcher');
+  await page.getByRole('button', { name: 'My identity' }).click();
+  await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await captureScreen(page, 'identity');
+});
+
+test('an empty list and the longest name', async ({ createPeer, openPhoneWithAccount }) => {
+  const alex = await openPhoneWithAccount(LONGEST_NAME);
+  const { page } = alex;
+  await expect(page.getByText(/^No chats yet/)).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await (await createPeer('Priya')).sendText(alex, 'Hello');
+  await expect(page.getByRole('button', { name: 'Requests (1)' })).toBeVisible();
+  await captureScreen(page, 'empty-with-request');
+
+  await page.getByRole('button', { name: 'Show my code' }).click();
+  await captureScreen(page, 'identity-longest-name');
+});
