@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import getPort from 'get-port';
 
-import { createDatabase, dropDatabase } from './postgres';
+import { createDatabase, dropDatabase, queryDatabase } from './postgres';
 import {
   type RegistrationPolicy,
   runServerCommand,
@@ -33,7 +33,10 @@ export async function startTemporaryServer(
   await createDatabase(databaseName);
   try {
     await runServerCommand(server, 'migrate');
-    await runServerCommand(server, 'set-policy', options.registrationPolicy ?? 'open');
+    // `set-policy` does the same, at the cost of starting another Python process.
+    await queryDatabase(server.databaseUrl, 'UPDATE server_policy SET registration_policy = $1', [
+      options.registrationPolicy ?? 'open',
+    ]);
     await server.start();
     return server;
   } catch (error) {
