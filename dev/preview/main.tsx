@@ -36,7 +36,8 @@ async function startPhone(): Promise<ReactElement> {
   }
 
   ignoreBackListeners();
-  if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
+  const setFontScale = simulateFontScale(Number(parameters.get('fontScale') ?? 1));
+  window.display = { setFontScale, simulateInsets };
   if (parameters.has('insets')) simulateInsets();
   for (const link of parameters.getAll('link')) platform.links.openAppLink(link);
   for (const id of parameters.getAll('notification')) platform.notifications.tapNotification(id);

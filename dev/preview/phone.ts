@@ -7,5 +7,7 @@ declare global {
      * before the app first renders.
      */
     phone: PreviewPlatform;
+    /** Changes the display of the running app, for screenshots. */
+    display: { setFontScale(fontScale: number): void; simulateInsets(): void };
   }
 }

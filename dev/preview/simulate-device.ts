@@ -1,18 +1,30 @@
+import { useSyncExternalStore } from 'react';
 import { BackHandler, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+import { Emitter } from '../stand-ins/emitter';
 
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => unknown;
 }
 
-/** react-native-web has no font scale, so this multiplies text styles as a phone does. */
-export function simulateFontScale(fontScale: number): void {
+/**
+ * react-native-web has no font scale, so this multiplies text styles as a phone does. Returns the
+ * function that changes the scale while the app runs.
+ */
+export function simulateFontScale(initialScale: number): (fontScale: number) => void {
+  let fontScale = initialScale;
+  const changes = new Emitter<void>();
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+  // This listener is the first, so it corrects the new dimensions before any component sees them.
+  Dimensions.addEventListener('change', () => Dimensions.get('window'));
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const renderUnscaled = component.render;
-    component.render = (props, ref) => {
-      const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
+    component.render = function ScaledText(props, ref) {
+      const systemScale = useSyncExternalStore(changes.subscribe, () => fontScale);
+      if (systemScale === 1) return renderUnscaled(props, ref);
+      const scale = Math.min(systemScale, props.maxFontSizeMultiplier ?? systemScale);
       const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
       const scaledStyle = {
         fontSize: fontSize && fontSize * scale,
@@ -21,6 +33,12 @@ export function simulateFontScale(fontScale: number): void {
       return renderUnscaled({ ...props, style: [props.style, scaledStyle] }, ref);
     };
   }
+
+  return (nextScale) => {
+    fontScale = nextScale;
+    void changes.emitEvent();
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  };
 }
 
 /** Turns on the rule in preview.css that gives the page a phone's safe-area insets. */
