@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
 
 import { UiProvider } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -8,11 +9,13 @@ import { CrashScreen } from './screens/accounts/CrashScreen';
 import type { Services } from './services';
 import { ServicesContext } from './store/useServices';
 
-export function App({ services }: { readonly services: Services }): ReactElement {
+export function App({ services }: { readonly services: Services }): ReactElement | null {
+  const appearance = useStore(services.appearance.state);
+  if (appearance === null) return null;
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryCache}>
-        <UiProvider appearance="system">
+        <UiProvider appearance={appearance}>
           <ErrorBoundary
             FallbackComponent={CrashScreen}
             onError={(error) => services.platform.reportError(error)}

@@ -2,8 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { RouteRequests } from './navigation/route-requests';
+import { handleWake } from './notifications/handle-wake';
+import { Notifier } from './notifications/notifier';
+import { PushCoordinator } from './notifications/push-coordinator';
 import type { Platform } from './platform/interfaces';
 import { AccountsStore } from './store/accounts-store';
+import { AppearanceStore } from './store/appearance-store';
 import { createNetworkStore, type NetworkState } from './store/network-store';
 import { createQueryCache, watchChanges } from './store/query-cache';
 
@@ -11,7 +15,10 @@ import { createQueryCache, watchChanges } from './store/query-cache';
 export interface Services {
   readonly platform: Platform;
   readonly accounts: AccountsStore;
+  readonly appearance: AppearanceStore;
   readonly network: StoreApi<NetworkState>;
+  readonly notifier: Notifier;
+  readonly push: PushCoordinator;
   readonly queryCache: QueryClient;
   readonly routes: RouteRequests;
 }
@@ -22,7 +29,11 @@ export function createServices(platform: Platform): Services {
   const queryCache = createQueryCache();
   const network = createNetworkStore(platform, accounts);
   const routes = new RouteRequests(accounts);
+  const appearance = new AppearanceStore(platform);
+  const notifier = new Notifier(platform, accounts);
+  const push = new PushCoordinator(platform, accounts);
+  platform.push.onWake((wake) => handleWake({ platform, accounts, notifier, push }, wake));
   accounts.watchClients((client) => watchChanges(queryCache, client));
   void accounts.loadAccounts();
-  return { platform, accounts, network, queryCache, routes };
+  return { platform, accounts, appearance, network, notifier, push, queryCache, routes };
 }

@@ -15,6 +15,7 @@ import { Inbox } from './inbox/inbox';
 import { MessageService } from './messages/message-service';
 import { Outbox } from './outbox/outbox';
 import type { ClientPlatform, Unsubscribe } from './platform/interfaces';
+import { PushSubscriptionService } from './push/push-subscription-service';
 import { Scheduler } from './scheduler';
 import { SearchService } from './search/search-service';
 import { Database } from './storage/database';
@@ -28,6 +29,7 @@ export class Client {
   readonly contacts: ContactService;
   readonly messages: MessageService;
   readonly peers: PeerService;
+  readonly push: PushSubscriptionService;
   readonly requests: RequestService;
   readonly search: SearchService;
   private readonly outbox: Outbox;
@@ -47,6 +49,7 @@ export class Client {
     this.contacts = new ContactService(context);
     this.messages = new MessageService(context, this.outbox);
     this.peers = new PeerService(context, this.outbox);
+    this.push = new PushSubscriptionService(context);
     this.requests = new RequestService(context, this.outbox);
     this.search = new SearchService(context);
   }

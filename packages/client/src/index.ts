@@ -29,6 +29,7 @@ export { createAxiosTransport } from './platform/axios-transport';
 export type * from './platform/interfaces';
 export { systemClock } from './platform/system-clock';
 export { createWebSocketTransport } from './platform/websocket-transport';
+export type { PushResult } from './push/push-subscription-service';
 export type { MessageMatch } from './search/search-service';
 export { foldText } from './search/tokens';
 export { buildSnippet } from './search/snippet';

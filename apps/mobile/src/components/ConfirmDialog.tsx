@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
@@ -16,6 +16,8 @@ interface ConfirmDialogProps extends ModalProps {
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
   readonly isDestructive?: boolean;
+  /** Runs with the dialog open and locked. The dialog stays open if this resolves to false. */
+  readonly beforeConfirm?: () => Promise<boolean>;
   /** Runs after `onClose`, once the dialog has left the screen. */
   readonly onConfirm: () => void;
 }
@@ -27,6 +29,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  beforeConfirm,
   onConfirm,
   ...modalProps
 }: ConfirmDialogProps): ReactElement {
@@ -37,7 +40,20 @@ export function ConfirmDialog({
   // The library replaces a duration of 0 with one second.
   const duration = Math.max(useDuration('fade'), 1);
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
-  const cancelDialog = (): void => closeModal();
+  const [isBusy, setIsBusy] = useState(false);
+
+  function cancelDialog(): void {
+    if (!isBusy) closeModal();
+  }
+
+  async function confirmDialog(): Promise<void> {
+    if (beforeConfirm) {
+      setIsBusy(true);
+      if (!(await beforeConfirm().finally(() => setIsBusy(false)))) return;
+    }
+    closeModal(onConfirm);
+  }
+
   return (
     <Modal
       isVisible={isOpen}
@@ -71,9 +87,15 @@ export function ConfirmDialog({
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
-          onPress={() => closeModal(onConfirm)}
+          isLoading={isBusy}
+          onPress={() => void confirmDialog()}
         />
-        <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={cancelDialog} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('cancel')}
+          isDisabled={isBusy}
+          onPress={cancelDialog}
+        />
       </ScrollView>
     </Modal>
   );

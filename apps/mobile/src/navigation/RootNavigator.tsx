@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useNotificationPresses } from '../notifications/useNotificationPresses';
+import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 import { HomeScreen } from '../screens/accounts/HomeScreen';
 import { RegisterAgainScreen } from '../screens/accounts/RegisterAgainScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
@@ -33,6 +35,8 @@ export function RootNavigator(): ReactElement | null {
   const phase = useStore(accounts.state, (state) => state.phase);
   const account = useStore(accounts.state, getActiveAccount);
   useIncomingLinks();
+  useNotificationPresses();
+  useNotificationPrompt();
   if (phase === 'loading') return null;
 
   const client = account?.status === 'ready' ? account.client : null;

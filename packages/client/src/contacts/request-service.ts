@@ -32,6 +32,14 @@ export class RequestService {
     });
   }
 
+  hasUnreadRequest(): Promise<boolean> {
+    const sql = `SELECT 1 FROM contacts WHERE ${IS_OPEN_REQUEST}
+      AND EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_unread) LIMIT 1`;
+    return this.context.database.runQueries(
+      async (queries) => (await queries.findRow(sql)) !== null,
+    );
+  }
+
   /** Moves the request to the chat list, and releases its receipts and resend requests. */
   async acceptRequest(contactId: number): Promise<void> {
     await this.context.database.runTransaction(async (transaction) => {

@@ -1,1 +1,8 @@
-export const notifications = {} as const;
+export const notifications = {
+  channelName: 'Messages',
+  newMessage: 'New message',
+  test: {
+    title: 'Test notification',
+    body: 'Your server can wake Waxwing on this phone.',
+  },
+} as const;

@@ -1,0 +1,157 @@
+import {
+  hasErrorCode,
+  isBlocked,
+  type Change,
+  type Client,
+  type Conversation,
+  type Unsubscribe,
+} from '@waxwing/client';
+import { Mutex } from 'async-mutex';
+
+import { i18n, isolateText } from '../i18n';
+import type { Platform } from '../platform/interfaces';
+import type { AccountsStore } from '../store/accounts-store';
+import {
+  formatNotificationId,
+  parseNotificationId,
+  type NotificationTarget,
+} from './notification-ids';
+
+function needsAttention({ contact, unreadCount }: Conversation): boolean {
+  return unreadCount > 0 && !isBlocked(contact);
+}
+
+/** Shows one notification for each chat with unread messages, and one for an account's requests. */
+export class Notifier {
+  /** Keeps a notification from appearing after the change that should have cleared it. */
+  private readonly mutex = new Mutex();
+  /** Those that may be showing, by id. The user can dismiss one without the app knowing. */
+  private readonly shownTargets = new Map<string, NotificationTarget>();
+  private focusedTarget: NotificationTarget | null = null;
+
+  constructor(
+    private readonly platform: Platform,
+    accounts: AccountsStore,
+  ) {
+    void this.runInOrder(() => this.loadShownTargets());
+    accounts.watchClients((client) => this.watchClient(client));
+    platform.lifecycle.onChange(() => this.clearFocusedTarget());
+  }
+
+  /** Clears the notification of what is on screen, and suppresses it while in the foreground. */
+  focusTarget(target: NotificationTarget): Unsubscribe {
+    this.focusedTarget = target;
+    this.clearFocusedTarget();
+    return () => {
+      if (this.focusedTarget === target) this.focusedTarget = null;
+    };
+  }
+
+  showTestNotification(accountId: string): Promise<void> {
+    const title = i18n.t('notifications:test.title');
+    const body = i18n.t('notifications:test.body');
+    return this.runInOrder(() =>
+      this.showNotification({ accountId, subject: 'test' }, title, body),
+    );
+  }
+
+  clearAccount(accountId: string): Promise<void> {
+    return this.runInOrder(async () => {
+      for (const target of this.listShownTargets(accountId)) await this.clearNotification(target);
+    });
+  }
+
+  /** Resolves once every message that has arrived so far has had its notification. */
+  waitUntilIdle(): Promise<void> {
+    return this.runInOrder(() => Promise.resolve());
+  }
+
+  private runInOrder(task: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(task).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'closed')) this.platform.reportError(error);
+    });
+  }
+
+  private watchClient(client: Client): Unsubscribe {
+    const subscriptions = [
+      client.addListener('incomingMessage', ({ contactId }) => {
+        void this.runInOrder(() => this.announceMessage(client, contactId));
+      }),
+      client.addListener('change', (change) => {
+        void this.runInOrder(() => this.clearHandledTargets(client, change));
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Notifications outlive the process that showed them. */
+  private async loadShownTargets(): Promise<void> {
+    for (const id of await this.platform.notifications.listNotificationIds()) {
+      const target = parseNotificationId(id);
+      if (target !== null) this.shownTargets.set(id, target);
+    }
+  }
+
+  private listShownTargets(accountId: string): NotificationTarget[] {
+    return [...this.shownTargets.values()].filter((target) => target.accountId === accountId);
+  }
+
+  private async announceMessage(client: Client, contactId: number): Promise<void> {
+    const conversation = await client.chats.getConversation(contactId);
+    const chat = { accountId: client.id, subject: contactId };
+    if (!needsAttention(conversation) || this.isOnScreen(chat)) return;
+
+    const { status, nickname } = conversation.contact;
+    const title = i18n.t('notifications:newMessage');
+    if (status === 'accepted') {
+      return this.showNotification(chat, title, nickname ? isolateText(nickname) : undefined);
+    }
+    // Replacing a notification alerts again, which any number of unknown senders could cause.
+    const requests = { accountId: client.id, subject: 'requests' } as const;
+    const displayedIds = await this.platform.notifications.listNotificationIds();
+    if (this.isOnScreen(requests) || displayedIds.includes(formatNotificationId(requests))) return;
+    await this.showNotification(requests, title);
+  }
+
+  /** Clears what the user has read, declined, blocked or deleted. */
+  private async clearHandledTargets(client: Client, { contactIds }: Change): Promise<void> {
+    for (const target of this.listShownTargets(client.id)) {
+      const { subject } = target;
+      const isHandled =
+        typeof subject === 'number'
+          ? contactIds.has(subject) && !needsAttention(await client.chats.getConversation(subject))
+          : subject === 'requests' && !(await client.requests.hasUnreadRequest());
+      if (isHandled) await this.clearNotification(target);
+    }
+  }
+
+  private isOnScreen({ accountId, subject }: NotificationTarget): boolean {
+    return (
+      this.focusedTarget?.accountId === accountId &&
+      this.focusedTarget.subject === subject &&
+      this.platform.lifecycle.isInForeground()
+    );
+  }
+
+  private clearFocusedTarget(): void {
+    const target = this.focusedTarget;
+    if (target && this.isOnScreen(target))
+      void this.runInOrder(() => this.clearNotification(target));
+  }
+
+  private async showNotification(
+    target: NotificationTarget,
+    title: string,
+    body?: string,
+  ): Promise<void> {
+    const id = formatNotificationId(target);
+    const channelName = i18n.t('notifications:channelName');
+    this.shownTargets.set(id, target);
+    await this.platform.notifications.showNotification({ id, title, body, channelName });
+  }
+
+  private async clearNotification(target: NotificationTarget): Promise<void> {
+    const id = formatNotificationId(target);
+    if (this.shownTargets.delete(id)) await this.platform.notifications.cancelNotification(id);
+  }
+}
