@@ -12,7 +12,7 @@ from waxwing_server.admin.router import router as admin_router
 from waxwing_server.context import ServerContext
 from waxwing_server.error_handlers import add_error_handlers
 from waxwing_server.federation.router import router as federation_router
-from waxwing_server.messages.router import router as messages_router
+from waxwing_server.messages.router import add_message_routes
 from waxwing_server.middleware import RequestLimitMiddleware
 from waxwing_server.outbound import Resolver, resolve_hostname
 from waxwing_server.policy.router import router as policy_router
@@ -24,9 +24,7 @@ from waxwing_server.sockets.router import SOCKET_PATH, handle_socket
 
 PREFLIGHT_MAX_AGE_SECONDS = 24 * 60 * 60
 
-# Routes are matched in order, so the busiest come first.
 ROUTERS = (
-    messages_router,
     accounts_router,
     prekeys_router,
     policy_router,
@@ -55,6 +53,8 @@ def create_app(settings: Settings, resolver: Resolver = resolve_hostname) -> Fas
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = context
+    # Routes are matched in order, so the busiest come first.
+    add_message_routes(app.router)
     # A plain Starlette route: FastAPI's dependency stack would stay in memory for each socket.
     app.router.add_websocket_route(SOCKET_PATH, handle_socket)
     for router in ROUTERS:

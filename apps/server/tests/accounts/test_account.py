@@ -1,6 +1,10 @@
+import asyncio
+
+import asyncpg
 import pytest
 
 from tests.support.clients import get_error
+from tests.support.databases import wait_until_blocking
 from waxwing_server.accounts.models import Account
 
 
@@ -25,6 +29,21 @@ async def test_deletion_removes_the_account_with_its_prekeys_and_mailbox(server,
     assert get_error(await client.get("/account")) == (401, "account_unknown")
     for table in ("one_time_prekey", "envelope", "sender_usage"):
         assert await server.count_rows(table) == 0
+
+
+async def test_deletion_does_not_deadlock_with_a_batch_of_sends(server, bob, exit_stack):
+    connection = await asyncpg.connect(server.settings.database_url)
+    exit_stack.push_async_callback(connection.close)
+    # A second update of a row in one transaction rechecks its foreign key, locking the account.
+    update_mailbox = "UPDATE mailbox SET last_sequence = last_sequence + 1"
+
+    async with connection.transaction():
+        await connection.execute(update_mailbox)
+        deletion = asyncio.create_task(bob.delete("/account"))
+        await wait_until_blocking(connection)
+        await connection.execute(update_mailbox)
+
+    assert (await deletion).status_code == 204
 
 
 async def test_messages_from_a_deleted_account_stay_in_the_recipients_mailbox(alice, bob):

@@ -7,6 +7,7 @@ import asyncpg
 import httpx
 from prometheus_client.parser import text_string_to_metric_families
 
+from tests.support.databases import wait_until_blocking
 from tests.support.servers import LOOPBACK_IP
 from tests.support.waiting import wait_until
 
@@ -64,12 +65,11 @@ async def test_shutdown_answers_the_send_in_progress(start_process, exit_stack):
     bob = await register_account(server)
     connection = await asyncpg.connect(server.database_url)
     exit_stack.push_async_callback(connection.close)
-    find_blocked = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
 
     async with bob.open_socket() as socket, connection.transaction():
         await connection.execute("SELECT FROM mailbox FOR UPDATE")
         send = asyncio.create_task(bob.send_envelopes(bob))
-        await wait_until(lambda: connection.fetchval(find_blocked))
+        await wait_until_blocking(connection)
         server.process.terminate()
         assert await socket.wait_for_close_code() == SERVICE_RESTART_CLOSE_CODE
 

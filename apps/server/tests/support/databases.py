@@ -9,6 +9,7 @@ from urllib.parse import urlsplit
 import alembic.command
 import asyncpg
 
+from tests.support.waiting import wait_until
 from waxwing_server.migrations import create_alembic_config
 
 ADMIN_URL = os.environ.get("DATABASE_URL", "postgresql://postgres:postgres@localhost:5432/postgres")
@@ -29,6 +30,12 @@ async def execute_script(database_url, script):
         await connection.execute(script)
     finally:
         await connection.close()
+
+
+async def wait_until_blocking(connection):
+    """Waits until another transaction waits for a lock that `connection` holds."""
+    query = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
+    await wait_until(lambda: connection.fetchval(query))
 
 
 def get_database_name(database_url):

@@ -70,6 +70,9 @@ async def remove_account(session: AsyncSession, account_id: str) -> None:
     """Foreign keys cascade to the account's prekeys, mailbox and push subscription."""
     await ensure_account_deletable(session, account_id)
     await announce_account_deletion(session, account_id)
+    # Writers of these two rows go on to lock the account, so the opposite order could deadlock.
+    await session.exec(delete(Mailbox).where(col(Mailbox.account_id) == account_id))
+    await session.exec(delete(PrekeyState).where(col(PrekeyState.account_id) == account_id))
     await session.exec(delete(Account).where(col(Account.id) == account_id))
     await publish_event(session, EventType.ACCOUNT_DISABLED, account_id)
 

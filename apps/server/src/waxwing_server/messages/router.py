@@ -1,5 +1,6 @@
 """Routes for sending, fetching and acknowledging envelopes."""
 
+from functools import partial
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
@@ -18,8 +19,6 @@ from waxwing_server.messages.schemas import (
     SendMessagesResponse,
 )
 from waxwing_server.messages.store import Submission
-
-router = APIRouter(tags=["messages"])
 
 
 async def send_messages(
@@ -43,7 +42,6 @@ async def send_messages(
     return SendMessagesResponse(server_msg_ids=acceptance.server_msg_ids)
 
 
-@router.get("/messages")
 async def list_messages(account: AccountDep, context: ContextDep) -> MailboxPage:
     """Returns the oldest unacknowledged envelopes, in the order in which they were accepted."""
     entries = await context.mailboxes.read_entries(
@@ -64,13 +62,15 @@ async def acknowledge_messages(
     await context.mailboxes.delete_envelopes(account.id, body.server_msg_ids)
 
 
-router.add_api_route(
-    "/messages", send_messages, methods=["POST"], route_class_override=SignedBodyRoute
-)
-router.add_api_route(
-    "/messages/ack",
-    acknowledge_messages,
-    methods=["POST"],
-    status_code=HTTPStatus.NO_CONTENT,
-    route_class_override=SignedBodyRoute,
-)
+def add_message_routes(router: APIRouter) -> None:
+    """Takes the application's own router, because an included one is slower to match."""
+    add_route = partial(router.add_api_route, tags=["messages"])
+    add_route("/messages", send_messages, methods=["POST"], route_class_override=SignedBodyRoute)
+    add_route(
+        "/messages/ack",
+        acknowledge_messages,
+        methods=["POST"],
+        status_code=HTTPStatus.NO_CONTENT,
+        route_class_override=SignedBodyRoute,
+    )
+    add_route("/messages", list_messages, methods=["GET"])
