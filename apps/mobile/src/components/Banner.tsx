@@ -67,6 +67,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   action: { justifyContent: 'center', paddingHorizontal: spacing.md },
 }));

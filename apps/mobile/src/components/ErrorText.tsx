@@ -26,5 +26,5 @@ export function ErrorText({ message }: { readonly message: string }): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   icon: { paddingTop: 2 },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

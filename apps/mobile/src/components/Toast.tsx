@@ -77,5 +77,5 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 }));

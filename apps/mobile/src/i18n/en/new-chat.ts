@@ -2,7 +2,7 @@ export const newChat = {
   title: 'New chat',
   fieldLabel: 'Address or alias',
   fieldHint: 'A full address, a link, a 5-character alias, or alias@server.',
-  hostHint: 'Find looks for this person on {{host}}.',
+  hostHint: 'Waxwing will look for this person on {{host}}.',
   inviteLink: 'That’s an invite to a server, not a person. To use it, choose Add account.',
   scan: 'Scan a code',
   inPerson: 'Together in person?',

@@ -7,8 +7,8 @@ export const profile = {
   blocked: 'You blocked this person. Their messages are discarded.',
   nickname: {
     label: 'Nickname',
-    placeholder: 'Add',
-    hint: 'Saved as you type. Only you see it.',
+    placeholder: 'Only you see it',
+    hint: 'Saved as you type. It never leaves this phone.',
     tooLong: 'Not saved. A nickname can have {{limit}} characters at most.',
     discardTitle: 'Discard this nickname?',
     discardMessage: 'What you last typed couldn’t be saved.',
@@ -22,10 +22,11 @@ export const profile = {
     title: 'Safety number',
     unverified: 'Not verified',
     explanation:
-      'Both phones show this number. If yours and theirs are the same, you’re writing to the right person and nobody else can read along.',
+      'If their phone shows the same number, you’re writing to the right person, and only to them.',
     unavailable: 'The number appears once a message from this person has been read on this phone.',
     scan: 'Scan their code',
     markVerified: 'Mark as verified',
+    clearVerified: 'Clear mark',
   },
   block: 'Block',
   report: 'Report',

@@ -1,44 +1,45 @@
-import { formatShortAddress, getAccountId, getAlias } from '@waxwing/protocol';
+import { getAlias, getHost } from '@waxwing/protocol';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppBar, Avatar, ContactName, Screen, Text } from '../../components';
+import { AppBar, Button, Screen, StateView } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
-import { KeyMismatchView } from './KeyMismatchView';
+import { PeerTitle } from '../conversation/PeerTitle';
+import { useKeyCheck } from '../conversation/useKeyCheck';
 
+/** Takes the place of a chat whose key does not hash to its address. No contact is stored. */
 export function KeyMismatchScreen({ navigation, route }: ScreenProps<'KeyMismatch'>): ReactElement {
+  const { t } = useTranslation(['newChat', 'errors']);
   const { address } = route.params;
+  const keyCheck = useKeyCheck(address);
   const showConversation = (contactId: number): void => {
     navigation.popToTop();
     navigation.navigate('Conversation', { contactId });
   };
-  const header = (
-    <AppBar onBack={navigation.goBack}>
-      <View accessible style={styles.peer}>
-        <Avatar accountId={getAccountId(address)} size={38} />
-        <View style={styles.names}>
-          <ContactName name={getAlias(address)} maxFontSizeMultiplier={1.3} />
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {formatShortAddress(address)}
-          </Text>
-        </View>
-      </View>
-    </AppBar>
-  );
   return (
-    <Screen layout="fixed" header={header}>
-      <KeyMismatchView address={address} onMatch={showConversation} />
+    <Screen
+      layout="fixed"
+      header={
+        <AppBar onBack={navigation.goBack}>
+          <PeerTitle address={address} name={getAlias(address)} />
+        </AppBar>
+      }
+      footer={
+        <Button
+          variant="secondary"
+          label={t('keyMismatch.checkAgain')}
+          isLoading={keyCheck.isPending}
+          onPress={() => keyCheck.mutate(undefined, { onSuccess: showConversation })}
+        />
+      }
+    >
+      <StateView
+        icon={ShieldAlert}
+        tone="danger"
+        title={t('errors:key_mismatch')}
+        message={t('keyMismatch.message', { host: getHost(address) })}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  peer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
-});

@@ -38,13 +38,7 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
   return (
     <Screen
       header={<AppBar title={t('title')} onBack={navigation.goBack} />}
-      footer={
-        <Button
-          label={t(peer ? 'openChat' : 'find')}
-          isLoading={isPending}
-          onPress={peer ? openChat : findPeer}
-        />
-      }
+      footer={peer && <Button label={t('openChat')} isLoading={isPending} onPress={openChat} />}
     >
       <TextField
         label={t('fieldLabel')}
@@ -63,6 +57,8 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
         onSubmitEditing={findPeer}
       />
       {isBlocked && <BlockedNotice contactId={blockedContactId} onUnblocked={findPeer} />}
+      {/* Find is not in the footer, where the second tap of a double tap would open the chat. */}
+      {!peer && !isBlocked && <Button label={t('find')} isLoading={isPending} onPress={findPeer} />}
       {peer ? (
         <PeerCard peer={peer} />
       ) : (

@@ -68,20 +68,14 @@ export function NicknameRow({ contact }: { readonly contact: Contact }): ReactEl
             onBlur={() => setIsEditing(false)}
             style={!isLargeText && styles.inlineInput}
           />
+          {(isEditing || error !== null) && (
+            <CharacterCounter text={text} limit={MAX_NAME_LENGTH} />
+          )}
         </View>
       </View>
-      {(isEditing || error !== null) && (
-        <View style={styles.status}>
-          <View style={styles.message}>
-            {error === null ? (
-              <Text variant="caption" color="textSecondary">
-                {t('hint')}
-              </Text>
-            ) : (
-              <ErrorText message={error} />
-            )}
-          </View>
-          <CharacterCounter text={text} limit={MAX_NAME_LENGTH} />
+      {error !== null && (
+        <View style={styles.error}>
+          <ErrorText message={error} />
         </View>
       )}
       <DiscardGuard
@@ -97,8 +91,14 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg },
   inline: { flexDirection: 'row', gap: spacing.md },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.control },
-  field: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', minHeight: sizes.control },
+  field: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+  },
   inlineInput: { textAlign: 'right' },
-  status: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
-  message: { flex: 1 },
+  error: { paddingBottom: spacing.md },
 });

@@ -63,7 +63,7 @@ test('copies an alias on another server together with its host', async () => {
 test('Mark as verified is stored', async () => {
   const { readProfile } = await openProfile();
 
-  await pressControl('Mark as verified', 'switch');
+  await pressControl('Mark as verified');
 
   expect(await readProfile()).toMatchObject({ isVerified: true });
 });

@@ -1,22 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ContactProfile } from '@waxwing/client';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Icon,
-  ListRow,
-  SafetyNumber,
-  Section,
-  SectionLabel,
-  showToast,
-  SwitchRow,
-  Text,
-} from '../../components';
+import { Button, Card, Icon, SafetyNumber, SectionLabel, showToast, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useClient } from '../../store/useClient';
 import { spacing } from '../../theme';
@@ -32,46 +22,50 @@ export function SafetySection({ profile }: { readonly profile: ContactProfile })
     onError: (error) => showToast(describeError(error), 'error'),
   });
   return (
-    <Section>
-      <View style={styles.number}>
-        <View style={styles.heading}>
-          <SectionLabel>{t('safety.title')}</SectionLabel>
-          <View style={styles.status}>
-            {isVerified && <Icon icon={ShieldCheck} size={16} color="accentText" />}
-            <Text
-              variant="caption"
-              font="semibold"
-              color={isVerified ? 'accentText' : 'textSecondary'}
-            >
-              {isVerified ? t('common:verified') : t('safety.unverified')}
-            </Text>
-          </View>
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <SectionLabel>{t('safety.title')}</SectionLabel>
+        <View style={styles.status}>
+          {isVerified && <Icon icon={ShieldCheck} size={16} color="accentText" />}
+          <Text
+            variant="caption"
+            font="semibold"
+            color={isVerified ? 'accentText' : 'textSecondary'}
+          >
+            {isVerified ? t('common:verified') : t('safety.unverified')}
+          </Text>
         </View>
-        {safetyNumber !== null && <SafetyNumber digits={safetyNumber} />}
-        <Text variant="caption" color="textSecondary">
-          {t(safetyNumber === null ? 'safety.unavailable' : 'safety.explanation')}
-        </Text>
       </View>
-      <ListRow
-        icon={ScanLine}
-        tone="accent"
-        title={t('safety.scan')}
-        onPress={() => navigation.navigate('Scanner', { purpose: 'verification', contactId })}
-      />
-      {(safetyNumber !== null || isVerified) && (
-        <SwitchRow
-          icon={ShieldCheck}
-          title={t('safety.markVerified')}
-          isChecked={isVerified}
-          onChange={setVerified.mutate}
+      {safetyNumber !== null && <SafetyNumber digits={safetyNumber} />}
+      <Text variant="caption" color="textSecondary">
+        {t(safetyNumber === null ? 'safety.unavailable' : 'safety.explanation')}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('safety.scan')}
+          onPress={() => navigation.navigate('Scanner', { purpose: 'verification', contactId })}
+          style={styles.button}
         />
-      )}
-    </Section>
+        {(safetyNumber !== null || isVerified) && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t(isVerified ? 'safety.clearVerified' : 'safety.markVerified')}
+            onPress={() => setVerified.mutate(!isVerified)}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  number: { gap: spacing.sm, padding: spacing.lg },
+  card: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
