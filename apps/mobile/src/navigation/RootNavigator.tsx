@@ -19,6 +19,10 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
+import { LicenceScreen } from '../screens/settings/LicenceScreen';
+import { PushMethodScreen } from '../screens/settings/PushMethodScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { getActiveAccount } from '../store/accounts-store';
 import { ClientContext } from '../store/useClient';
@@ -67,6 +71,10 @@ export function RootNavigator(): ReactElement | null {
               <Stack.Screen name="Identity" component={IdentityScreen} />
               <Stack.Screen name="RegisterAgain" component={RegisterAgainScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+              <Stack.Screen name="PushMethod" component={PushMethodScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="Licence" component={LicenceScreen} />
               <Stack.Screen name="Admin" component={AdminScreen} />
               <Stack.Screen name="Reports" component={ReportsScreen} />
             </Stack.Group>

@@ -26,6 +26,11 @@ export type RouteParameters = {
   Identity: undefined;
   RegisterAgain: undefined;
   Settings: undefined;
+  DisplayName: undefined;
+  PushMethod: undefined;
+  About: undefined;
+  /** `index` is a position in the list of licences. */
+  Licence: { index: number };
   Admin: undefined;
   Reports: undefined;
 };

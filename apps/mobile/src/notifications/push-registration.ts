@@ -93,8 +93,10 @@ export class AccountPushRegistration {
     this.state.setState({ phase: 'updating' });
     const { vapidPublicKey } = await fetchServerInfo(platform, getHost(client.address));
     // Registering with a distributor that was replaced meanwhile would end the other accounts' push.
-    // Whatever replaced it has queued another update.
-    if (getDistributorId((await this.readMethod()).method) !== distributorId) return;
+    if (getDistributorId((await this.readMethod()).method) !== distributorId) {
+      void this.updateRegistration();
+      return;
+    }
     await this.settings.saveFlag(client.id, 'isSubscribed', true);
     const endpoint = await platform.push
       .register({ instance: client.id, distributorId, vapidPublicKey })

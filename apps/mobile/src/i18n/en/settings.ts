@@ -2,19 +2,15 @@ export const settings = {
   title: 'Settings',
   sections: { notifications: 'Notifications', app: 'App' },
   blocked: 'Blocked',
-  accounts: {
-    editName: '{{name}}, {{address}}. Edit display name',
-    add: 'Add account',
-  },
+  accounts: { editName: 'Edit display name' },
   displayName: {
     title: 'Display name',
+    label: 'Your name',
     hint: 'People see it with your next message. It is encrypted, so no server can read it.',
     saved: 'Display name saved.',
     loadFailed: 'Your name can’t be read',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Your new display name hasn’t been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   push: {
     title: 'Push method',
@@ -27,6 +23,7 @@ export const settings = {
     fcm: 'FCM',
     fcmDetail: 'Firebase Cloud Messaging, through Google Play services',
     none: 'None',
+    noneDetail: 'Check for messages only while Waxwing is open',
     backgroundRefresh: 'Background refresh',
     closedAppHint: 'Messages arrive only while Waxwing is open.',
     failedHint: 'Push isn’t working. Messages arrive only while Waxwing is open.',
@@ -42,11 +39,11 @@ export const settings = {
       failed: 'Push isn’t working',
       disabled: 'Push is off',
       noDistributor: 'No push service found',
-      distributorFailed: '{{name}} refused or didn’t answer. Check that it’s running and online.',
+      fcmFailed: 'Google Play services didn’t answer. Check your connection.',
+      unifiedpushFailed: '{{name}} refused or didn’t answer. Check that it’s running and online.',
     },
     test: {
       send: 'Send a test notification',
-      needsPermission: 'Allow notifications to see the test.',
       accepted: 'Sent. The notification should appear in a few seconds.',
       gone: 'Your server’s push address for this phone had expired, so Waxwing asked for a new one. Send another test.',
       rejected:
@@ -62,6 +59,7 @@ export const settings = {
     title: 'Permission',
     on: 'On',
     off: 'Off',
+    offNotice: 'Notifications are turned off for Waxwing.',
     turnOn: 'Turn on',
   },
   appearance: {
@@ -76,7 +74,6 @@ export const settings = {
     summary:
       'Waxwing is free software under the GNU Affero General Public License, version 3. It comes with no warranty.',
     licences: 'Open-source licences',
-    licenceDetail: '{{version}} · {{license}}',
   },
   removal: {
     action: 'Remove account',
