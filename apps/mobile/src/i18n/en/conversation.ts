@@ -61,7 +61,8 @@ export const conversation = {
   deletion: {
     title: 'Delete this message?',
     message: 'It’s removed from this phone for good. This doesn’t delete it for {{name}}.',
-    queuedMessage: 'It hasn’t been sent yet. Deleting it cancels sending and removes it for good.',
+    queuedMessage:
+      'It’s removed from this phone for good. If it’s still waiting, it won’t be sent.',
     confirm: 'Delete',
   },
   pins: {

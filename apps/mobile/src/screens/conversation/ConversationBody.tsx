@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { isBlocked, type Conversation, type Message } from '@waxwing/client';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorView, LoadingView, StateView } from '../../components';
 import { describeError, isolateText } from '../../i18n';
 import { usePinnedMessages } from '../../store/conversation-queries';
 import { useIsInForeground } from '../../store/useIsInForeground';
 import { usePendingMessages } from '../../store/usePendingMessages';
+import { spacing } from '../../theme';
+import { NoticeBanner } from '../chats/NoticeBanner';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageProvider } from './MessageProvider';
@@ -17,12 +21,15 @@ import { RestrictedFooter } from './RestrictedFooter';
 import { useTimeline, type OpeningParameters } from './useTimeline';
 
 interface ConversationBodyProps {
+  /** After a failed read it keeps its last data, so that the composer keeps its text. */
+  readonly query: UseQueryResult<Conversation>;
   readonly conversation: Conversation;
   readonly parameters: OpeningParameters;
 }
 
 /** Everything under the header: pins, messages, and the composer or what replaces it. */
 export function ConversationBody({
+  query,
   conversation,
   parameters,
 }: ConversationBodyProps): ReactElement {
@@ -52,9 +59,10 @@ export function ConversationBody({
   }
 
   function renderMessages(): ReactElement {
-    const error = timeline.error ?? pins.error;
+    const error = query.error ?? timeline.error ?? pins.error;
     if (error) {
       const reload = (): void => {
+        void query.refetch();
         timeline.reload();
         void pins.refetch();
       };
@@ -62,6 +70,8 @@ export function ConversationBody({
     }
     if (window === undefined || pins.isPending) return <LoadingView />;
     if (window.entries.length + pendingEntries.length === 0) {
+      // The footer explains the mismatch, and no promise of privacy belongs beside it.
+      if (contact.hasKeyMismatch) return <View style={styles.blank} />;
       const message = t('empty.message', { name: isolateText(contact.name) });
       return <StateView icon={LockKeyhole} title={t('empty.title')} message={message} />;
     }
@@ -88,6 +98,7 @@ export function ConversationBody({
       onJump={timeline.jumpToMessage}
     >
       <PinnedBar pins={pins.data ?? []} />
+      <NoticeBanner style={styles.banner} />
       {renderMessages()}
       {canSend ? (
         <Composer
@@ -103,3 +114,8 @@ export function ConversationBody({
     </MessageProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  blank: { flex: 1 },
+  banner: { marginHorizontal: 14, marginVertical: spacing.sm },
+});

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AppBar, ErrorView, LoadingView, Screen, Touchable } from '../../components';
 import { describeError, isolateText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useConversation } from '../../store/conversation-queries';
 import { radius } from '../../theme';
 import { ConversationBody } from './ConversationBody';
@@ -18,15 +19,24 @@ export function ConversationScreen({
 }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation('conversation');
   const { contactId } = params;
-  const { data: conversation, error, refetch } = useConversation(contactId);
+  useNotificationSuppression(contactId);
+  const query = useConversation(contactId);
+  const { data: conversation, error } = query;
 
   function renderBody(): ReactElement {
-    if (error) {
-      const reload = (): void => void refetch();
-      return <ErrorView title={t('loadFailed')} message={describeError(error)} onRetry={reload} />;
+    if (conversation) {
+      return (
+        <ConversationBody
+          key={contactId}
+          query={query}
+          conversation={conversation}
+          parameters={params}
+        />
+      );
     }
-    if (conversation === undefined) return <LoadingView />;
-    return <ConversationBody key={contactId} conversation={conversation} parameters={params} />;
+    if (error === null) return <LoadingView />;
+    const reload = (): void => void query.refetch();
+    return <ErrorView title={t('loadFailed')} message={describeError(error)} onRetry={reload} />;
   }
 
   const header = (

@@ -14,6 +14,7 @@ interface MessageStateIconProps {
   readonly state: MessageState;
   readonly size?: number;
   readonly color?: ColorName;
+  readonly label?: string;
 }
 
 export function MessageStateIcon({ state, ...props }: MessageStateIconProps): ReactElement {

@@ -1,0 +1,170 @@
+import type { Page } from '@playwright/test';
+
+import { buildHistory, type SeededMessage, seedMessages } from '../support/seed-messages';
+import { getBubble, getComposer, openChat, sendMessage } from './support/conversation-page';
+import { test as base, expect } from './support/fixtures';
+
+const MESSAGE_COUNT = 5000;
+const SCROLL_STEP = 400;
+
+interface LongChat {
+  page: Page;
+  receiveMessage(text: string): Promise<unknown>;
+}
+
+const test = base.extend<{
+  openLongChat(overrides?: Record<number, SeededMessage>): Promise<LongChat>;
+}>({
+  openLongChat: ({ createPeer, openPhone }, use) =>
+    use(async (overrides) => {
+      const alex = await createPeer('Alex');
+      const mara = await createPeer('Mara');
+      await alex.addMutualContact(mara);
+      await seedMessages(alex, mara, buildHistory(MESSAGE_COUNT, overrides));
+      const page = await openPhone({ from: alex });
+      await openChat(page, mara.address.slice(0, 5));
+      return { page, receiveMessage: (text) => mara.sendText(alex, text) };
+    }),
+});
+
+/** The number in the lowest bubble that starts on the screen. */
+async function readLastVisibleNumber(page: Page) {
+  const numbers = await page.getByRole('article').evaluateAll((bubbles) =>
+    bubbles
+      .filter((bubble) => {
+        const { top } = bubble.getBoundingClientRect();
+        return top > 0 && top < innerHeight;
+      })
+      .map((bubble) => Number(/Message (\d+)/.exec(bubble.ariaLabel ?? '')?.[1])),
+  );
+  return Math.max(...numbers);
+}
+
+/** Scrolls a step at a time until `lastNumber`, and returns how many messages each step passed. */
+async function scrollToNumber(page: Page, lastNumber: number) {
+  const stepSizes: number[] = [];
+  let number = await readLastVisibleNumber(page);
+  const direction = Math.sign(lastNumber - number);
+  await page.mouse.move(200, 400);
+  while (Math.sign(lastNumber - number) === direction) {
+    const previousNumber = number;
+    await page.mouse.wheel(0, direction * SCROLL_STEP);
+    await expect
+      .poll(async () => (number = await readLastVisibleNumber(page)), { intervals: [50] })
+      .not.toBe(previousNumber);
+    stepSizes.push((number - previousNumber) * direction);
+  }
+  return stepSizes;
+}
+
+test('paging far back and forward again never jumps', async ({ openLongChat }) => {
+  const { page } = await openLongChat();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport({ ratio: 1 });
+
+  const stepSizes = [...(await scrollToNumber(page, 4600)), ...(await scrollToNumber(page, 4980))];
+
+  expect(stepSizes.filter((size) => size < 1 || size > 20)).toEqual([]);
+});
+
+test('a quote jumps to a distant original, and the button returns', async ({ openLongChat }) => {
+  const { page } = await openLongChat({ 5000: { replyToIndex: 999 } });
+
+  await page.getByRole('button', { name: /^Reply to .*Message 1000$/ }).click();
+  await expect(page.getByTestId('message-highlight')).toBeInViewport();
+  await expect(getBubble(page, 'Message 1000')).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: 'Jump to latest' }).click();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
+});
+
+test('the pinned bar steps through near and distant pins', async ({ openLongChat }) => {
+  const isPinned = true;
+  const { page } = await openLongChat({ 1: { isPinned }, 2500: { isPinned }, 4975: { isPinned } });
+
+  for (const text of ['Message 4975', 'Message 2500', 'Message 1', 'Message 4975']) {
+    await page.getByRole('button', { name: new RegExp(`^Pinned · . of 3 ${text}$`) }).click();
+    await expect(getBubble(page, text)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a chat opens at its first unread message, and counts those not yet seen', async ({
+  openLongChat,
+}) => {
+  const unreadMessages = Array.from({ length: 200 }, (_, index) => [
+    4801 + index,
+    { direction: 'in', isUnread: true },
+  ]);
+  const { page } = await openLongChat(Object.fromEntries(unreadMessages));
+
+  await expect(page.getByRole('heading', { name: '200 unread' })).toBeInViewport();
+  await expect(getBubble(page, 'Message 4801')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /^Jump to latest, 18\d unread$/ })).toBeVisible();
+});
+
+test('a new message moves the list only while it is at the end', async ({ openLongChat }) => {
+  const { page, receiveMessage } = await openLongChat();
+  await receiveMessage('Seen at once');
+  await expect(getBubble(page, 'Seen at once')).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -SCROLL_STEP);
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  const number = await readLastVisibleNumber(page);
+  await receiveMessage('Out of sight');
+  await expect(page.getByRole('button', { name: 'Jump to latest, 1 unread' })).toBeVisible();
+  expect(await readLastVisibleNumber(page)).toBe(number);
+
+  await sendMessage(page, 'Back at the end');
+  await expect(getBubble(page, 'Back at the end')).toBeInViewport({ ratio: 1 });
+});
+
+test('the list stays at the end through a burst larger than the window', async ({
+  openLongChat,
+}) => {
+  const { page, receiveMessage } = await openLongChat();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport();
+
+  for (let number = 1; number <= 150; number += 1) await receiveMessage(`Burst ${number}`);
+
+  await expect(getBubble(page, 'Burst 150')).toBeInViewport({ ratio: 1 });
+});
+
+test('the last message stays visible when the composer grows and the window shrinks', async ({
+  openLongChat,
+}) => {
+  const { page } = await openLongChat();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+  await getComposer(page).fill('One\nTwo\nThree');
+
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport({ ratio: 1 });
+});
+
+test('returning from the profile keeps the position', async ({ openLongChat }) => {
+  const { page } = await openLongChat();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport();
+  await scrollToNumber(page, 4980);
+  const number = await readLastVisibleNumber(page);
+
+  await page.getByRole('button', { name: /Open profile$/ }).click();
+  await page.getByRole('textbox', { name: 'Nickname' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect.poll(() => readLastVisibleNumber(page)).toBe(number);
+});
+
+test('a swipe to the right starts a reply', async ({ openLongChat }) => {
+  const { page } = await openLongChat();
+  await expect(getBubble(page, 'Message 4999')).toBeInViewport();
+  const { x, y } = (await getBubble(page, 'Message 4999').boundingBox())!;
+
+  await page.mouse.move(x + 40, y + 15);
+  await page.mouse.down();
+  await page.mouse.move(x + 160, y + 15, { steps: 4 });
+  await page.mouse.up();
+
+  await expect(page.getByText(/^Replying to/)).toBeVisible();
+  await expect(getComposer(page)).toBeFocused();
+});

@@ -1,0 +1,37 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Opens a chat from the chat list. */
+export async function openChat(page: Page, name: string) {
+  await page.getByRole('button').filter({ hasText: name }).first().click();
+  await expect(page.getByRole('button', { name: /Open profile$/ })).toBeVisible();
+}
+
+export function getComposer(page: Page) {
+  return page.getByRole('textbox', { name: 'Message', exact: true });
+}
+
+/** The bubble whose own text, not its quote, is `text`. */
+export function getBubble(page: Page, text: string) {
+  return page.getByRole('article', { name: `: ${text}, ` }).filter({
+    hasNot: page.getByRole('button', { name: `: ${text}` }),
+  });
+}
+
+export async function sendMessage(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+export async function openMessageSheet(page: Page, text: string) {
+  const bubble = getBubble(page, text);
+  await bubble.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('button', { name: 'Delete for me' })).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+}
+
+export async function runMessageAction(page: Page, text: string, action: string) {
+  await openMessageSheet(page, text);
+  await page.getByRole('button', { name: action, exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Delete for me' })).toBeHidden();
+}
