@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar, Screen, StateView } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
+import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useRequests } from '../../store/contact-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
 import { CardList } from './CardList';
@@ -15,6 +16,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
   const { t } = useTranslation('requests');
   const requests = useRequests();
   const today = useCurrentDay();
+  useNotificationSuppression('requests');
   const { startAction, dialogs } = useRequestActions((outcome, { id: contactId }) => {
     if (outcome !== 'accepted' || !navigation.isFocused()) return;
     // After the last request, going back from the chat leads to the chat list.

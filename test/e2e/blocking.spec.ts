@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+
+function setForeground(page: Page, isInForeground: boolean) {
+  return page.evaluate((value) => window.phone.lifecycle.setForeground(value), isInForeground);
+}
+
+/** Resolves with the titles of the notifications, once the app has finished handling the wake. */
+function wakePhone(page: Page) {
+  return page.evaluate(async () => {
+    await window.phone.push.fireWake();
+    return window.phone.notifications.listNotifications().map(({ title }) => title);
+  });
+}
+
+test('a blocked sender causes no notification and no entry, until the unblock', async ({
+  createPeer,
+  openPhone,
+  servers,
+}) => {
+  const alex = await createPeer('Alex');
+  const teo = await createPeer('Teo', { server: servers.remote });
+  await alex.addMutualContact(teo);
+  await teo.sendText(alex, 'Before the block');
+  await alex.waitForMessage(teo, 'Before the block');
+  const page = await openPhone({ from: alex });
+  await page.evaluate(() => window.phone.changeSettings({ notificationPermission: 'granted' }));
+  const sendInBackground = async (text: string) => {
+    await setForeground(page, false);
+    await teo.sendText(alex, text);
+    await teo.waitForMessage(alex, text, 'sent');
+  };
+
+  await page.getByRole('button', { name: /Teo/ }).click();
+  await page.getByRole('button', { name: /Open profile/ }).click();
+  await page.getByRole('switch', { name: 'Block' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await expect(page.getByRole('switch', { name: 'Block' })).toBeChecked();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+
+  await sendInBackground('During the block');
+  expect(await wakePhone(page)).toEqual([]);
+  await setForeground(page, true);
+  await page.getByRole('button', { name: /Teo/ }).click();
+  await page.getByRole('button', { name: 'Unblock' }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+
+  await sendInBackground('After the block');
+  expect(await wakePhone(page)).toEqual(['New message']);
+  await setForeground(page, true);
+  await expect(page.getByRole('article')).toContainText(['Before the block', 'After the block']);
+  await expect(page.getByText('During the block')).toHaveCount(0);
+});

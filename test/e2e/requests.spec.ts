@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+
+/** Records the URL of every HTTP request and WebSocket, those of workers included. */
+function recordTraffic(page: Page) {
+  const urls: URL[] = [];
+  page.context().on('request', (request) => urls.push(new URL(request.url())));
+  page.on('websocket', (socket) => urls.push(new URL(socket.url())));
+  return urls;
+}
+
+test('a first message to an alias is a request, and a chat after Accept', async ({
+  openPhoneWithAccount,
+}) => {
+  const { page: sender } = await openPhoneWithAccount('Priya');
+  const { page, address } = await openPhoneWithAccount('Alex');
+  await sender.getByRole('button', { name: 'Start a chat' }).click();
+  await sender.getByLabel('Address or alias').fill(address.slice(0, 5));
+  await sender.getByRole('button', { name: 'Find' }).click();
+  await sender.getByRole('button', { name: 'Open chat' }).click();
+  await sender.getByRole('textbox', { name: 'Message' }).fill('hi');
+  await sender.getByRole('button', { name: 'Send' }).click();
+
+  const requestsEntry = page.getByRole('button', { name: 'Requests (1)' });
+  const chatRow = page.getByRole('button', { name: /Priya.*hi/ });
+  await expect(requestsEntry).toBeVisible();
+  await expect(chatRow).toBeHidden();
+  await requestsEntry.click();
+  await page.getByRole('button', { name: /^Accept/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(chatRow).toBeVisible();
+  await expect(requestsEntry).toBeHidden();
+});
+
+test('the server of an unknown sender gets no request before Accept', async ({
+  createPeer,
+  openPhoneWithAccount,
+  servers,
+}) => {
+  const stranger = await createPeer('Priya', { server: servers.remote });
+  const { page, address } = await openPhoneWithAccount('Alex');
+  const urls = recordTraffic(page);
+  const listContactedHosts = () => new Set(urls.map(({ host }) => host));
+  const text = `Look at http://${servers.remote.host}/health`;
+
+  await stranger.sendText({ address }, text);
+  await expect(page.getByRole('button', { name: 'Requests (1)' })).toBeVisible();
+  await page.reload();
+  await page.getByRole('button', { name: 'Requests (1)' }).click();
+  await page.getByRole('button', { name: /^Request from/ }).click();
+  await expect(page.getByRole('article')).toContainText(text);
+  await expect(page.getByRole('link')).toHaveCount(0);
+  await page.getByRole('button', { name: /Open profile/ }).click();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Allotment');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await stranger.sendText({ address }, 'Are you there?');
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await page.evaluate(() => window.phone.push.fireWake());
+
+  expect(listContactedHosts()).toEqual(new Set([new URL(page.url()).host, servers.home.host]));
+  await page.getByRole('button', { name: /^Accept/ }).click();
+  await stranger.waitForMessage({ address }, text, 'delivered');
+  expect(listContactedHosts()).toContain(servers.remote.host);
+});
