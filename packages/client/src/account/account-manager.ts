@@ -1,16 +1,26 @@
 import { encodeHex, normalizeHost } from '@waxwing/protocol';
 import { Mutex } from 'async-mutex';
 import { ServerApi } from '../api/server-api';
+import { fetchServerInfo } from '../api/server-info';
 import { SignedRequester } from '../api/signed-requester';
 import { Client } from '../client';
-import { ClientError, hasErrorCode } from '../errors';
+import { ClientError, hasErrorCode, type ClientErrorCode } from '../errors';
 import type { ClientPlatform } from '../platform/interfaces';
-import { parseDisplayName } from '../text-input';
+import { parseDisplayName, parseOptionalInviteCode } from '../text-input';
 import { AccountRegistry } from './account-registry';
 import { createCredentials, loadCredentials } from './credentials';
 import { openAccount, type LocalAccount } from './open-account';
 
 const LOCAL_ID_LENGTH = 8;
+
+/** Each proves that the server does not hold the key, because a repeated registration succeeds. */
+const REFUSAL_CODES: readonly ClientErrorCode[] = [
+  'registration_closed',
+  'invite_required',
+  'invite_invalid',
+  'invite_expired',
+  'invite_exhausted',
+];
 
 export interface NewAccount {
   /** Each field is as the user typed it. */
@@ -54,17 +64,20 @@ export class AccountManager {
   }
 
   /**
-   * Generates a key, stores it, and registers it. After a refusal nothing stays stored. If the
-   * result is unknown, the key is kept out of sight for the next attempt on the same host.
+   * Checks that the host is a Waxwing server, then generates, stores and registers a key. After a
+   * refusal nothing stays stored. If the result is unknown, the key is kept unlisted for the next
+   * attempt on the same host.
    */
   async createAccount({
     host: typedHost,
     displayName,
-    inviteCode = '',
+    inviteCode: typedInviteCode = '',
   }: NewAccount): Promise<Client> {
     const host = normalizeHost(typedHost);
     if (host === null) throw new ClientError('invalid_host');
     const name = parseDisplayName(displayName);
+    const inviteCode = parseOptionalInviteCode(typedInviteCode) ?? '';
+    await fetchServerInfo(this.platform, host);
 
     return this.registrationMutex.runExclusive(async () => {
       const client = await this.mutex.runExclusive(() => this.openUnconfirmedAccount(host));
@@ -79,7 +92,7 @@ export class AccountManager {
         return client;
       } catch (error) {
         await client.close();
-        const isRefusal = error instanceof ClientError && error.details.status === 403;
+        const isRefusal = hasErrorCode(error, ...REFUSAL_CODES);
         if (isRefusal) await this.mutex.runExclusive(() => this.wipeAccount(id));
         throw error;
       }

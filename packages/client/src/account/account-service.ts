@@ -1,8 +1,6 @@
-import { normalizeInviteCode } from '@waxwing/protocol';
 import type { ClientContext } from '../context';
-import { ClientError } from '../errors';
 import { registerKeys } from '../prekeys/prekey-uploads';
-import { parseDisplayName } from '../text-input';
+import { parseDisplayName, parseOptionalInviteCode } from '../text-input';
 import {
   getAccountProfile,
   refreshAccount,
@@ -32,11 +30,7 @@ export class AccountService {
 
   /** Registers the key with its server. Also for a key that the server no longer knows. */
   async registerAccount(typedInviteCode: string): Promise<void> {
-    const inviteCode = normalizeInviteCode(typedInviteCode);
-    if (inviteCode === null && typedInviteCode.trim() !== '') {
-      throw new ClientError('invite_invalid');
-    }
-    const account = await registerKeys(this.context, inviteCode);
+    const account = await registerKeys(this.context, parseOptionalInviteCode(typedInviteCode));
     await this.context.database.runTransaction((transaction) =>
       saveAccountInfo(transaction, account),
     );
