@@ -18,6 +18,8 @@ export type SchemaFor<Name extends keyof ApiSchemas> = z.ZodType<
   Partial<ApiSchemas[Name]>
 >;
 
+export const MAILBOX_PAGE_SIZE = 100;
+
 const keySchema = createBytesSchema(32);
 const prekeyIdSchema = z.uint32().positive();
 
@@ -104,7 +106,7 @@ export const envelopeSchema = z.object({
 const mailboxEntrySchema = z.looseObject({ serverMsgId: z.string() });
 
 export const mailboxPageSchema = z.object({
-  envelopes: z.array(mailboxEntrySchema),
+  envelopes: z.array(mailboxEntrySchema).max(MAILBOX_PAGE_SIZE),
   hasMore: z.boolean(),
 });
 

@@ -31,7 +31,7 @@ export class ContactReceiver {
     private readonly transaction: Transaction,
     readonly contact: Contact,
   ) {
-    this.decryptor = new ContactDecryptor(context, transaction, contact.id);
+    this.decryptor = new ContactDecryptor(context, transaction, contact);
     this.receivedName = contact.receivedName;
   }
 

@@ -1,4 +1,4 @@
-import type { MailboxEntry } from '../api/schemas';
+import { MAILBOX_PAGE_SIZE, type MailboxEntry } from '../api/schemas';
 import { CoalescedTask } from '../coalesced-task';
 import { deleteBlocks, listPendingUnblockIds } from '../contacts/block-table';
 import { canSendTo } from '../contacts/contact';
@@ -6,9 +6,6 @@ import type { ClientContext } from '../context';
 import { ClientError } from '../errors';
 import type { Outbox } from '../outbox/outbox';
 import { processEntries, type EntrySource } from './process-entries';
-
-/** The size of a mailbox page. Past it, the socket's envelopes are left for a fetch. */
-const MAX_WAITING_ENTRIES = 100;
 
 /** Takes envelopes from the mailbox and the socket, one batch at a time, and acknowledges them. */
 export class Inbox {
@@ -28,8 +25,9 @@ export class Inbox {
     return this.task.run();
   }
 
+  /** Envelopes past one page are not kept in memory, but left for a fetch. */
   receiveFromSocket(entry: MailboxEntry): Promise<void> {
-    if (this.socketEntries.length < MAX_WAITING_ENTRIES) this.socketEntries.push(entry);
+    if (this.socketEntries.length < MAILBOX_PAGE_SIZE) this.socketEntries.push(entry);
     else this.needsFetch = true;
     return this.task.run();
   }

@@ -9,6 +9,7 @@ import {
   type Session,
 } from '@waxwing/protocol';
 import type { Envelope } from '../api/schemas';
+import { canSendTo, type Contact } from '../contacts/contact';
 import { setContactFlag } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
 import {
@@ -20,6 +21,21 @@ import type { Transaction } from '../storage/database';
 import { addSession, findSession, saveSession } from './session-store';
 
 /**
+ * The forward jump allowed to a sender who is blocked or not accepted. Accounts cost nothing, and
+ * the usual limit would let each small envelope make the phone derive and store 2,000 keys. An
+ * honest sender past this limit is recovered after Accept.
+ */
+const MAX_UNTRUSTED_FORWARD_JUMP = 100;
+
+/** How many message keys the decryption of `header` would skip. */
+function measureForwardJump(session: Session | null, { ratchet: header }: Header): number {
+  const chain = session?.ratchet.receivingChain ?? null;
+  if (chain === null) return header.messageNumber;
+  if (equalBytes(chain.ratchetKey, header.ratchetKey)) return header.messageNumber - chain.length;
+  return header.messageNumber + Math.max(header.previousChainLength - chain.length, 0);
+}
+
+/**
  * Decrypts one contact's envelopes inside one transaction. It holds the current session in memory,
  * so call `saveCurrentSession` before the commit.
  */
@@ -29,7 +45,7 @@ export class ContactDecryptor {
   constructor(
     private readonly context: ClientContext,
     private readonly transaction: Transaction,
-    private readonly contactId: number,
+    private readonly contact: Contact,
   ) {}
 
   /** Whether the sender wrote no envelope between the last one decrypted and this one. */
@@ -48,6 +64,8 @@ export class ContactDecryptor {
     const { header } = ciphertext;
     try {
       const existingSession = await this.findExistingSession(header);
+      const forwardJump = measureForwardJump(existingSession, header);
+      if (forwardJump > MAX_UNTRUSTED_FORWARD_JUMP && !canSendTo(this.contact)) return null;
       const session = existingSession ?? (await this.createSession(envelope.sender, header));
       if (session === null) return null;
       const metadata = { ...envelope, recipient: identity.address };
@@ -65,7 +83,7 @@ export class ContactDecryptor {
 
   async saveCurrentSession(): Promise<void> {
     if (this.unsavedSession === null) return;
-    await saveSession(this.transaction, this.contactId, this.unsavedSession);
+    await saveSession(this.transaction, this.contact.id, this.unsavedSession);
     this.unsavedSession = null;
   }
 
@@ -73,7 +91,7 @@ export class ContactDecryptor {
     if (this.unsavedSession !== null && equalBytes(this.unsavedSession.id, sessionId)) {
       return this.unsavedSession;
     }
-    return findSession(this.transaction, this.contactId, sessionId);
+    return findSession(this.transaction, this.contact.id, sessionId);
   }
 
   /** Returns null unless `header` is a prekey header whose prekeys are still stored. */
@@ -84,7 +102,7 @@ export class ContactDecryptor {
     if (prekey.oneTimePrekeyId !== null) {
       oneTimePrivateKey = await findOneTimePrivateKey(this.transaction, prekey.oneTimePrekeyId);
       if (oneTimePrivateKey === null) {
-        await setContactFlag(this.transaction, this.contactId, 'has_used_unknown_prekey', true);
+        await setContactFlag(this.transaction, this.contact.id, 'has_used_unknown_prekey', true);
         return null;
       }
     }
@@ -102,7 +120,7 @@ export class ContactDecryptor {
   }
 
   private async storeNewSession(session: Session, { prekey }: Header): Promise<void> {
-    await addSession(this.transaction, this.contactId, session);
+    await addSession(this.transaction, this.contact.id, session);
     const oneTimePrekeyId = prekey?.oneTimePrekeyId ?? null;
     if (oneTimePrekeyId !== null) await deleteOneTimePrekey(this.transaction, oneTimePrekeyId);
   }
