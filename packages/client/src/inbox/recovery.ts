@@ -2,7 +2,7 @@
 import { MAX_IDS_PER_LIST } from '@waxwing/protocol';
 import type { ClientContext } from '../context';
 import { HOUR_MS } from '../durations';
-import { queueEnvelope } from '../outbox/outbox-table';
+import { queueEnvelope, type OutboxItem } from '../outbox/outbox-table';
 import { computeRemainingDelay } from '../outbox/retry-policy';
 import type { Queries, Transaction } from '../storage/database';
 
@@ -11,7 +11,7 @@ const MAX_REQUEST_COUNT = 3;
 
 /**
  * Queues resend requests for the contact's due placeholders, and gives up on those asked for three
- * times. It waits while an earlier request is unsent, so that time offline uses up no requests.
+ * times. It queues no repetition while an earlier request is still in the outbox.
  */
 export async function queueResendRequests(
   { platform }: ClientContext,
@@ -42,6 +42,25 @@ export async function queueResendRequests(
     await queueEnvelope(platform, transaction, contactId, { kind: 'control', requestedIds });
   }
   if (ids.length < rows.length) transaction.markContactChanged(contactId);
+}
+
+/** Counts the hour from when the requests among `sentItems` left, however long they were queued. */
+export async function restartRequestInterval(
+  transaction: Transaction,
+  contactId: number,
+  sentItems: readonly OutboxItem[],
+  now: number,
+): Promise<void> {
+  for (const { requestedIds } of sentItems) {
+    if (requestedIds === null) continue;
+    await transaction.runStatement(
+      `UPDATE messages SET next_recovery_at = ?
+       WHERE contact_id = ? AND direction = 'in' AND id IN (SELECT value FROM json_each(?))`,
+      now + REQUEST_INTERVAL_MS,
+      contactId,
+      requestedIds,
+    );
+  }
 }
 
 /** The wait until the contact's next placeholder is due, or null if there is none. */

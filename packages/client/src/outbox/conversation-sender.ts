@@ -4,7 +4,11 @@ import { getContact, setContactFlag } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
 import { SECOND_MS } from '../durations';
 import { ClientError } from '../errors';
-import { computeRecoveryDelay, queueResendRequests } from '../inbox/recovery';
+import {
+  computeRecoveryDelay,
+  queueResendRequests,
+  restartRequestInterval,
+} from '../inbox/recovery';
 import type { Timer } from '../scheduler';
 import type { Transaction } from '../storage/database';
 import {
@@ -106,7 +110,7 @@ export class ConversationSender {
 
   /** Performs the step and stores its result. Returns whether it succeeded. */
   private async performRequest({ action, contact, items }: RequestStep): Promise<boolean> {
-    const { api, database } = this.context;
+    const { api, database, platform } = this.context;
     try {
       if (action === 'fetch_keys') {
         const bundle = await api.fetchKeyBundle(contact.address);
@@ -120,9 +124,10 @@ export class ConversationSender {
           ciphertext,
         }));
         await api.sendEnvelopes({ recipient: contact.address, envelopes });
-        await database.runTransaction((transaction) =>
-          finishBatch(transaction, contact.id, items, null),
-        );
+        await database.runTransaction(async (transaction) => {
+          await finishBatch(transaction, contact.id, items, null);
+          await restartRequestInterval(transaction, contact.id, items, platform.clock.getTime());
+        });
       }
       return true;
     } catch (error) {
