@@ -74,7 +74,7 @@ export async function getConversation(queries: Queries, contactId: number): Prom
   return convertConversationRow(await queries.getRow<ConversationRow>(sql, contactId));
 }
 
-/** Lists the conversations whose contact meets the SQL `condition`, by last activity. */
+/** Lists the conversations that meet the SQL `condition`, whose parameters start at `?2`. */
 export async function listConversations(
   queries: Queries,
   cursor: number,
@@ -82,7 +82,7 @@ export async function listConversations(
   ...parameters: SqlValue[]
 ): Promise<Page<Conversation>> {
   const rows = await queries.getRows<ConversationRow>(
-    `${SELECT_CONVERSATIONS} WHERE activity_order < ? AND ${condition}
+    `${SELECT_CONVERSATIONS} WHERE activity_order < ?1 AND ${condition}
      ORDER BY activity_order DESC LIMIT ${PAGE_SIZE}`,
     cursor,
     ...parameters,

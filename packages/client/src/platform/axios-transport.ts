@@ -8,7 +8,7 @@ const IDLE_TIMEOUT_MS = 20_000;
 const TOTAL_TIMEOUT_MS = 180_000;
 
 interface TransportTimeouts {
-  /** The longest wait for the response to start or to continue. */
+  /** The longest time in which neither the request nor the response makes progress. */
   readonly idleTimeoutMs?: number;
   readonly totalTimeoutMs?: number;
 }
@@ -56,6 +56,7 @@ export function createAxiosTransport({
           data: body === '' ? undefined : body,
           signal: controller.signal,
           maxContentLength: MAX_RESPONSE_BYTES,
+          onUploadProgress: handleProgress,
           onDownloadProgress: handleProgress,
         });
         const retryAfter = (response.headers['retry-after'] as string | undefined) ?? null;

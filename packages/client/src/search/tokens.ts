@@ -1,4 +1,5 @@
-const COMBINING_ACCENT = /[\u0300-\u036f]/g;
+/** Accents, and the vowel marks that Hebrew and Arabic usually leave out. */
+const OPTIONAL_MARK = /[\u0300-\u036f\u05b0-\u05bd\u05c1-\u05c2\u064b-\u065f]|\u0670|\u0640/g;
 const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/gu;
 const TYPOGRAPHIC_APOSTROPHE = /[\u2018\u2019]/g;
 const TYPOGRAPHIC_QUOTE = /[\u201c\u201d]/g;
@@ -14,7 +15,7 @@ export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_ACCENT, '')
+    .replace(OPTIONAL_MARK, '')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(TYPOGRAPHIC_APOSTROPHE, "'")
     .replace(TYPOGRAPHIC_QUOTE, '"')

@@ -82,15 +82,15 @@ export class Database {
     return result;
   }
 
-  /** Configures the connection and applies the missing migrations. */
+  /** Configures the connection and applies the missing migrations. A newer file is not written. */
   async migrateSchema(): Promise<void> {
-    for (const pragma of PRAGMAS) await this.connection.execute(pragma);
     const { user_version: version } = await this.runQueries((queries) =>
       queries.getRow<{ user_version: number }>('PRAGMA user_version'),
     );
     if (version > MIGRATIONS.length) {
       throw new Error(`schema version ${version} is newer than ${MIGRATIONS.length}`);
     }
+    for (const pragma of PRAGMAS) await this.connection.execute(pragma);
     if (version === MIGRATIONS.length) return;
     await this.runTransaction(async (transaction) => {
       for (const sql of MIGRATIONS.slice(version).flat()) await transaction.runStatement(sql);
