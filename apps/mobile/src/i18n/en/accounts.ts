@@ -47,7 +47,7 @@ export const accounts = {
       message:
         'Nothing has been deleted. Check that this phone has free storage and try again. If that doesn’t help, remove the account to start again with a new address.',
     },
-    stillUnavailable: 'That didn’t work yet.',
+    stillUnavailable: 'It still can’t be opened. Nothing was deleted.',
     remove: 'Remove account',
   },
   registerAgain: {

@@ -4,12 +4,13 @@ import { getHost } from '@waxwing/protocol';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, showToast, StateView } from '../../components';
 import { getActiveAccount } from '../../store/accounts-store';
 import { useServices } from '../../store/useServices';
+import { RemoveAccountDialog } from '../settings/RemoveAccountDialog';
 import { HomeHeader } from './HomeHeader';
 
 const REASONS = {
@@ -29,18 +30,21 @@ interface UnavailableAccountScreenProps {
 export function UnavailableAccountScreen({ account }: UnavailableAccountScreenProps): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const { accounts } = useServices();
+  const [isRemoving, setIsRemoving] = useState(false);
   const reason = account?.status ?? 'storage_unreadable';
   const { icon, tone, canRetry } = REASONS[reason];
 
   const retry = useMutation({
-    mutationFn: () => accounts.loadAccounts(),
-    onSuccess: () => {
+    mutationFn: async () => {
+      await accounts.loadAccounts();
       const state = accounts.state.getState();
       if (state.phase === 'failed' || getActiveAccount(state)?.status === reason) {
         showToast(t('unavailable.stillUnavailable'), 'error');
       }
     },
   });
+  // A locked keychain is usually temporary, so removal is offered only after a retry has failed.
+  const canRemove = account !== null && (reason !== 'keychain_locked' || !retry.isIdle);
 
   return (
     <Screen
@@ -64,7 +68,21 @@ export function UnavailableAccountScreen({ account }: UnavailableAccountScreenPr
         {canRetry && (
           <Button label={t('common:tryAgain')} isLoading={retry.isPending} onPress={retry.mutate} />
         )}
+        {canRemove && (
+          <Button
+            variant={canRetry ? 'dangerText' : 'danger'}
+            label={t('unavailable.remove')}
+            onPress={() => setIsRemoving(true)}
+          />
+        )}
       </StateView>
+      {account !== null && (
+        <RemoveAccountDialog
+          account={account}
+          isVisible={isRemoving}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
     </Screen>
   );
 }

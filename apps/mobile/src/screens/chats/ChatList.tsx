@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Conversation } from '@waxwing/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorView, FAB_CLEARANCE, LoadingView } from '../../components';
 import { describeError } from '../../i18n';
@@ -32,10 +32,10 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
   if (chats.items === undefined) return <LoadingView />;
   if (chats.items.length === 0) {
     return (
-      <>
+      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
         {header}
         <EmptyChats />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -54,4 +54,7 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: FAB_CLEARANCE } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: FAB_CLEARANCE },
+  empty: { flexGrow: 1 },
+});

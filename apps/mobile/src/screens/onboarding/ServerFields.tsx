@@ -1,4 +1,4 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
@@ -16,7 +16,12 @@ import type { ConnectForm } from './useConnectForm';
 export function ServerFields({ state }: { readonly state: ConnectForm }): ReactElement {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
-  const { form, host, invite, lookupStatus, isSubmitting } = state;
+  const { form, host, invite, lookupStatus, serverInfo, isSubmitting } = state;
+  // "Server found" would contradict any error here but that of a closed server.
+  const hasConflictingError =
+    form.formState.errors.server !== undefined && serverInfo?.registrationPolicy !== 'closed';
+  const showsCard =
+    lookupStatus === 'pending' || (lookupStatus === 'success' && !hasConflictingError);
   return (
     <View style={styles.fields}>
       <Controller
@@ -59,9 +64,7 @@ export function ServerFields({ state }: { readonly state: ConnectForm }): ReactE
           action={{ label: t('server.check'), onPress: state.lookUpServer }}
         />
       )}
-      {host !== null && (lookupStatus === 'pending' || lookupStatus === 'success') && (
-        <ServerCard host={host} info={state.serverInfo} />
-      )}
+      {host !== null && showsCard && <ServerCard host={host} info={serverInfo} />}
       {invite !== null && (
         <ExistingAccountNotice
           invite={invite}

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '../../test/interactions';
+import { actAndSettle, createEnvironment, renderApp } from '../../test/render-app';
+
+const CONTACT_ADDRESS = `${'a'.repeat(26)}@other.example`;
+const CONTACT_LINK = `waxwing://contact/${CONTACT_ADDRESS}`;
+
+function launchWithLink(phone, link) {
+  return renderApp(phone, { beforeStart: (platform) => platform.links.openAppLink(link) });
+}
+
+async function openLinkWhileRunning(phone, link) {
+  const { platform } = await renderApp(phone);
+  await actAndSettle(() => platform.links.openAppLink(link));
+}
+
+describe.each([
+  ['a cold start', launchWithLink],
+  ['a warm start', openLinkWhileRunning],
+])('on %s', (_, openLink) => {
+  it.each([
+    ['a contact link', CONTACT_LINK, CONTACT_ADDRESS],
+    ['an invite link', 'waxwing://join/other.example', 'other.example'],
+  ])('%s fills in its screen and contacts no other host', async (_, link, expectedValue) => {
+    const phone = await createEnvironment().createPhone('Alex');
+    await openLink(phone, link);
+    expect(screen.getByDisplayValue(expectedValue)).toBeOnTheScreen();
+    expect(phone.connection.listContactedHosts()).toEqual(['chat.example.org']);
+  });
+
+  it('a damaged link gets a message', async () => {
+    await openLink(await createEnvironment().createEmptyPhone(), 'waxwing://contact/k7m2');
+    expect(screen.getByText(/link is incomplete or damaged/)).toBeOnTheScreen();
+  });
+});
+
+it('opens a contact link after the first account has been created', async () => {
+  await launchWithLink(await createEnvironment().createEmptyPhone(), CONTACT_LINK);
+  expect(screen.getByText(/^Create your identity first/)).toBeOnTheScreen();
+  await pressControl('Connect to a server');
+  await enterText('Server address', 'chat.example.org');
+  await enterText('Your name', 'Alex');
+  await pressControl('Create my identity');
+  expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+});
+
+it('opens a contact link once the keychain is unlocked', async () => {
+  const { settings } = await renderApp(await createEnvironment().createPhone('Alex'), {
+    settings: { isKeychainLocked: true },
+    beforeStart: (platform) => platform.links.openAppLink(CONTACT_LINK),
+  });
+  settings.isKeychainLocked = false;
+  await pressControl('Try again');
+  expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+});
+
+it('lets an existing account use the contact in an invite to its own server', async () => {
+  const phone = await createEnvironment().createPhone('Alex');
+  await launchWithLink(phone, `waxwing://join/chat.example.org?contact=${CONTACT_ADDRESS}`);
+  await pressControl('Use it');
+  expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+});
+
+it('switches to the account that a route is requested for', async () => {
+  const environment = createEnvironment();
+  const phone = await environment.createPhone('Alex');
+  const { id } = await phone.createAccount({ host: environment.remote.host, displayName: 'Work' });
+  const app = await renderApp(phone);
+  await app.openRoute({ name: 'Identity' }, id);
+  expect(screen.getByText('@relay.example.net')).toBeOnTheScreen();
+});
+
+it('drops a route that is requested for an account that is gone', async () => {
+  const app = await renderApp(await createEnvironment().createPhone('Alex'));
+  await app.openRoute({ name: 'Identity' }, 'removed');
+  expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
