@@ -21,6 +21,7 @@ export interface PushStatus {
 export interface PushRegistration {
   /** The local id of the account. Each account has its own endpoint. */
   readonly instance: string;
+  /** All accounts share one distributor: registering with another ends every other endpoint. */
   readonly distributorId: string;
   /** As `GET /server-info` returns it. */
   readonly vapidPublicKey: string;
@@ -65,7 +66,7 @@ export interface Notifications {
   showNotification(notification: LocalNotification): Promise<void>;
   listNotificationIds(): Promise<string[]>;
   cancelNotification(id: string): Promise<void>;
-  /** Also reports the notification that launched the app. */
+  /** Also reports the notification that launched the app, possibly twice. */
   onPress(listener: (id: string) => void): Unsubscribe;
 }
 
