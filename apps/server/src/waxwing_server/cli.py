@@ -17,7 +17,7 @@ from waxwing_server.migrations import create_alembic_config
 from waxwing_server.policy.models import RegistrationPolicy
 from waxwing_server.serving import run_server
 from waxwing_server.settings import ConfigurationError, describe_settings, load_settings
-from waxwing_server.startup import convert_database_error, verify_database
+from waxwing_server.startup import convert_database_error, record_host, verify_database
 
 MAX_INVITE_USES = 1_000_000
 MAX_INVITE_DAYS = 3650
@@ -75,7 +75,7 @@ def serve_requests(
 ) -> None:
     """Serve plain HTTP, for a reverse proxy that terminates TLS."""
     settings = load_settings()
-    asyncio.run(verify_database(settings))
+    asyncio.run(record_host(settings))
     run_server(settings, bind, port, workers)
 
 

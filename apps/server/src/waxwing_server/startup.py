@@ -43,6 +43,12 @@ async def verify_database(settings: Settings) -> None:
         pass
 
 
+async def record_host(settings: Settings) -> None:
+    """Only `serve` calls this: its host is the one that new accounts get in their addresses."""
+    async with open_verified_session(settings) as session:
+        (await load_policy(session)).host = settings.host
+
+
 async def _verify_revision(session: AsyncSession) -> None:
     revision = await (await session.connection()).run_sync(
         lambda connection: MigrationContext.configure(connection).get_current_revision()
@@ -58,7 +64,7 @@ async def _verify_revision(session: AsyncSession) -> None:
 
 
 async def _verify_host(session: AsyncSession, host: str) -> None:
-    """Records `host`, which may change only while no account is registered."""
+    """The host may change only while no account is registered."""
     policy = await load_policy(session)
     has_accounts = (await session.exec(select(Account.id).limit(1))).first() is not None
     if has_accounts and policy.host not in (None, host):
@@ -67,4 +73,3 @@ async def _verify_host(session: AsyncSession, host: str) -> None:
             f"{policy.host}, which would stop working. Set WAXWING_HOST={policy.host}, "
             "or use an empty database."
         )
-    policy.host = host

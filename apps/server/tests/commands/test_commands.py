@@ -7,6 +7,7 @@ from tests.support.databases import create_empty_database, execute_script
 from tests.support.servers import create_listener, run_server, serve_app
 from waxwing_server import __version__
 from waxwing_server.settings import Settings
+from waxwing_server.startup import record_host
 
 
 @pytest.fixture
@@ -83,13 +84,21 @@ async def test_migrating_twice_leaves_an_invite_only_server(run_command, empty_s
 
 
 async def test_host_can_change_only_until_an_account_registers(server, run_on_server):
-    assert (await run_on_server("set-policy", "open", host="old.localhost")).exit_code == 0
-    assert (await run_on_server("set-policy", "open")).exit_code == 0
+    await record_host(server.settings.model_copy(update={"host": "old.localhost"}))
+    await record_host(server.settings)
     await server.register_account()
 
     result = await run_on_server("serve", host="new.localhost")
 
     assert f"Set WAXWING_HOST={server.host}" in result.stderr
+
+
+async def test_command_with_a_mistyped_host_does_not_record_it(server, run_on_server):
+    await record_host(server.settings)
+    await run_on_server("create-invite", host="mistyped.localhost")
+    await server.register_account()
+
+    assert (await run_on_server("check")).exit_code == 0
 
 
 async def test_policy_applies_to_the_running_server(server, run_on_server):

@@ -102,3 +102,15 @@ async def test_endless_empty_fragments_close_the_socket(server):
         socket.websocket.transport.write(fragments)
 
         assert await socket.wait_for_close_code() == ABNORMAL_CLOSE_CODE
+
+
+async def test_pings_without_reading_the_pongs_close_the_socket(server):
+    # A masked ping frame with the largest payload, 125 bytes; 32 MiB of them in all.
+    pings = (b"\x89\xfd\0\0\0\0" + bytes(125)) * 8192
+
+    async with server.open_socket() as socket:
+        transport = socket.websocket.transport
+        transport.pause_reading()
+        transport.write(pings * 32)
+
+        assert await socket.wait_for_close_code() == ABNORMAL_CLOSE_CODE
