@@ -9,7 +9,7 @@ import type { ClientContext } from '../context';
 import { checkTextLength, parseOptionalName } from '../text-input';
 import type { Contact } from './contact';
 import { findIdentityKey, getContact, setContactFlag, setContactName } from './contact-table';
-import { findLookAlike, type LookAlike } from './look-alike';
+import { findLookAlikes, type LookAlike } from './look-alike';
 
 export interface ContactProfile extends Contact {
   /** 60 digits. Null while nothing from this contact has been decrypted and no key was fetched. */
@@ -32,7 +32,8 @@ export class ContactService {
       const identityKey = await findIdentityKey(queries, contactId);
       const safetyNumber =
         identityKey && computeSafetyNumber(platform.crypto, identity.identityKey, identityKey);
-      return { ...contact, safetyNumber, lookAlike: await findLookAlike(queries, contact) };
+      const lookAlike = (await findLookAlikes(queries, [contact])).get(contactId) ?? null;
+      return { ...contact, safetyNumber, lookAlike };
     });
   }
 

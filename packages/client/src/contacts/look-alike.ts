@@ -1,5 +1,4 @@
 import { getAlias } from '@waxwing/protocol';
-import { foldText } from '../search/tokens';
 import type { Queries } from '../storage/database';
 import { CONTACT_COLUMNS, convertContactRow, type Contact, type ContactRow } from './contact';
 
@@ -9,23 +8,39 @@ export interface LookAlike {
   readonly contact: Contact;
 }
 
-/** Finds another accepted contact with the alias of `contact`, or with the name that it claims. */
-export async function findLookAlike(queries: Queries, contact: Contact): Promise<LookAlike | null> {
-  // `~` sorts after every character of an account id. The unary `+` keeps SQLite from scanning all
-  // accepted contacts instead of using the three narrow indexes.
-  const row = await queries.findRow<ContactRow & { sharesAlias: number }>(
-    `SELECT ${CONTACT_COLUMNS}, substr(account_id, 1, length(?2)) = ?2 AS sharesAlias
-     FROM contacts
-     WHERE id != ?1 AND +status = 'accepted' AND id IN (
-       SELECT id FROM contacts WHERE account_id BETWEEN ?2 AND ?2 || '~'
-       UNION ALL SELECT id FROM contacts WHERE folded_received_name = ?3 AND status = 'accepted'
-       UNION ALL SELECT id FROM contacts WHERE folded_nickname = ?3 AND status = 'accepted'
-     )
-     ORDER BY sharesAlias DESC LIMIT 1`,
-    contact.id,
-    getAlias(contact.address),
-    contact.receivedName === null ? null : foldText(contact.receivedName),
+interface LookAlikeRow extends ContactRow {
+  readonly subjectId: number;
+}
+
+// `~` sorts after every character of an account id. The unary `+` keeps SQLite from scanning all
+// accepted contacts instead of using the narrow index of account ids.
+const SELECT_LOOK_ALIKES = `
+  SELECT ${CONTACT_COLUMNS}, subject.id AS subjectId
+  FROM json_each(?) AS alias
+  CROSS JOIN contacts AS subject ON subject.id = CAST(alias.key AS INTEGER)
+  CROSS JOIN contacts ON contacts.id = coalesce(
+    (SELECT id FROM contacts WHERE id != subject.id AND +status = 'accepted'
+      AND account_id BETWEEN alias.value AND alias.value || '~'),
+    (SELECT id FROM contacts WHERE id != subject.id AND status = 'accepted'
+      AND folded_received_name = subject.folded_received_name),
+    (SELECT id FROM contacts WHERE id != subject.id AND status = 'accepted'
+      AND folded_nickname = subject.folded_received_name)
+  )`;
+
+/**
+ * For each of `subjects`, finds another accepted contact with its alias or with the name that it
+ * claims. The result's keys are the ids of the subjects that have one.
+ */
+export async function findLookAlikes(
+  queries: Queries,
+  subjects: readonly Contact[],
+): Promise<Map<number, LookAlike>> {
+  const aliasById = Object.fromEntries(subjects.map(({ id, address }) => [id, getAlias(address)]));
+  const rows = await queries.getRows<LookAlikeRow>(SELECT_LOOK_ALIKES, JSON.stringify(aliasById));
+  return new Map(
+    rows.map((row) => {
+      const sharedField = getAlias(row.address) === aliasById[row.subjectId] ? 'alias' : 'name';
+      return [row.subjectId, { sharedField, contact: convertContactRow(row) }];
+    }),
   );
-  if (row === null) return null;
-  return { sharedField: row.sharesAlias === 1 ? 'alias' : 'name', contact: convertContactRow(row) };
 }

@@ -5,7 +5,7 @@ import type { Outbox } from '../outbox/outbox';
 import { FIRST_CURSOR, type Page } from '../page';
 import { IS_OPEN_REQUEST, isBlocked } from './contact';
 import { getContact } from './contact-table';
-import { findLookAlike, type LookAlike } from './look-alike';
+import { findLookAlikes, type LookAlike } from './look-alike';
 import { acceptContact, declineContact } from './transitions';
 
 export interface MessageRequest extends Conversation {
@@ -23,11 +23,12 @@ export class RequestService {
   listRequests(cursor: number = FIRST_CURSOR): Promise<Page<MessageRequest>> {
     return this.context.database.runQueries(async (queries) => {
       const page = await listConversations(queries, cursor, IS_OPEN_REQUEST);
-      const items: MessageRequest[] = [];
-      for (const conversation of page.items) {
-        const lookAlike = await findLookAlike(queries, conversation.contact);
-        items.push({ ...conversation, lookAlike });
-      }
+      const contacts = page.items.map(({ contact }) => contact);
+      const lookAlikes = await findLookAlikes(queries, contacts);
+      const items = page.items.map((conversation) => ({
+        ...conversation,
+        lookAlike: lookAlikes.get(conversation.contact.id) ?? null,
+      }));
       return { ...page, items };
     });
   }
