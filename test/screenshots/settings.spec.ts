@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { PUSH_PRESETS } from '../../dev/stand-ins/settings';
-import { changeDevice, openSettings } from '../e2e/support/settings-page';
 import { expect, test } from '../e2e/support/fixtures';
+import { changeDevice, openSettings } from '../e2e/support/settings-page';
 import { captureScreen } from './support/capture-screen';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -21,6 +21,7 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
   await changeDevice(page, { ...PUSH_PRESETS.oneDistributor, notificationPermission: 'denied' });
   await expect(page.getByText('UnifiedPush · ntfy')).toBeVisible();
   await captureScreen(page, 'permission-off');
+  await captureScreen(page, 'permission-off-scrolled', { scrollTo: page.getByText('Turn on') });
 
   await changeDevice(page, {
     ...PUSH_PRESETS.backgroundRefresh,
@@ -41,6 +42,7 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
   await page.getByLabel('Your name').fill('Alexandra Wolfeschlegelsteinhausenberger');
   await pressButton(page, 'Save');
 
+  await page.getByText('Display name saved.').waitFor({ state: 'hidden' });
   await pressButton(page, 'About and licences');
   await captureScreen(page, 'about');
   await page.getByRole('button', { name: /·|OFL/ }).first().click();
@@ -52,7 +54,7 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
   await captureScreen(page, 'removal');
   await changeDevice(page, { isInAirplaneMode: true });
   await page.getByRole('dialog').getByRole('button', { name: 'Remove account' }).click();
-  await expect(page.getByText('The server still has your account')).toBeVisible();
+  await expect(page.getByText('Couldn’t remove it from the server')).toBeVisible();
   await captureScreen(page, 'removal-offline');
 });
 

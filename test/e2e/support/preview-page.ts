@@ -8,6 +8,8 @@ const THIRD_PARTY_MESSAGES = [
   // Chromium logs every failed request and every error status.
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
+  // Chromium logs a frame that is sent between the loss of a connection and its close event.
+  /^WebSocket is already in CLOSING or CLOSED state/,
   // react-native-modal.
   /^Accessing element\.ref was removed in React 19/,
   // react-native-web, about props that are right on a phone.

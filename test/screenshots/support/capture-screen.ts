@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import type {} from '../../../dev/preview/phone';
 
@@ -21,6 +21,11 @@ const VARIANTS = [
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A phone scrolls by touch and by its screen reader's gestures, without keyboard focus. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+
+interface CaptureOptions {
+  /** An element to bring into view in each variant, for a screen that large text makes long. */
+  scrollTo?: Locator;
+}
 
 /** Resolves once no element has moved or faded for several frames. Spinners do not count. */
 function waitForStableLayout(page: Page) {
@@ -69,12 +74,13 @@ async function listViolations(page: Page) {
  * Saves what `page` shows as `screenshots/<spec>/<name>.<variant>.png`, in light, in dark, and on a
  * small phone with 200% text. An accessibility violation fails the test without ending it.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, { scrollTo }: CaptureOptions = {}) {
   const directory = join(OUTPUT_DIRECTORY, basename(test.info().file, '.spec.ts'));
   // The pointer would leave a hover state on whatever it last clicked.
   await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    await scrollTo?.scrollIntoViewIfNeeded();
     await page.screenshot({ path: join(directory, `${name}.${variant.name}.png`) });
     expect.soft(await listViolations(page), `${name} (${variant.name})`).toEqual([]);
   }

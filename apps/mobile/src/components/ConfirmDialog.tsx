@@ -16,8 +16,8 @@ interface ConfirmDialogProps extends ModalProps {
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
   readonly isDestructive?: boolean;
-  /** Runs with the dialog open and locked. The dialog stays open if this resolves to false. */
-  readonly beforeConfirm?: () => Promise<boolean>;
+  /** Runs first, with a spinner, while the dialog cannot be closed. It must not reject. */
+  readonly beforeConfirm?: () => Promise<void>;
   /** Runs after `onClose`, once the dialog has left the screen. */
   readonly onConfirm: () => void;
 }
@@ -49,7 +49,8 @@ export function ConfirmDialog({
   async function confirmDialog(): Promise<void> {
     if (beforeConfirm) {
       setIsBusy(true);
-      if (!(await beforeConfirm().finally(() => setIsBusy(false)))) return;
+      await beforeConfirm();
+      setIsBusy(false);
     }
     closeModal(onConfirm);
   }

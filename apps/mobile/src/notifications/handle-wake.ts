@@ -40,7 +40,7 @@ export async function handleWake(
     state.phase === 'loaded' &&
     !state.accounts.some(({ id }) => id === instance)
   ) {
-    await Promise.all([notifier.clearAccount(instance), push.forgetAccount(instance)]);
+    await Promise.all([notifier.clearAccount(instance), push.unregisterAccount(instance)]);
   }
 
   const clients = listClients(state).filter(({ id }) => instance === null || id === instance);

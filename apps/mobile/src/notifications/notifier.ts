@@ -17,7 +17,7 @@ import {
   type NotificationTarget,
 } from './notification-ids';
 
-function needsAttention({ contact, unreadCount }: Conversation): boolean {
+function isNotifiable({ contact, unreadCount }: Conversation): boolean {
   return unreadCount > 0 && !isBlocked(contact);
 }
 
@@ -33,7 +33,7 @@ export class Notifier {
     private readonly platform: Platform,
     accounts: AccountsStore,
   ) {
-    void this.runInOrder(() => this.loadShownTargets());
+    void this.enqueueTask(() => this.loadShownTargets());
     accounts.watchClients((client) => this.watchClient(client));
     platform.lifecycle.onChange(() => this.clearFocusedTarget());
   }
@@ -50,23 +50,23 @@ export class Notifier {
   showTestNotification(accountId: string): Promise<void> {
     const title = i18n.t('notifications:test.title');
     const body = i18n.t('notifications:test.body');
-    return this.runInOrder(() =>
+    return this.enqueueTask(() =>
       this.showNotification({ accountId, subject: 'test' }, title, body),
     );
   }
 
   clearAccount(accountId: string): Promise<void> {
-    return this.runInOrder(async () => {
+    return this.enqueueTask(async () => {
       for (const target of this.listShownTargets(accountId)) await this.clearNotification(target);
     });
   }
 
   /** Resolves once every message that has arrived so far has had its notification. */
   waitUntilIdle(): Promise<void> {
-    return this.runInOrder(() => Promise.resolve());
+    return this.enqueueTask(() => Promise.resolve());
   }
 
-  private runInOrder(task: () => Promise<void>): Promise<void> {
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(task).catch((error: unknown) => {
       if (!hasErrorCode(error, 'closed')) this.platform.reportError(error);
     });
@@ -75,10 +75,10 @@ export class Notifier {
   private watchClient(client: Client): Unsubscribe {
     const subscriptions = [
       client.addListener('incomingMessage', ({ contactId }) => {
-        void this.runInOrder(() => this.announceMessage(client, contactId));
+        void this.enqueueTask(() => this.announceMessage(client, contactId));
       }),
       client.addListener('change', (change) => {
-        void this.runInOrder(() => this.clearHandledTargets(client, change));
+        void this.enqueueTask(() => this.clearHandledTargets(client, change));
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -99,7 +99,7 @@ export class Notifier {
   private async announceMessage(client: Client, contactId: number): Promise<void> {
     const conversation = await client.chats.getConversation(contactId);
     const chat = { accountId: client.id, subject: contactId };
-    if (!needsAttention(conversation) || this.isOnScreen(chat)) return;
+    if (!isNotifiable(conversation) || this.isOnScreen(chat)) return;
 
     const { status, nickname } = conversation.contact;
     const title = i18n.t('notifications:newMessage');
@@ -119,7 +119,7 @@ export class Notifier {
       const { subject } = target;
       const isHandled =
         typeof subject === 'number'
-          ? contactIds.has(subject) && !needsAttention(await client.chats.getConversation(subject))
+          ? contactIds.has(subject) && !isNotifiable(await client.chats.getConversation(subject))
           : subject === 'requests' && !(await client.requests.hasUnreadRequest());
       if (isHandled) await this.clearNotification(target);
     }
@@ -136,7 +136,7 @@ export class Notifier {
   private clearFocusedTarget(): void {
     const target = this.focusedTarget;
     if (target && this.isOnScreen(target))
-      void this.runInOrder(() => this.clearNotification(target));
+      void this.enqueueTask(() => this.clearNotification(target));
   }
 
   private async showNotification(

@@ -72,7 +72,7 @@ export class PushCoordinator {
   }
 
   /** Revokes the endpoint of a removed account at the distributor, and deletes its settings. */
-  async forgetAccount(accountId: string): Promise<void> {
+  async unregisterAccount(accountId: string): Promise<void> {
     await this.registrations.get(accountId)?.close();
     this.registrations.delete(accountId);
     await this.platform.push.unregister(accountId);

@@ -21,6 +21,10 @@ export async function wipeAccount(
   { accounts, notifier, push }: Services,
   accountId: string,
 ): Promise<void> {
-  await accounts.manager.removeLocalAccount(accountId);
-  await Promise.all([notifier.clearAccount(accountId), push.forgetAccount(accountId)]);
+  try {
+    await accounts.manager.removeLocalAccount(accountId);
+  } finally {
+    // If the keychain is locked, the next start completes the removal, but not these steps.
+    await Promise.all([notifier.clearAccount(accountId), push.unregisterAccount(accountId)]);
+  }
 }

@@ -23,7 +23,7 @@ export const settings = {
     fcm: 'FCM',
     fcmDetail: 'Firebase Cloud Messaging, through Google Play services',
     none: 'None',
-    noneDetail: 'Check for messages only while Waxwing is open',
+    noneDetail: 'Check only while Waxwing is open',
     backgroundRefresh: 'Background refresh',
     closedAppHint: 'Messages arrive only while Waxwing is open.',
     failedHint: 'Push isn’t working. Messages arrive only while Waxwing is open.',
@@ -35,7 +35,7 @@ export const settings = {
     status: {
       updating: 'Setting up…',
       ready: 'Push is on',
-      readyDetail: '{{host}} can wake this phone.',
+      readyDetail: 'Set up with {{host}}.',
       failed: 'Push isn’t working',
       disabled: 'Push is off',
       noDistributor: 'No push service found',
@@ -82,11 +82,12 @@ export const settings = {
       'This deletes {{address}} from its server, and its keys, chats and contacts from this phone. It cannot be undone, and the address can never be used again.',
     messageWithoutKey:
       'This deletes the account’s keys, chats and contacts from this phone. It cannot be undone, and the address can never be used again.',
-    failedTitle: 'The server still has your account',
+    failedTitle: 'Couldn’t remove it from the server',
     failedMessage:
       '{{reason}}\n\nYou can still remove it from this phone. That cannot be undone: your address stays on the server, and nobody can use or delete it.',
     keyUnreadable: 'This phone can’t read the key that the server needs to see.',
-    lastAdminReason: 'You’re its only admin. Make someone else an admin first.',
+    last_admin: 'You’re its only admin. Make someone else an admin first.',
+    unreachable: 'Your server can’t be reached. Check your connection, or try again later.',
     removeFromPhone: 'Remove from this phone',
     done: 'Account removed.',
   },

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { ClientError, hasErrorCode, type LocalAccount } from '@waxwing/client';
+import { ClientError, type LocalAccount } from '@waxwing/client';
 import { formatShortAddress } from '@waxwing/protocol';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { ConfirmDialog, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
@@ -22,59 +21,66 @@ function describeLoss(account: LocalAccount): string {
   return i18n.t('settings:removal.message', { address: formatShortAddress(address) });
 }
 
-function getFailureReason(error: unknown): string {
-  if (hasErrorCode(error, 'last_admin')) return i18n.t('settings:removal.lastAdminReason');
-  if (error instanceof ClientError) return describeError(error);
-  return i18n.t('settings:removal.keyUnreadable');
-}
-
-function describeFailure(error: unknown): string {
-  return i18n.t('settings:removal.failedMessage', { reason: getFailureReason(error) });
+function describeDeletionError(error: unknown): string {
+  if (!(error instanceof ClientError)) return i18n.t('settings:removal.keyUnreadable');
+  const { code } = error;
+  const hasOwnText = code === 'last_admin' || code === 'unreachable';
+  return hasOwnText ? i18n.t(`settings:removal.${code}`) : describeError(error);
 }
 
 /**
- * Deletes the account from its server, then from this phone. If the server does not delete it, the
- * dialog says why and asks again. Until then nothing has changed, so cancelling loses nothing.
+ * Deletes the account from its server, then from this phone. If the server does not delete it, a
+ * second dialog says why and asks again. Until then nothing has changed, so cancelling loses nothing.
+ * Keep it mounted, and toggle `isVisible`.
  */
 export function RemoveAccountDialog({
   account,
-  isVisible,
-  onClose,
+  ...modalProps
 }: RemoveAccountDialogProps): ReactElement {
   const { t } = useTranslation('settings');
   const services = useServices();
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  /** Held until the first dialog has left the screen, because iOS shows one modal at a time. */
+  const deletionError = useRef<unknown>(null);
+  const [shownError, setShownError] = useState<unknown>(null);
   const wipe = useMutation({
     mutationFn: () => wipeAccount(services, account.id),
     onSuccess: () => showToast(t('removal.done')),
     onError: (error) => showToast(describeError(error), 'error'),
   });
 
-  async function leaveServer(): Promise<boolean> {
-    try {
-      if (failure) await revokeSubscription(account, failure.error);
-      else await services.accounts.manager.deleteServerAccount(account.id);
-      return true;
-    } catch (error) {
-      setFailure({ error });
-      AccessibilityInfo.announceForAccessibility(describeFailure(error));
-      return false;
-    }
+  async function deleteFromServer(): Promise<void> {
+    deletionError.current = await services.accounts.manager.deleteServerAccount(account.id).then(
+      () => null,
+      (error: unknown) => error,
+    );
+  }
+
+  function continueRemoval(): void {
+    if (deletionError.current === null) wipe.mutate();
+    else setShownError(deletionError.current);
   }
 
   return (
-    <ConfirmDialog
-      isVisible={isVisible}
-      isDestructive
-      title={failure ? t('removal.failedTitle') : t('removal.title')}
-      message={failure ? describeFailure(failure.error) : describeLoss(account)}
-      confirmLabel={failure ? t('removal.removeFromPhone') : t('removal.action')}
-      beforeConfirm={leaveServer}
-      onConfirm={() => wipe.mutate()}
-      onClose={() => {
-        setFailure(null);
-        onClose();
-      }}
-    />
+    <>
+      <ConfirmDialog
+        isDestructive
+        title={t('removal.title')}
+        message={describeLoss(account)}
+        confirmLabel={t('removal.action')}
+        beforeConfirm={deleteFromServer}
+        onConfirm={continueRemoval}
+        {...modalProps}
+      />
+      <ConfirmDialog
+        isVisible={shownError !== null}
+        isDestructive
+        title={t('removal.failedTitle')}
+        message={t('removal.failedMessage', { reason: describeDeletionError(shownError) })}
+        confirmLabel={t('removal.removeFromPhone')}
+        beforeConfirm={() => revokeSubscription(account, shownError)}
+        onConfirm={() => wipe.mutate()}
+        onClose={() => setShownError(null)}
+      />
+    </>
   );
 }

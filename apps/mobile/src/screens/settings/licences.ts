@@ -16,9 +16,10 @@ export function describeLicence({ version, license }: Licence): string {
   return [version, license].filter(Boolean).join(' · ');
 }
 
-/** Splits a text that was wrapped for a wide screen into paragraphs that wrap by themselves. */
+/** Splits a text that was wrapped for a wide screen into paragraphs, without its ruled lines. */
 export function splitParagraphs(text: string): string[] {
   return text
+    .replace(/^\s*[-=*_]{4,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);

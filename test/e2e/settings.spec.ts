@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { getAccountId } from '@waxwing/protocol';
+
+import { PUSH_PRESETS } from '../../dev/stand-ins/settings';
+import { expect, test as base } from './support/fixtures';
+import { startPushEndpoint } from './support/push-endpoint';
+import { changeDevice, openSettings } from './support/settings-page';
+
+type PushEndpoint = Awaited<ReturnType<typeof startPushEndpoint>>;
+
+const test = base.extend<{ endpoint: PushEndpoint }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  endpoint: async ({}, provide) => {
+    const endpoint = await startPushEndpoint();
+    await provide(endpoint);
+    endpoint.close();
+  },
+});
+
+async function turnOnFcm(page: Page, { subscription }: PushEndpoint) {
+  await openSettings(page);
+  await page.getByRole('button', { name: /^Push method/ }).click();
+  await changeDevice(page, { ...PUSH_PRESETS.onlyFcm, pushEndpoint: subscription });
+  await expect(page.getByText('Push is on')).toBeVisible();
+}
+
+/** The system ends an app's connections in the background, and keeps it from opening others. */
+async function suspendApp(page: Page) {
+  await page.routeWebSocket(/./, (socket) => socket.close());
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await page.evaluate(() => window.phone.lifecycle.setForeground(false));
+}
+
+/** Returns the notifications that are showing when the wake has ended. */
+function fireWake(page: Page) {
+  return page.evaluate(async () => {
+    await window.phone.push.fireWake();
+    return window.phone.notifications.listNotifications();
+  });
+}
+
+test('a push through FCM has no text or sender, and shows "New message"', async ({
+  createPeer,
+  endpoint,
+  openPhone,
+  servers,
+}) => {
+  const alex = await createPeer('Alex');
+  const mara = await createPeer('Mara');
+  const idris = await createPeer('Idris', { server: servers.remote });
+  await alex.addMutualContact(mara);
+  await alex.addMutualContact(idris);
+  const page = await openPhone({ from: alex });
+  await turnOnFcm(page, endpoint);
+  await expect(page.getByRole('radio', { name: /^FCM/ })).toBeChecked();
+  await suspendApp(page);
+
+  await mara.sendText(alex, 'Saturday works');
+  await expect.poll(() => endpoint.requests.length).toBe(1);
+  expect(await fireWake(page)).toHaveLength(1);
+  await idris.sendText(alex, 'The door code is 4711, and the key is under the blue flowerpot');
+  await expect.poll(() => endpoint.requests.length).toBe(2);
+  const notifications = await fireWake(page);
+
+  const [first, second] = endpoint.requests;
+  expect(endpoint.requests.map(endpoint.decryptPayload)).toEqual(['wake', 'wake']);
+  expect(first.body.length).toBe(second.body.length);
+  const cleartext = JSON.stringify(endpoint.requests.map(({ url, headers }) => ({ url, headers })));
+  for (const { address } of [alex, mara, idris]) {
+    expect(cleartext).not.toContain(getAccountId(address));
+  }
+  const expected = { id: expect.any(String), title: 'New message', channelName: 'Messages' };
+  expect(notifications).toEqual([expected, expected]);
+
+  await page.evaluate((id) => {
+    window.phone.lifecycle.setForeground(true);
+    window.phone.notifications.tapNotification(id);
+  }, notifications[1].id);
+  await expect(page.getByRole('article', { name: /The door code is 4711/ })).toBeVisible();
+});
+
+test('a test notification goes through the server and the endpoint', async ({
+  endpoint,
+  openPhoneWithAccount,
+}) => {
+  const { page } = await openPhoneWithAccount('Alex');
+  await turnOnFcm(page, endpoint);
+
+  await page.getByRole('button', { name: 'Send a test notification' }).click();
+
+  await expect(page.getByText(/^Sent\./)).toBeVisible();
+  expect(endpoint.requests).toHaveLength(1);
+  expect(await fireWake(page)).toMatchObject([{ title: 'Test notification' }]);
+});
+
+test('removing an account deletes it from the server and from the phone', async ({
+  createPeer,
+  endpoint,
+  openPhoneWithAccount,
+}) => {
+  const mara = await createPeer('Mara');
+  const { page, address } = await openPhoneWithAccount('Alex');
+  await turnOnFcm(page, endpoint);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Remove account' }).click();
+  await expect(page.getByText(/cannot be undone/)).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove account' }).click();
+
+  await expect(page.getByText('Account removed.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Connect to a server' })).toBeVisible();
+  const localData = await page.evaluate(async () => ({
+    keys: await window.phone.secureStorage.listKeys(),
+    databases: await window.phone.databaseFiles.listDatabases(),
+    registrations: [...window.phone.push.registrations.keys()],
+  }));
+  expect(localData).toEqual({ keys: [], databases: [], registrations: [] });
+  await expect(mara.client.peers.openChat(address)).rejects.toMatchObject({ code: 'not_found' });
+});
