@@ -21,6 +21,12 @@ textarea:focus {
   outline: none;
 }
 
+/* A covered screen keeps its layout on a phone, and so its lists keep their position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A multiline input grows with its text, as it does on a phone. */
 textarea {
   field-sizing: content;

@@ -98,7 +98,7 @@ test('a long backlog', async ({ chat: { alex, mara }, openPhone }) => {
   await seedMessages(alex, mara, [...buildHistory(60), ...unreadMessages]);
   const page = await openPhone({ from: alex });
   await openChat(page, 'Mara Lindqvist');
-  await page.getByRole('button', { name: /^Jump to latest/ }).waitFor();
+  await page.getByRole('button', { name: /^Jump to latest, 4/ }).waitFor();
   await captureScreen(page, 'backlog');
 });
 

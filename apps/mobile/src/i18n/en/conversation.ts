@@ -78,7 +78,7 @@ export const conversation = {
     replyingTo: 'Replying to {{name}}',
     replyingToSelf: 'Replying to yourself',
     cancelReply: 'Cancel reply',
-    tooLong: 'Too long to send. Shorten or split it.',
+    tooLong: 'Too long to send',
   },
-  blocked: 'You blocked {{name}}. Messages don’t go either way.',
+  blocked: 'You blocked {{name}}. Unblock them to send and receive messages.',
 } as const;

@@ -4,7 +4,7 @@ import { isBlocked, type Conversation, type Message } from '@waxwing/client';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorView, LoadingView, StateView } from '../../components';
 import { describeError, isolateText } from '../../i18n';
@@ -97,8 +97,14 @@ export function ConversationBody({
       }
       onJump={timeline.jumpToMessage}
     >
-      <PinnedBar pins={pins.data ?? []} />
-      <NoticeBanner style={styles.banner} />
+      <ScrollView
+        style={styles.bars}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <PinnedBar pins={pins.data ?? []} />
+        <NoticeBanner style={styles.banner} />
+      </ScrollView>
       {renderMessages()}
       {canSend ? (
         <Composer
@@ -117,5 +123,7 @@ export function ConversationBody({
 
 const styles = StyleSheet.create({
   blank: { flex: 1 },
+  // With large text or an open keyboard, the bars give way to the messages and the composer.
+  bars: { flexGrow: 0, maxHeight: '33%' },
   banner: { marginHorizontal: 14, marginVertical: spacing.sm },
 });

@@ -102,6 +102,8 @@ const useStyles = createUseStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
   pin: {

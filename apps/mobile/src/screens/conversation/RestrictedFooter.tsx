@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { isBlocked, type Contact } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Banner, Button, Text } from '../../components';
 import { isolateText } from '../../i18n';
@@ -22,39 +22,54 @@ interface FooterProps {
 
 /** Replaces the composer, and says why nothing can be sent and what changes that. */
 export function RestrictedFooter({ contact }: FooterProps): ReactElement {
-  const styles = useStyles();
-  let Content = KeyMismatchFooter;
-  if (isBlocked(contact)) Content = BlockedFooter;
-  else if (contact.status !== 'accepted') Content = RequestFooter;
-  return (
-    <ScrollView style={styles.footer} contentContainerStyle={styles.content}>
-      <Content contact={contact} />
-    </ScrollView>
-  );
+  if (isBlocked(contact)) return <BlockedFooter contact={contact} />;
+  if (contact.status !== 'accepted') return <RequestFooter contact={contact} />;
+  return <KeyMismatchFooter contact={contact} />;
 }
 
-function Explanation({ children }: { readonly children: string }): ReactElement {
+interface FooterFrameProps {
+  readonly banner?: ReactNode;
+  readonly explanation?: string;
+  /** The actions. They stay in view while the text above them scrolls. */
+  readonly children?: ReactNode;
+}
+
+function FooterFrame({ banner, explanation, children }: FooterFrameProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Text variant="note" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
+    <View style={styles.footer}>
+      <ScrollView
+        style={styles.notes}
+        contentContainerStyle={styles.notesContent}
+        alwaysBounceVertical={false}
+      >
+        {banner}
+        {explanation !== undefined && (
+          <Text variant="note" color="textSecondary" align="center">
+            {explanation}
+          </Text>
+        )}
+      </ScrollView>
       {children}
-    </Text>
+    </View>
   );
 }
 
 function BlockedFooter({ contact }: FooterProps): ReactElement {
   const { t } = useTranslation(['conversation', 'blocked']);
   const unblock = useUnblockContact();
-  if (contact.blockState === 'unblock_pending') return <UnblockPendingBanner />;
+  if (contact.blockState === 'unblock_pending') {
+    return <FooterFrame banner={<UnblockPendingBanner />} />;
+  }
   return (
-    <>
-      <Explanation>{t('blocked', { name: isolateText(contact.name) })}</Explanation>
+    <FooterFrame explanation={t('blocked', { name: isolateText(contact.name) })}>
       <Button
         variant="secondary"
         label={t('blocked:unblock')}
         isLoading={unblock.isPending}
         onPress={() => unblock.mutate(contact.id)}
       />
-    </>
+    </FooterFrame>
   );
 }
 
@@ -63,16 +78,17 @@ function RequestFooter({ contact }: FooterProps): ReactElement {
   const navigation = useNavigation();
   const profile = useContactProfile(contact.id);
   return (
-    <>
-      <LookAlikeWarning lookAlike={profile.data?.lookAlike ?? null} />
-      <Explanation>{t('explanation')}</Explanation>
+    <FooterFrame
+      banner={<LookAlikeWarning lookAlike={profile.data?.lookAlike ?? null} />}
+      explanation={t('explanation')}
+    >
       <RequestActions
         contact={contact}
         onDone={(outcome) => {
           if (outcome !== 'accepted' && navigation.isFocused()) navigation.goBack();
         }}
       />
-    </>
+    </FooterFrame>
   );
 }
 
@@ -80,31 +96,32 @@ function KeyMismatchFooter({ contact }: FooterProps): ReactElement {
   const { t } = useTranslation(['newChat', 'errors']);
   const keyCheck = useKeyCheck(contact.address);
   return (
-    <>
-      <Banner icon={ShieldAlert} tone="danger" message={t('errors:key_mismatch')} />
-      <Explanation>{t('keyMismatch.message', { host: getHost(contact.address) })}</Explanation>
+    <FooterFrame
+      banner={<Banner icon={ShieldAlert} tone="danger" message={t('errors:key_mismatch')} />}
+      explanation={t('keyMismatch.message', { host: getHost(contact.address) })}
+    >
       <Button
         variant="secondary"
         label={t('keyMismatch.checkAgain')}
         isLoading={keyCheck.isPending}
         onPress={() => keyCheck.mutate()}
       />
-    </>
+    </FooterFrame>
   );
 }
 
 const useStyles = createUseStyles((colors) => ({
   footer: {
-    flexGrow: 0,
+    flexShrink: 1,
     maxHeight: '65%',
-    marginTop: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  content: {
     gap: spacing.md,
+    marginTop: 10,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
+  notes: { flexGrow: 0 },
+  notesContent: { gap: spacing.md },
 }));
