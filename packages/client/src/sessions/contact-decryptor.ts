@@ -21,11 +21,11 @@ import type { Transaction } from '../storage/database';
 import { addSession, findSession, saveSession } from './session-store';
 
 /**
- * The forward jump allowed to a sender who is blocked or not accepted. Accounts cost nothing, and
- * the usual limit would let each small envelope make the phone derive and store 2,000 keys. An
- * honest sender past this limit is recovered after Accept.
+ * The skipped keys per session allowed to a sender who is blocked or not accepted. Accounts cost
+ * nothing, and the usual limit would let each small envelope make the phone derive and store 2,000
+ * keys. An honest sender past this limit is recovered after Accept.
  */
-const MAX_UNTRUSTED_FORWARD_JUMP = 100;
+const MAX_UNTRUSTED_SKIPPED_KEYS = 100;
 
 /** How many message keys the decryption of `header` would skip. */
 function measureForwardJump(session: Session | null, { ratchet: header }: Header): number {
@@ -33,6 +33,12 @@ function measureForwardJump(session: Session | null, { ratchet: header }: Header
   if (chain === null) return header.messageNumber;
   if (equalBytes(chain.ratchetKey, header.ratchetKey)) return header.messageNumber - chain.length;
   return header.messageNumber + Math.max(header.previousChainLength - chain.length, 0);
+}
+
+function exceedsUntrustedLimit(session: Session | null, header: Header): boolean {
+  const forwardJump = measureForwardJump(session, header);
+  const storedCount = session?.ratchet.skippedKeys.size ?? 0;
+  return forwardJump > 0 && storedCount + forwardJump > MAX_UNTRUSTED_SKIPPED_KEYS;
 }
 
 /**
@@ -64,8 +70,7 @@ export class ContactDecryptor {
     const { header } = ciphertext;
     try {
       const existingSession = await this.findExistingSession(header);
-      const forwardJump = measureForwardJump(existingSession, header);
-      if (forwardJump > MAX_UNTRUSTED_FORWARD_JUMP && !canSendTo(this.contact)) return null;
+      if (!canSendTo(this.contact) && exceedsUntrustedLimit(existingSession, header)) return null;
       const session = existingSession ?? (await this.createSession(envelope.sender, header));
       if (session === null) return null;
       const metadata = { ...envelope, recipient: identity.address };
