@@ -15,6 +15,7 @@ import {
   unblockPeer,
   withholdEnvelopes,
 } from './support/actions';
+import { createChat, createScriptedChat } from './support/chats';
 import {
   countRows,
   getProfile,
@@ -27,8 +28,7 @@ import {
 import { ScriptedPeer } from './support/scripted-peer';
 
 async function createBlockedChat() {
-  const env = createTestEnvironment();
-  const { alice, bob } = await env.createChat();
+  const { env, alice, bob } = await createChat();
   await blockPeer(alice, bob);
   return { env, alice, bob };
 }
@@ -73,9 +73,7 @@ test('a corrupted envelope from the block does not show when it later arrives in
 });
 
 test('a blocked key stays blocked on another server', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const peer = await ScriptedPeer.createAccepted(env, alice);
+  const { env, alice, peer } = await createScriptedChat();
   await blockPeer(alice, peer);
   const moved = new ScriptedPeer(env, alice, { server: env.home, seed: peer.identity.seed });
   await moved.sendText('It is me again');
@@ -88,8 +86,7 @@ test('a blocked key stays blocked on another server', async () => {
 });
 
 test('a queued message is never sent once its recipient is blocked', async () => {
-  const env = createTestEnvironment();
-  const { alice, bob } = await env.createChat();
+  const { env, alice, bob } = await createChat();
   await alice.goOffline();
   const sequence = await alice.sendText(bob, 'queued');
   await blockPeer(alice, bob);
@@ -111,8 +108,7 @@ test('a queued message is never sent once its recipient is blocked', async () =>
 });
 
 test('a block drops placeholders, pending receipts and resend requests for good', async () => {
-  const env = createTestEnvironment();
-  const { alice, bob } = await env.createChat();
+  const { env, alice, bob } = await createChat();
   const restoreNetwork = alice.connection.intercept(/POST \/messages$/, dropRequest);
   await bob.sendText(alice, 'readable');
   corruptPosts(bob, env.home, alice, 1);
@@ -180,9 +176,7 @@ test('a blocked request is hidden, cannot be accepted, and returns after an unbl
 });
 
 test('a resend request from a blocked contact is not answered', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const peer = await ScriptedPeer.createAccepted(env, alice);
+  const { alice, peer } = await createScriptedChat();
   await alice.sendText(peer, 'Hi');
   const messageIds = peer.takeContents().map(({ id }) => id);
   await blockPeer(alice, peer);

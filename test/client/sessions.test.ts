@@ -10,6 +10,7 @@ import {
   sendTexts,
   withholdEnvelopes,
 } from './support/actions';
+import { createChat, createScriptedChat } from './support/chats';
 import {
   countRows,
   listChatAddresses,
@@ -20,7 +21,6 @@ import {
   readHeader,
   readKeyState,
 } from './support/inspection';
-import { ScriptedPeer } from './support/scripted-peer';
 
 async function createStrangers() {
   const env = createTestEnvironment();
@@ -82,7 +82,7 @@ test('five senders all reach an account with two one-time prekeys, which uploads
 });
 
 test('the same session continues after both apps restart', async () => {
-  const { alice, bob } = await createTestEnvironment().createChat();
+  const { alice, bob } = await createChat();
   await alice.sendText(bob, 'before');
   for (const phone of [alice, bob]) await phone.restart();
   await alice.sendText(bob, 'after');
@@ -93,8 +93,7 @@ test('the same session continues after both apps restart', async () => {
 });
 
 test('a wake, socket events and a send at the same time store each envelope once', async () => {
-  const env = createTestEnvironment();
-  const { alice, bob } = await env.createChat();
+  const { env, alice, bob } = await createChat();
   const texts = createTexts(20);
   const envelopes = await withholdEnvelopes(env.remote, bob, () => sendTexts(alice, bob, texts));
 
@@ -138,9 +137,7 @@ test('envelopes that arrive in reverse all decrypt', async () => {
 });
 
 test('a contact keeps 40 sessions, and loses the least recently used first', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const peer = await ScriptedPeer.createAccepted(env, alice);
+  const { env, alice, peer } = await createScriptedChat();
   const [refresh, inFirstSession] = [peer.createTextEnvelope('1'), peer.createTextEnvelope('2')];
   const firstEnvelopes = createTexts(40).map((text) => {
     peer.startSession();
@@ -157,9 +154,7 @@ test('a contact keeps 40 sessions, and loses the least recently used first', asy
 });
 
 test('the app sends on the session that it last decrypted with', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const peer = await ScriptedPeer.createAccepted(env, alice);
+  const { env, alice, peer } = await createScriptedChat();
   peer.startSession();
   const incoming = peer.createTextEnvelope('new session');
   await deliverEnvelopes(env.home, alice, [incoming]);

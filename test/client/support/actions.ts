@@ -103,3 +103,14 @@ export function corruptPosts(
     requestCount,
   );
 }
+
+/** A copy of `envelope` whose ciphertext has `replacement` at `offset`. */
+export function overwriteBytes<Envelope extends PostedEnvelope>(
+  envelope: Envelope,
+  offset: number,
+  replacement: Uint8Array,
+): Envelope {
+  const bytes = Buffer.from(envelope.ciphertext, 'base64');
+  bytes.set(replacement, offset);
+  return { ...envelope, ciphertext: bytes.toString('base64') };
+}

@@ -1,4 +1,6 @@
 // Reads what a phone shows, stores and sends.
+import { readdirSync } from 'node:fs';
+
 import { decodeBase64, parseCiphertext } from '@waxwing/protocol';
 
 import type { Addressee } from '../../../dev/node/headless-phone';
@@ -72,3 +74,14 @@ export function listRequestsTo(phone: TestPhone, { host }: { host: string }) {
 export function readHeader({ ciphertext }: PostedEnvelope) {
   return parseCiphertext(crypto, decodeBase64(ciphertext)).header;
 }
+
+/** Everything that the phone stores about accounts, listed or not. */
+export function readStoredAccounts({ platform, directory }: TestPhone) {
+  return {
+    keychainIds: [...platform.secureStorage.items.keys()],
+    records: JSON.parse(platform.settingsStorage.items.get('accounts') ?? '[]'),
+    fileNames: readdirSync(directory),
+  };
+}
+
+export const NO_STORED_ACCOUNTS = { keychainIds: [], records: [], fileNames: [] };
