@@ -43,6 +43,9 @@ test('accounts that cannot be opened', async ({ createPeer, openPhone, servers }
   await page.reload();
   await expect(page.getByText('This account’s key is gone')).toBeVisible();
   await captureScreen(page, 'key-missing');
+  await page.getByRole('button', { name: 'Remove account' }).click();
+  await captureScreen(page, 'key-missing-removal');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: /^Accounts and settings/ }).click();
   await captureScreen(page, 'switcher-with-unavailable-account');
 });

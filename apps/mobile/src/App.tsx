@@ -1,11 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { UiProvider } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
-import { CrashScreen } from './screens/accounts/CrashScreen';
 import type { Services } from './services';
 import { ServicesContext } from './store/useServices';
 
@@ -16,12 +14,7 @@ export function App({ services }: { readonly services: Services }): ReactElement
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryCache}>
         <UiProvider appearance={appearance}>
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            onError={(error) => services.platform.reportError(error)}
-          >
-            <RootNavigator />
-          </ErrorBoundary>
+          <RootNavigator />
         </UiProvider>
       </QueryClientProvider>
     </ServicesContext>

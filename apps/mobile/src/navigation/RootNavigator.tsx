@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { useNotificationPresses } from '../notifications/useNotificationPresses';
 import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
+import { CrashScreen } from '../screens/accounts/CrashScreen';
 import { HomeScreen } from '../screens/accounts/HomeScreen';
 import { RegisterAgainScreen } from '../screens/accounts/RegisterAgainScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
@@ -34,13 +36,10 @@ import { useIncomingLinks } from './useIncomingLinks';
 const Stack = createNativeStackNavigator<RouteParameters>();
 
 /** The screens of the active account. Each account has its own stack, so nothing carries over. */
-export function RootNavigator(): ReactElement | null {
+function AccountNavigator(): ReactElement | null {
   const { accounts } = useServices();
   const phase = useStore(accounts.state, (state) => state.phase);
   const account = useStore(accounts.state, getActiveAccount);
-  useIncomingLinks();
-  useNotificationPresses();
-  useNotificationPrompt();
   if (phase === 'loading') return null;
 
   const client = account?.status === 'ready' ? account.client : null;
@@ -88,5 +87,18 @@ export function RootNavigator(): ReactElement | null {
         </Stack.Navigator>
       </AccountNavigationContainer>
     </ClientContext>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { platform } = useServices();
+  // Above the error boundary, because subscribing again would repeat the launch link or press.
+  useIncomingLinks();
+  useNotificationPresses();
+  useNotificationPrompt();
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => platform.reportError(error)}>
+      <AccountNavigator />
+    </ErrorBoundary>
   );
 }

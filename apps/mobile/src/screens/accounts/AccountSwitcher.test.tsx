@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, pressInModal } from '../../../test/interactions';
 import { actAndSettle, createEnvironment, renderApp } from '../../../test/render-app';
@@ -73,4 +73,11 @@ it('shows an admin the number of open reports', async () => {
   await renderApp(admin);
   await pressControl('Accounts and settings, something needs your attention');
   expect(screen.getByText('1 report')).toBeOnTheScreen();
+});
+
+it('closes when a link opens another screen', async () => {
+  const { platform } = await renderApp(await createEnvironment().createPhone('Alice'));
+  await pressControl(SWITCHER);
+  await actAndSettle(() => platform.links.openAppLink('waxwing://join/other.example'));
+  await waitFor(() => expect(screen.queryByTestId('modal', { hidden: true })).toBeNull());
 });

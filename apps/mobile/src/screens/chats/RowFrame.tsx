@@ -53,7 +53,7 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 11,
   },
   /** For a text that takes the free width of a row. */
-  fill: { flex: 1, textAlign: 'left' },
+  fill: { flex: 1, minWidth: 0, textAlign: 'left' },
 });
 
 const styles = StyleSheet.create({

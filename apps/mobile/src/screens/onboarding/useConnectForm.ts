@@ -74,7 +74,7 @@ export function useConnectForm(): ConnectForm {
   async function registerAccount({ inviteCode, displayName }: ConnectValues): Promise<void> {
     if (host === null) return;
     try {
-      // No key is generated for a host that is not a Waxwing server.
+      // The server's policy then stays on screen to explain a refusal.
       if (!currentLookup?.isSuccess) await lookup.mutateAsync(host);
       const contactAddress = invite?.contactAddress ?? null;
       await createAccount(services, { host, inviteCode, displayName }, contactAddress);
