@@ -75,7 +75,10 @@ export function ControlPanel({ phone, onChange }: ControlPanelProps): ReactEleme
         Installed
         <select
           value={findPreset(settings)}
-          onChange={(event) => phone.changeSettings(PUSH_PRESETS[event.target.value as PresetName])}
+          onChange={(event) => {
+            phone.changeSettings(PUSH_PRESETS[event.target.value as PresetName]);
+            void phone.push.fireWake({ reason: 'endpoint-changed', instance: null });
+          }}
         >
           {listKeys(PRESET_LABELS).map((name) => (
             <option key={name} value={name}>

@@ -24,12 +24,19 @@ async function turnOnFcm(page: Page, { subscription }: PushEndpoint) {
   await expect(page.getByText('Push is on')).toBeVisible();
 }
 
-/** The system ends an app's connections in the background, and keeps it from opening others. */
-async function suspendApp(page: Page) {
-  await page.routeWebSocket(/./, (socket) => socket.close());
+/** Launches the app as a push does. It has no socket and does not poll, so only a wake fetches. */
+async function restartInBackground(page: Page) {
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'phone', {
+      configurable: true,
+      set(phone: Window['phone']) {
+        phone.lifecycle.setForeground(false);
+        Object.defineProperty(window, 'phone', { value: phone });
+      },
+    });
+  });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
-  await page.evaluate(() => window.phone.lifecycle.setForeground(false));
 }
 
 /** Returns the notifications that are showing when the wake has ended. */
@@ -54,7 +61,7 @@ test('a push through FCM has no text or sender, and shows "New message"', async 
   const page = await openPhone({ from: alex });
   await turnOnFcm(page, endpoint);
   await expect(page.getByRole('radio', { name: /^FCM/ })).toBeChecked();
-  await suspendApp(page);
+  await restartInBackground(page);
 
   await mara.sendText(alex, 'Saturday works');
   await expect.poll(() => endpoint.requests.length).toBe(1);

@@ -109,6 +109,16 @@ describe('a wake', () => {
     expect(app.listNotifications()).toHaveLength(1);
   });
 
+  it('leaves the messages for the next opening if the keychain is locked', async () => {
+    const { app, alice, bob } = await createBackgroundChat({ isKeychainLocked: true });
+    await bob.sendText(alice, 'Hi');
+    await app.fireWake();
+
+    await app.changeDevice({ isKeychainLocked: false });
+
+    expect(await alice.listBodies(bob)).toEqual(['Hi']);
+  });
+
   it('revokes an endpoint whose account is gone', async () => {
     const { app } = await createBackgroundChat();
     const { push } = app.platform;
