@@ -2,6 +2,7 @@ import mitt from 'mitt';
 import { AccountService } from './account/account-service';
 import { hasAccountRow } from './account/account-table';
 import type { Credentials } from './account/credentials';
+import { AdminService } from './admin/admin-service';
 import { ServerApi } from './api/server-api';
 import { SignedRequester } from './api/signed-requester';
 import { ChatService } from './chats/chat-service';
@@ -24,6 +25,7 @@ import { Database } from './storage/database';
 export class Client {
   readonly address: string;
   readonly account: AccountService;
+  readonly admin: AdminService;
   readonly blocks: BlockService;
   readonly chats: ChatService;
   readonly contacts: ContactService;
@@ -44,6 +46,7 @@ export class Client {
     this.outbox = new Outbox(context);
     this.synchronizer = new Synchronizer(context, new Inbox(context, this.outbox), this.outbox);
     this.account = new AccountService(context);
+    this.admin = new AdminService(context, this.account);
     this.blocks = new BlockService(context, this.synchronizer);
     this.chats = new ChatService(context);
     this.contacts = new ContactService(context);

@@ -22,6 +22,8 @@ export type ClientErrorCode =
   | 'text_empty'
   | 'text_too_long'
   | 'pin_limit_reached'
+  /** Another admin changed the federation mode since it was read. */
+  | 'federation_mode_changed'
   /** The client has been closed. */
   | 'closed';
 
@@ -35,6 +37,8 @@ export interface ClientErrorDetails {
   readonly address?: string;
   /** Set with `blocked`: the contact to unblock. */
   readonly contactId?: number;
+  /** The entry that a server refused. Only with `invalid_host` is it known to be the user's text. */
+  readonly invalidEntry?: string;
 }
 
 /** A request that the network duplicated gets `nonce_reused`; a new signature cures it. */

@@ -1,6 +1,14 @@
 export { AccountManager, type NewAccount } from './account/account-manager';
 export type { AccountProfile, AccountStatus } from './account/account-table';
 export type { LocalAccount, UnavailableReason } from './account/open-account';
+export type { Invite, NewInvite } from './admin/invite-service';
+export type { Report, ReportFilter, ServerUser } from './admin/moderation-service';
+export type {
+  FederationMode,
+  FederationRules,
+  FederationTest,
+  RegistrationPolicy,
+} from './admin/schemas';
 export type { Role, ServerInfo } from './api/schemas';
 export { fetchServerInfo } from './api/server-info';
 export type { AccountCounts } from './chats/chat-service';

@@ -1,7 +1,7 @@
 /** One page of a list. Pass `nextCursor` back to read the following page. */
-export interface Page<Item> {
+export interface Page<Item, Cursor = number> {
   readonly items: Item[];
-  readonly nextCursor: number | null;
+  readonly nextCursor: Cursor | null;
 }
 
 /** Lists are ordered by a descending integer, so the first page starts above every value. */

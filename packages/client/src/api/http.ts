@@ -53,6 +53,7 @@ export function readResponse<Body>(
     host,
     status,
     refusedBy: problem?.refusedBy ?? undefined,
+    invalidEntry: problem?.invalidEntry ?? undefined,
     retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : undefined,
   });
 }

@@ -56,6 +56,7 @@ export const problemSchema = z.object({
   code: errorCodeSchema,
   serverTime: z.int().nullish(),
   refusedBy: z.enum(['recipient', 'sender']).nullish(),
+  invalidEntry: z.string().nullish(),
 }) satisfies SchemaFor<'Problem'>;
 
 export const serverInfoSchema = z.object({

@@ -18,6 +18,7 @@ export const errors = {
   text_empty: 'Enter some text first.',
   text_too_long: 'That’s too long. Shorten it and try again.',
   pin_limit_reached: 'A chat can have 10 pinned messages. Unpin one first.',
+  federation_mode_changed: 'Another admin has just changed the federation mode. Check it first.',
   closed: 'This account is no longer on this phone.',
   invalid_signature: 'Your request was not accepted by {{host}}. Tell the person who runs it.',
   clock_skew: 'This phone’s clock is far from that of {{host}}. Check the date and time.',

@@ -1,0 +1,82 @@
+// The responses of the admin routes. Each schema is checked against its generated type.
+import { isValidHost, normalizeInviteCode } from '@waxwing/protocol';
+import { z } from 'zod';
+import {
+  addressSchema,
+  registrationPolicySchema,
+  roleSchema,
+  type SchemaFor,
+} from '../api/schemas';
+import type { Page } from '../page';
+
+const hostSchema = z.string().refine(isValidHost);
+/** Gives milliseconds since the Unix epoch. */
+const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
+
+function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item, string>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const policySchema = z.object({
+  registrationPolicy: registrationPolicySchema,
+}) satisfies SchemaFor<'AdminPolicy'>;
+
+export const federationRulesSchema = z.object({
+  mode: z.enum(['open', 'allowlist', 'blocklist']),
+  domains: z.array(hostSchema),
+}) satisfies SchemaFor<'FederationRules'>;
+
+export const federationTestSchema = z.object({
+  host: hostSchema,
+  result: z.enum([
+    'works',
+    'refused_by_this_server',
+    'refused_by_other_server',
+    'unreachable',
+    'private_address',
+    'not_waxwing',
+  ]),
+}) satisfies SchemaFor<'FederationTestOutcome'>;
+
+export const inviteSchema = z.object({
+  id: z.int(),
+  code: z.string().refine((code) => normalizeInviteCode(code) === code),
+  kind: z.enum(['server', 'contact']),
+  state: z.enum(['active', 'revoked', 'exhausted', 'expired']),
+  maxUses: z.uint32().positive(),
+  uses: z.uint32(),
+  expiresAt: timeSchema.nullable(),
+  createdBy: addressSchema.nullable(),
+}) satisfies SchemaFor<'AdminInvite'>;
+
+export const invitePageSchema = createPageSchema(inviteSchema);
+
+const userSchema = z.object({
+  address: addressSchema,
+  role: roleSchema,
+  suspended: z.boolean(),
+  registeredAt: timeSchema,
+}) satisfies SchemaFor<'AdminUser'>;
+
+export const userPageSchema = createPageSchema(userSchema);
+
+const reportFieldsSchema = z.object({
+  id: z.int(),
+  reporterAddress: addressSchema,
+  reason: z.enum(['spam', 'harassment', 'other']),
+  note: z.string().nullable(),
+  status: z.enum(['open', 'dismissed', 'actioned']),
+  createdAt: timeSchema,
+}) satisfies SchemaFor<'AdminReport'>;
+
+const reportSchema = reportFieldsSchema.extend({ reportedUser: userSchema });
+
+export const reportPageSchema = createPageSchema(reportSchema);
+
+export type RegistrationPolicy = z.infer<typeof registrationPolicySchema>;
+export type FederationRules = z.infer<typeof federationRulesSchema>;
+export type FederationMode = FederationRules['mode'];
+export type FederationTest = z.infer<typeof federationTestSchema>;
+export type InviteRecord = z.infer<typeof inviteSchema>;
+export type UserRecord = z.infer<typeof userSchema>;
+export type ReportRecord = z.infer<typeof reportSchema>;
