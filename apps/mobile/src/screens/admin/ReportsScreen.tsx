@@ -1,7 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReportFilter } from '@waxwing/client';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { LoadingView } from '../../components';
+import { AppBar, Screen, Tabs } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReportList } from './reports/ReportList';
+import { StaffOnly } from './StaffOnly';
 
-export function ReportsScreen(): ReactElement {
-  return <LoadingView />;
+const FILTERS = ['open', 'handled'] as const;
+
+export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'reports' });
+  const [filter, setFilter] = useState<ReportFilter>('open');
+  const tabs = FILTERS.map((key) => ({ key, label: t(`${key}.tab`) }));
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <>
+          <AppBar title={t('title')} onBack={navigation.goBack} />
+          <Tabs tabs={tabs} selectedKey={filter} onSelect={setFilter} />
+        </>
+      }
+    >
+      <StaffOnly>{(viewer) => <ReportList filter={filter} viewer={viewer} />}</StaffOnly>
+    </Screen>
+  );
 }

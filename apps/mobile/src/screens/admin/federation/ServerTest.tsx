@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import Activity from 'lucide-react-native/icons/activity';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Sheet, SheetContent, Text, TextField } from '../../../components';
+import { useClient } from '../../../store/useClient';
+import { describeHostError, HOST_FIELD_PROPS } from './host-input';
+
+/** The button and the sheet that say whether federation with a server works. */
+export function ServerTest(): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'federation' });
+  const { policy } = useClient().admin;
+  const [isVisible, setIsVisible] = useState(false);
+  const [text, setText] = useState('');
+  const { data, error, isPending, mutate, reset } = useMutation({
+    mutationFn: (typedHost: string) => policy.testFederation(typedHost),
+  });
+
+  function runTest(): void {
+    if (!isPending) mutate(text);
+  }
+
+  function changeText(newText: string): void {
+    reset();
+    setText(newText);
+  }
+
+  // The rules may change before the sheet opens again.
+  function handleClose(): void {
+    reset();
+    setIsVisible(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={Activity}
+        label={t('test.title')}
+        onPress={() => setIsVisible(true)}
+      />
+      <Sheet label={t('test.title')} isVisible={isVisible} onClose={handleClose}>
+        <SheetContent>
+          <Text role="heading" variant="headline">
+            {t('test.title')}
+          </Text>
+          <TextField
+            {...HOST_FIELD_PROPS}
+            enterKeyHint="go"
+            label={t('test.field')}
+            placeholder={t('placeholder')}
+            hint={t('test.hint')}
+            error={error && describeHostError(error)}
+            value={text}
+            onChangeText={changeText}
+            onSubmitEditing={runTest}
+          />
+          {data && (
+            <Banner
+              icon={data.result === 'works' ? CircleCheck : CircleAlert}
+              tone={data.result === 'works' ? 'info' : 'warning'}
+              message={t(`test.results.${data.result}`, { host: data.host })}
+            />
+          )}
+          <Button label={t('test.run')} isLoading={isPending} onPress={runTest} />
+        </SheetContent>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { hasErrorCode } from '@waxwing/client';
+
+import { describeError, i18n, isolateText } from '../../../i18n';
+
+/** The props of a `TextField` that takes server addresses. */
+export const HOST_FIELD_PROPS = {
+  isMono: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  inputMode: 'url',
+} as const;
+
+/** Like `describeError`, but quotes the entry that is not a server address. */
+export function describeHostError(error: unknown): string {
+  const entry = hasErrorCode(error, 'invalid_host') ? error.details.invalidEntry : undefined;
+  if (entry === undefined) return describeError(error);
+  return i18n.t('admin:federation.invalidEntry', { entry: isolateText(entry) });
+}
+
+/** The server refuses a list as a whole only for its size. */
+export function describeDomainListError(error: unknown): string {
+  return hasErrorCode(error, 'invalid_request', 'payload_too_large')
+    ? i18n.t('admin:federation.tooMany')
+    : describeHostError(error);
+}

@@ -1,0 +1,84 @@
+import type { Invite } from '@waxwing/client';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconButton, ProgressBar, Tag, Text } from '../../../components';
+import { sizes, spacing } from '../../../theme';
+import { memoizeRow } from '../memoize-row';
+
+interface InviteCardProps {
+  readonly invite: Invite;
+  readonly description: string;
+  readonly onShowQrCode: (invite: Invite) => void;
+  readonly onShowMenu: (invite: Invite) => void;
+}
+
+export const InviteCard = memoizeRow(function InviteCard({
+  invite,
+  description,
+  onShowQrCode,
+  onShowMenu,
+}: InviteCardProps): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'invites' });
+  const { code, state, uses, maxUses } = invite;
+  const isActive = state === 'active';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text
+          variant="code"
+          font={isActive ? 'monoMedium' : 'mono'}
+          color={isActive ? 'textPrimary' : 'textSecondary'}
+          maxFontSizeMultiplier={1.6}
+        >
+          {code}
+        </Text>
+        {isActive ? (
+          <View style={styles.actions}>
+            <IconButton
+              icon={QrCode}
+              color="accentText"
+              label={t('actionLabel', { action: t('showQrCode'), code })}
+              onPress={() => onShowQrCode(invite)}
+            />
+            <IconButton
+              icon={Ellipsis}
+              label={t('actionLabel', { action: t('moreOptions'), code })}
+              onPress={() => onShowMenu(invite)}
+            />
+          </View>
+        ) : (
+          <Tag label={t(`states.${state}`)} />
+        )}
+      </View>
+      <Text variant="caption" color="textSecondary" style={styles.description}>
+        {description}
+      </Text>
+      <ProgressBar
+        value={uses}
+        max={maxUses}
+        label={t('uses', { uses, maxUses })}
+        color={isActive ? 'accentText' : 'textSecondary'}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  // The icons line up with the card's padding, and their touch targets extend into it.
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  description: { marginBottom: spacing.md },
+});

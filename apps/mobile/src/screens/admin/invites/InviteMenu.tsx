@@ -1,0 +1,56 @@
+import type { Invite } from '@waxwing/client';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, Sheet, SheetAction } from '../../../components';
+import { useClient } from '../../../store/useClient';
+import { useAdminAction } from '../useAdminAction';
+import { useInviteSharing } from './useInviteSharing';
+
+interface InviteMenuProps {
+  /** The menu is visible while this is not null. */
+  readonly invite: Invite | null;
+  readonly onClose: () => void;
+}
+
+/** Share, copy and revoke, with the question before revoking. */
+export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'invites' });
+  const client = useClient();
+  const { shareInvite, copyLink } = useInviteSharing();
+  const [inviteToRevoke, setInviteToRevoke] = useState<Invite | null>(null);
+  const revoke = useAdminAction(
+    ({ id }: Invite) => client.admin.invites.revokeInvite(id),
+    () => t('revoke.done'),
+  );
+  return (
+    <>
+      <Sheet showsLabel label={invite?.code ?? ''} isVisible={invite !== null} onClose={onClose}>
+        {invite && (
+          <>
+            <SheetAction icon={Share} title={t('share')} onPress={() => shareInvite(invite)} />
+            <SheetAction icon={Copy} title={t('copyLink')} onPress={() => copyLink(invite)} />
+            <SheetAction
+              icon={Ban}
+              tone="danger"
+              title={t('revoke.action')}
+              onPress={() => setInviteToRevoke(invite)}
+            />
+          </>
+        )}
+      </Sheet>
+      <ConfirmDialog
+        isVisible={inviteToRevoke !== null}
+        isDestructive
+        title={t('revoke.title')}
+        message={t('revoke.message', { code: inviteToRevoke?.code ?? '' })}
+        confirmLabel={t('revoke.action')}
+        onClose={() => setInviteToRevoke(null)}
+        onConfirm={() => inviteToRevoke && revoke.mutate(inviteToRevoke)}
+      />
+    </>
+  );
+}

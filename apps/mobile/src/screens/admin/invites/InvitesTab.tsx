@@ -1,0 +1,52 @@
+import type { Invite } from '@waxwing/client';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, StateView } from '../../../components';
+import { useInvites, useRegistrationPolicy } from '../../../store/admin-queries';
+import { spacing } from '../../../theme';
+import { CardList } from '../../requests/CardList';
+import type { Viewer } from '../permissions';
+import { describeInvite } from './describe-invite';
+import { InviteCard } from './InviteCard';
+import { InviteMenu } from './InviteMenu';
+import { InviteQrSheet } from './InviteQrSheet';
+
+export function InvitesTab({ viewer }: { readonly viewer: Viewer }): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'invites' });
+  const invites = useInvites();
+  const isClosed = useRegistrationPolicy().data === 'closed';
+  const [qrInvite, setQrInvite] = useState<Invite | null>(null);
+  const [menuInvite, setMenuInvite] = useState<Invite | null>(null);
+  return (
+    <>
+      {isClosed && <Banner icon={DoorClosed} message={t('closed')} style={styles.banner} />}
+      <CardList
+        list={invites}
+        explanation=""
+        errorTitle={t('loadFailed')}
+        emptyState={
+          <StateView icon={Ticket} title={t('empty.title')} message={t('empty.message')} />
+        }
+        getKey={({ code }) => code}
+        renderItem={({ item }) => (
+          <InviteCard
+            invite={item}
+            description={describeInvite(item, viewer.address)}
+            onShowQrCode={setQrInvite}
+            onShowMenu={setMenuInvite}
+          />
+        )}
+      />
+      <InviteQrSheet invite={qrInvite} onClose={() => setQrInvite(null)} />
+      <InviteMenu invite={menuInvite} onClose={() => setMenuInvite(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.lg },
+});

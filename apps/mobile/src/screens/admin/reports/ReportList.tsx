@@ -1,0 +1,81 @@
+import type { Report, ReportFilter, ServerUser } from '@waxwing/client';
+import Archive from 'lucide-react-native/icons/archive';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StateView } from '../../../components';
+import { useReports } from '../../../store/admin-queries';
+import { useClient } from '../../../store/useClient';
+import { useCurrentDay } from '../../../store/useCurrentDay';
+import { CardList } from '../../requests/CardList';
+import type { Viewer } from '../permissions';
+import { useAdminAction } from '../useAdminAction';
+import { SuspendDialog } from '../users/SuspendDialog';
+import { UserSheet } from '../users/UserSheet';
+import { ReportCard } from './ReportCard';
+
+const EMPTY_ICONS = { open: ShieldCheck, handled: Archive };
+
+interface ReportListProps {
+  readonly filter: ReportFilter;
+  readonly viewer: Viewer;
+}
+
+export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
+  const { t } = useTranslation('admin');
+  const { moderation } = useClient().admin;
+  const reports = useReports(filter);
+  const today = useCurrentDay();
+  const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
+  const [reportToSuspend, setReportToSuspend] = useState<Report | null>(null);
+  const dismiss = useAdminAction(
+    ({ id }: Report) => moderation.dismissReport(id),
+    () => t('reports.dismissed'),
+  );
+  const suspend = useAdminAction(
+    ({ id }: Report) => moderation.suspendReportedUser(id),
+    () => t('users.suspend.done'),
+  );
+
+  function getPendingAction({ id }: Report): 'dismiss' | 'suspend' | null {
+    if (dismiss.isPending && dismiss.variables.id === id) return 'dismiss';
+    return suspend.isPending && suspend.variables.id === id ? 'suspend' : null;
+  }
+
+  return (
+    <>
+      <CardList
+        list={reports}
+        explanation={t(`reports.${filter}.explanation`)}
+        errorTitle={t('reports.loadFailed')}
+        emptyState={
+          <StateView
+            icon={EMPTY_ICONS[filter]}
+            title={t(`reports.${filter}.emptyTitle`)}
+            message={t(`reports.${filter}.emptyMessage`)}
+          />
+        }
+        getKey={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <ReportCard
+            report={item}
+            viewer={viewer}
+            today={today}
+            pendingAction={getPendingAction(item)}
+            onShowUser={setSelectedUser}
+            onDismiss={dismiss.mutate}
+            onSuspend={setReportToSuspend}
+          />
+        )}
+      />
+      <UserSheet user={selectedUser} viewer={viewer} onClose={() => setSelectedUser(null)} />
+      <SuspendDialog
+        closesReports
+        user={reportToSuspend?.reportedUser ?? null}
+        onClose={() => setReportToSuspend(null)}
+        onConfirm={() => reportToSuspend && suspend.mutate(reportToSuspend)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ServerUser } from '@waxwing/client';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchField, Section, StateView } from '../../../components';
+import { useServerUsers } from '../../../store/admin-queries';
+import { spacing } from '../../../theme';
+import { CardList } from '../../requests/CardList';
+import type { Viewer } from '../permissions';
+import { UserButton } from './UserButton';
+import { UserSheet } from './UserSheet';
+
+export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'users' });
+  const [query, setQuery] = useState('');
+  const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
+  const users = useServerUsers(query);
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      </View>
+      <CardList
+        list={users}
+        explanation={t('explanation')}
+        errorTitle={t('loadFailed')}
+        emptyState={
+          <StateView icon={SearchX} title={t('empty.title')} message={t('empty.message')} />
+        }
+        getKey={({ address }) => address}
+        renderItem={({ item }) => (
+          <Section>
+            <UserButton user={item} viewer={viewer} onPress={setSelectedUser} />
+          </Section>
+        )}
+      />
+      <UserSheet user={selectedUser} viewer={viewer} onClose={() => setSelectedUser(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+});
