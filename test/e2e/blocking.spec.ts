@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getComposer } from './support/conversation-page';
 import { expect, test } from './support/fixtures';
 
 function setForeground(page: Page, isInForeground: boolean) {
@@ -45,7 +46,7 @@ test('a blocked sender causes no notification and no entry, until the unblock', 
   await setForeground(page, true);
   await page.getByRole('button', { name: /Teo/ }).click();
   await page.getByRole('button', { name: 'Unblock' }).click();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await expect(getComposer(page)).toBeVisible();
 
   await sendInBackground('After the block');
   expect(await wakePhone(page)).toEqual(['New message']);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getComposer, sendMessage } from './support/conversation-page';
 import { expect, test } from './support/fixtures';
 
 /** Records the URL of every HTTP request and WebSocket, those of workers included. */
@@ -19,8 +20,7 @@ test('a first message to an alias is a request, and a chat after Accept', async 
   await sender.getByLabel('Address or alias').fill(address.slice(0, 5));
   await sender.getByRole('button', { name: 'Find' }).click();
   await sender.getByRole('button', { name: 'Open chat' }).click();
-  await sender.getByRole('textbox', { name: 'Message' }).fill('hi');
-  await sender.getByRole('button', { name: 'Send' }).click();
+  await sendMessage(sender, 'hi');
 
   const requestsEntry = page.getByRole('button', { name: 'Requests (1)' });
   const chatRow = page.getByRole('button', { name: /Priya.*hi/ });
@@ -28,7 +28,7 @@ test('a first message to an alias is a request, and a chat after Accept', async 
   await expect(chatRow).toBeHidden();
   await requestsEntry.click();
   await page.getByRole('button', { name: /^Accept/ }).click();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await expect(getComposer(page)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();

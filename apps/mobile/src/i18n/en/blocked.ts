@@ -12,7 +12,7 @@ export const blocked = {
   blockDialog: {
     title: 'Block {{name}}?',
     message:
-      'Their new messages are discarded, and yours that are still waiting aren’t sent. They aren’t told, and you can unblock them at any time.',
+      'Their new messages are discarded, and your queued ones aren’t sent. They aren’t told.',
     confirm: 'Block',
     done: '{{name}} is blocked',
   },

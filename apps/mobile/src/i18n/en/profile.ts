@@ -4,7 +4,7 @@ export const profile = {
   ownChoice: 'The name they chose',
   noName: 'Hasn’t shared a name yet',
   request: 'This is a request. They get nothing from you until you accept it.',
-  blocked: 'You blocked this person. Their messages are discarded.',
+  blocked: 'Their messages are discarded.',
   nickname: {
     label: 'Nickname',
     placeholder: 'Only you see it',
@@ -26,7 +26,7 @@ export const profile = {
     unavailable: 'The number appears once a message from this person has been read on this phone.',
     scan: 'Scan their code',
     markVerified: 'Mark as verified',
-    clearVerified: 'Clear mark',
+    clearVerified: 'Mark unverified',
   },
   block: 'Block',
   report: 'Report',

@@ -31,6 +31,11 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
     },
     onError: (error) => showToast(describeError(error), 'error'),
   });
+  const blockNotes = {
+    none: undefined,
+    blocked: t('blocked'),
+    unblock_pending: t('blocked:unblockPending'),
+  };
   return (
     <>
       <Section>
@@ -38,9 +43,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
           icon={Ban}
           tone="danger"
           title={t('block')}
-          subtitle={
-            contact.blockState === 'unblock_pending' ? t('blocked:unblockPending') : undefined
-          }
+          subtitle={blockNotes[contact.blockState]}
           isChecked={contact.blockState === 'blocked'}
           onChange={(isChecked) =>
             isChecked ? setOpenDialog('block') : unblock.mutate(contact.id)

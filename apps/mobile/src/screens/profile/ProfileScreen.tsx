@@ -1,5 +1,4 @@
 import { isBlocked, type ContactProfile } from '@waxwing/client';
-import Ban from 'lucide-react-native/icons/ban';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
@@ -22,7 +21,6 @@ function ProfileNotices({ profile }: { readonly profile: ContactProfile }): Reac
       {profile.hasKeyMismatch && (
         <Banner icon={ShieldAlert} tone="danger" message={t('errors:key_mismatch')} />
       )}
-      {isBlocked(profile) && <Banner icon={Ban} tone="danger" message={t('blocked')} />}
       {isOpenRequest && <Banner icon={Inbox} tone="info" message={t('request')} />}
       {!profile.isVerified && <LookAlikeWarning lookAlike={profile.lookAlike} />}
     </>
