@@ -13,7 +13,7 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 interface CardListProps<Item> {
   readonly list: PagedList<Item>;
   /** Drawn above the first card. */
-  readonly explanation: string;
+  readonly explanation?: string;
   readonly errorTitle: string;
   readonly emptyState: ReactElement;
   readonly getKey: (item: Item) => string;
@@ -43,14 +43,17 @@ export function CardList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
-        <Text variant="note" color="textSecondary" style={styles.explanation}>
-          {explanation}
-        </Text>
+        explanation === undefined ? null : (
+          <Text variant="note" color="textSecondary" style={styles.explanation}>
+            {explanation}
+          </Text>
+        )
       }
       contentContainerStyle={styles.content}
     />
@@ -58,7 +61,7 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  explanation: { paddingVertical: spacing.lg },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  explanation: { paddingBottom: spacing.lg },
   separator: { height: spacing.md },
 });
