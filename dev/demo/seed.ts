@@ -3,7 +3,7 @@ import type { Client } from '@waxwing/client';
 import { HeadlessPhone } from '../node/headless-phone';
 import { realTransports } from '../node/real-transports';
 import { createInvite, type ServerDescription } from '../servers/server-process';
-import { DemoAdministration } from './administration';
+import { createDemoInvites } from './administration';
 import { DEMO_EXCHANGES, type DemoExchange } from './conversations';
 import { getContactId, receiveMessage, sendMessage } from './exchange-messages';
 import { type AccountName, listDemoAccounts } from './people';
@@ -24,7 +24,6 @@ function getStartTime({ start }: DemoExchange, now: number): number {
 class DemoSeeder {
   readonly phones = new Map<string, HeadlessPhone>();
   private readonly clients = {} as Record<AccountName, Client>;
-  private administration!: DemoAdministration;
   /** The time on every phone. Setting it back dates the messages; the client corrects the skew. */
   private time = Date.now();
 
@@ -40,10 +39,7 @@ class DemoSeeder {
         inviteCode: invite && inviteCodes[invite],
       });
       this.clients[name] = client;
-      if (invite === 'admin') {
-        this.administration = await DemoAdministration.create(phone.platform, client);
-        Object.assign(inviteCodes, await this.administration.createInvites());
-      }
+      if (invite === 'admin') Object.assign(inviteCodes, await createDemoInvites(client));
     }
   }
 
@@ -67,7 +63,7 @@ class DemoSeeder {
     await alex.blocks.blockContact(await getContactId(alex, coinTips));
     const note = 'Asked for my card details.';
     await noor.contacts.reportContact(await getContactId(noor, prizeDesk), 'spam', note);
-    await this.administration.updateUser(noor, 'role', { role: 'moderator' });
+    await alex.admin.moderation.setUserRole(noor.address, 'moderator');
     await Promise.all(Object.values(this.clients).map((client) => client.synchronizeOnce()));
   }
 
@@ -85,9 +81,10 @@ class DemoSeeder {
       const sender = this.clients[message.from];
       const recipient = this.clients[message.from === first ? second : first];
       if (exchange.isRefused) {
-        await this.administration.updateUser(recipient, 'suspension', { suspended: true });
+        const { moderation } = this.clients.alex.admin;
+        await moderation.setUserSuspension(recipient.address, true);
         await sendMessage(sender, recipient, message);
-        await this.administration.updateUser(recipient, 'suspension', { suspended: false });
+        await moderation.setUserSuspension(recipient.address, false);
       } else {
         await sendMessage(sender, recipient, message);
         if (exchange.isRequest) await recipient.synchronizeOnce();
