@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.clients import get_error
 from tests.support.servers import LOOPBACK_IP
+from waxwing_server import middleware
 from waxwing_server.limits import MAX_BODY_BYTES
 from waxwing_server.protocols import MAX_HEADER_BYTES
 
@@ -59,6 +60,18 @@ async def test_chunked_body_is_refused_at_the_limit(server):
     response = await server.http.post("/messages", content=generate_chunks())
 
     assert get_error(response) == (413, "payload_too_large")
+
+
+async def test_large_unfinished_body_is_refused_past_the_workers_budget(server, alice, monkeypatch):
+    monkeypatch.setattr(middleware, "MAX_UNFINISHED_BODY_BYTES", middleware.SMALL_BODY_BYTES)
+    head = f"POST /messages HTTP/1.1\r\nHost: a\r\nContent-Length: {MAX_BODY_BYTES}\r\n\r\n"
+
+    status_line = await read_status_line(
+        server, head.encode() + bytes(middleware.SMALL_BODY_BYTES + 1)
+    )
+
+    assert b" 503 " in status_line
+    assert (await alice.get("/account")).status_code == 200
 
 
 async def test_endless_header_is_refused(server):
