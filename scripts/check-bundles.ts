@@ -3,7 +3,8 @@ import { execa } from 'execa';
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
-import { findSourceProblems } from './native/bundle-sources';
+import { listShippedLocations } from './licences/npm-packages';
+import { findMissingNotices, findSourceProblems } from './native/bundle-sources';
 import {
   APP_DIRECTORY,
   readText,
@@ -37,7 +38,11 @@ async function checkBundle(platform: 'android' | 'ios', outputDirectory: string)
     -out ${bytecodePath} ${bundlePath}`;
 
   const { sources }: { sources: string[] } = JSON.parse(readText(sourceMapPath));
-  const problems = findSourceProblems(sources.map((file) => path.relative(ROOT_DIRECTORY, file)));
+  const relativeSources = sources.map((file) => path.relative(ROOT_DIRECTORY, file));
+  const problems = [
+    ...findSourceProblems(relativeSources),
+    ...findMissingNotices(relativeSources, listShippedLocations()),
+  ];
   assert.ok(problems.length === 0, problems.join('\n'));
 
   const sizes = `${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of bytecode`;

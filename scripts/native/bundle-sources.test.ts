@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findSourceProblems } from './bundle-sources';
+import { findMissingNotices, findSourceProblems } from './bundle-sources';
 
 const SHIPPED_SOURCES = [
   'apps/mobile/index.js',
@@ -33,4 +33,12 @@ test('reports a second copy of React', () => {
 
 test('reports a source list without React, whose paths cannot be the expected ones', () => {
   expect(findSourceProblems([])).toHaveLength(1);
+});
+
+test('names a bundled package that the notices leave out', () => {
+  const noticedLocations = ['node_modules/react', 'node_modules/react-native'];
+
+  expect(findMissingNotices(SHIPPED_SOURCES, noticedLocations)).toEqual([
+    expect.stringContaining('node_modules/some-library,'),
+  ]);
 });

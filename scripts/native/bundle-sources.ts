@@ -5,6 +5,19 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /(^|\/)node_modules\/(react-native-web|react-dom)\//,
 ];
 
+/** Lists the npm packages in `sources` that the third-party notices leave out. */
+export function findMissingNotices(
+  sources: readonly string[],
+  noticedLocations: readonly string[],
+): string[] {
+  const locations = new Set(
+    sources.flatMap((source) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? []),
+  );
+  return [...locations]
+    .filter((location) => !noticedLocations.includes(location))
+    .map((location) => `The bundle contains ${location}, which the third-party notices leave out`);
+}
+
 /** Lists what is wrong with a release bundle. `sources` are relative to the repository root. */
 export function findSourceProblems(sources: readonly string[]): string[] {
   const problems = sources

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppBar, Screen, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { describeLicence, LICENCES, splitParagraphs } from './licences';
+import { describeLicence, LICENCES, listParagraphs } from './licences';
 
 export function LicenceScreen({ navigation, route }: ScreenProps<'Licence'>): ReactElement {
   const licence = LICENCES[route.params.index];
@@ -10,7 +10,7 @@ export function LicenceScreen({ navigation, route }: ScreenProps<'Licence'>): Re
   return (
     <Screen header={<AppBar title={licence.name} onBack={navigation.goBack} />}>
       <Text variant="name">{describeLicence(licence)}</Text>
-      {splitParagraphs(licence.text).map((paragraph, index) => (
+      {listParagraphs(licence).map((paragraph, index) => (
         <Text key={index} variant="note" color="textSecondary" selectable>
           {paragraph}
         </Text>

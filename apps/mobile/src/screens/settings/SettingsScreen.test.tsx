@@ -7,7 +7,7 @@ import { enterText, pressControl, pressInModal } from '../../../test/interaction
 import { actAndSettle, createEnvironment } from '../../../test/render-app';
 import { renderNotifyingApp } from '../../../test/render-notifying-app';
 import { palettes } from '../../theme';
-import { LICENCES, splitParagraphs } from './licences';
+import { LICENCES, listParagraphs } from './licences';
 
 const route = { name: 'Settings' } as const;
 const HINT = 'Messages arrive only while Waxwing is open.';
@@ -177,12 +177,12 @@ describe('about', () => {
   });
 
   it('opens the text of a licence', async () => {
-    const [{ name, text }] = LICENCES;
+    const [licence] = LICENCES;
     await openSettings();
     await pressControl('About and licences');
 
-    await pressControl(new RegExp(`^${name}`));
+    await pressControl(new RegExp(`^${licence.name}`));
 
-    expect(screen.getAllByText(splitParagraphs(text)[0])).not.toHaveLength(0);
+    expect(screen.getAllByText(listParagraphs(licence)[0])).not.toHaveLength(0);
   });
 });

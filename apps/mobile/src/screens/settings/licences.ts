@@ -6,21 +6,17 @@ interface Licence {
   readonly version: string;
   /** An SPDX expression. */
   readonly license: string;
-  readonly text: string;
+  /** Indexes into the list of paragraphs, which the licence texts share. */
+  readonly paragraphIndexes: readonly number[];
 }
 
 /** The third-party components that ship in the app. */
-export const LICENCES: readonly Licence[] = generatedLicences;
+export const LICENCES: readonly Licence[] = generatedLicences.components;
+
+export function listParagraphs({ paragraphIndexes }: Licence): string[] {
+  return paragraphIndexes.flatMap((index) => generatedLicences.paragraphs[index] ?? []);
+}
 
 export function describeLicence({ version, license }: Licence): string {
   return [version, license].filter(Boolean).join(' · ');
-}
-
-/** Splits a text that was wrapped for a wide screen into paragraphs, without its ruled lines. */
-export function splitParagraphs(text: string): string[] {
-  return text
-    .replace(/^\s*[-=*_]{4,}\s*$/gm, '')
-    .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
-    .filter(Boolean);
 }
