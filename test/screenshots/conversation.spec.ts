@@ -1,27 +1,15 @@
-import type { OnlinePhone } from '../../dev/node/online-phone';
 import {
   getComposer,
   openChat,
   openMessageSheet,
   runMessageAction,
   sendMessage,
+  test,
 } from '../e2e/support/conversation-page';
-import { test as base, expect } from '../e2e/support/fixtures';
+import { expect } from '../e2e/support/fixtures';
 import { DAY, MINUTE } from '../support/fake-clock';
 import { buildHistory, type SeededMessage, seedMessages } from '../support/seed-messages';
 import { captureScreen } from './support/capture-screen';
-
-const test = base.extend<{ chat: { alex: OnlinePhone; mara: OnlinePhone; contactId: number } }>({
-  chat: async ({ createPeer, servers }, use) => {
-    const alex = await createPeer('Alex');
-    const mara = await createPeer('Mara', { server: servers.remote });
-    await alex.addMutualContact(mara);
-    const contactId = await alex.getContactId(mara);
-    await alex.client.contacts.setNickname(contactId, 'Mara Lindqvist');
-    await alex.client.contacts.setVerified(contactId, true);
-    await use({ alex, mara, contactId });
-  },
-});
 
 const RIDGE_CHAT: SeededMessage[] = [
   { body: 'Are we still on for the ridge this weekend?', isPinned: true },

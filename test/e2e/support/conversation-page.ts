@@ -1,4 +1,27 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import type { OnlinePhone } from '../../../dev/node/online-phone';
+import { test as base, expect } from './fixtures';
+
+interface Chat {
+  alex: OnlinePhone;
+  mara: OnlinePhone;
+  /** Mara's id on Alex's phone. */
+  contactId: number;
+}
+
+/** `chat`: two accepted contacts on two servers. Alex knows the other as "Mara Lindqvist". */
+export const test = base.extend<{ chat: Chat }>({
+  chat: async ({ createPeer, servers }, use) => {
+    const alex = await createPeer('Alex');
+    const mara = await createPeer('Mara', { server: servers.remote });
+    await alex.addMutualContact(mara);
+    const contactId = await alex.getContactId(mara);
+    await alex.client.contacts.setNickname(contactId, 'Mara Lindqvist');
+    await alex.client.contacts.setVerified(contactId, true);
+    await use({ alex, mara, contactId });
+  },
+});
 
 /** Opens a chat from the chat list. */
 export async function openChat(page: Page, name: string) {

@@ -30,11 +30,17 @@ export function RestrictedFooter({ contact }: FooterProps): ReactElement {
 interface FooterFrameProps {
   readonly banner?: ReactNode;
   readonly explanation?: string;
-  /** The actions. They stay in view while the text above them scrolls. */
+  /** Puts the actions after the text, so that a warning is read first. Otherwise they stay in view. */
+  readonly scrollsActions?: boolean;
   readonly children?: ReactNode;
 }
 
-function FooterFrame({ banner, explanation, children }: FooterFrameProps): ReactElement {
+function FooterFrame({
+  banner,
+  explanation,
+  scrollsActions,
+  children,
+}: FooterFrameProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.footer}>
@@ -42,6 +48,7 @@ function FooterFrame({ banner, explanation, children }: FooterFrameProps): React
         style={styles.notes}
         contentContainerStyle={styles.notesContent}
         alwaysBounceVertical={false}
+        persistentScrollbar
       >
         {banner}
         {explanation !== undefined && (
@@ -49,8 +56,9 @@ function FooterFrame({ banner, explanation, children }: FooterFrameProps): React
             {explanation}
           </Text>
         )}
+        {scrollsActions && children}
       </ScrollView>
-      {children}
+      {!scrollsActions && children}
     </View>
   );
 }
@@ -81,6 +89,7 @@ function RequestFooter({ contact }: FooterProps): ReactElement {
     <FooterFrame
       banner={<LookAlikeWarning lookAlike={profile.data?.lookAlike ?? null} />}
       explanation={t('explanation')}
+      scrollsActions
     >
       <RequestActions
         contact={contact}
