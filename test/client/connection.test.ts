@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { dropRequest } from '../stand-in';
+import { createHold, dropRequest } from '../stand-in';
 import { MINUTE, SECOND, settle } from '../support/fake-clock';
 import { createTexts, sendTexts } from './support/actions';
 import { createChat } from './support/chats';
@@ -27,6 +27,21 @@ test('a half-open socket is replaced, and what it missed is fetched', async () =
 
   expect(await alice.listBodies(bob)).toEqual(['Hi']);
   expect(listOpenSockets()).toEqual([alice.connection.sockets[1]]);
+});
+
+test('an envelope on a new socket waits for an earlier one from another session', async () => {
+  const { env, alice, bob, socket } = await createConnectedChat();
+  socket.isHalfOpen = true;
+  await bob.sendText(alice, 'first');
+  const hold = createHold('response');
+  alice.connection.intercept('GET /account', hold.interceptor);
+  await env.clock.advance(41 * SECOND);
+  await bob.queryDatabase('DELETE FROM sessions');
+  await bob.sendText(alice, 'second');
+  hold.release();
+  await settle();
+
+  expect(await alice.listBodies(bob)).toEqual(['first', 'second']);
 });
 
 test('an envelope lost in a half-open socket stays unacknowledged, so the server pushes', async () => {

@@ -30,7 +30,10 @@ export class Synchronizer {
     const { scheduler } = context;
     this.pollTimer = scheduler.createTimer();
     this.socket = new ServerSocket(context, {
-      onReady: () => this.startSynchronization(),
+      onReady: () => {
+        inbox.requireFetch();
+        this.startSynchronization();
+      },
       onDisconnect: () => this.startSynchronization(),
       onAccountChange: () => this.startSynchronization(),
       onEnvelope: (entry) =>

@@ -25,6 +25,11 @@ export class Inbox {
     return this.task.run();
   }
 
+  /** A new socket skips what is already in the mailbox, which its envelopes must not overtake. */
+  requireFetch(): void {
+    this.needsFetch = true;
+  }
+
   /** Envelopes past one page are not kept in memory, but left for a fetch. */
   receiveFromSocket(entry: MailboxEntry): Promise<void> {
     if (this.socketEntries.length < MAILBOX_PAGE_SIZE) this.socketEntries.push(entry);
