@@ -4,22 +4,25 @@ import { SECOND } from '../support/fake-clock';
 import { Problem } from './problems';
 import type { Access } from './route';
 import type { StandInServer } from './server';
-import { type SignedContent, verifyCredentials } from './signatures';
+import { parseCredentials, type SignedContent, verifyCredentials } from './signatures';
 
 const MAX_CLOCK_SKEW_SECONDS = 300;
 
 /** Runs the checks of a signed request in the protocol's order. */
 export class Authenticator {
+  /** The simulation turns this off, because its phones are honest and verifying is slow. */
+  verifiesSignatures = true;
   private readonly usedNonces = new Set<string>();
 
   constructor(private readonly server: StandInServer) {}
 
   /** Returns the caller's address. */
   authenticate(credentials: unknown, content: Omit<SignedContent, 'host'>, access: Access) {
-    const { address, timestamp, nonce } = verifyCredentials(credentials, {
-      ...content,
-      host: this.server.host,
-    });
+    const parsedCredentials = parseCredentials(credentials);
+    if (this.verifiesSignatures) {
+      verifyCredentials(parsedCredentials, { ...content, host: this.server.host });
+    }
+    const { address, timestamp, nonce } = parsedCredentials;
     const serverTime = Math.floor(this.server.clock.getTime() / SECOND);
     if (Math.abs(timestamp - serverTime) > MAX_CLOCK_SKEW_SECONDS) {
       throw new Problem('clock_skew', { serverTime });

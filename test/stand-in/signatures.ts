@@ -59,13 +59,19 @@ export function readCredentialHeaders(headers: Readonly<Record<string, string>>)
   );
 }
 
-/** Checks the key against the address and the signature against `content`. */
-export function verifyCredentials(credentials: unknown, content: SignedContent) {
+export function parseCredentials(credentials: unknown) {
   const result = credentialsSchema.safeParse(credentials);
   if (!result.success) {
     throw new Problem('invalid_signature');
   }
-  const { address, key, timestamp, nonce, signature } = result.data;
+  return result.data;
+}
+
+/** Checks the key against the address and the signature against `content`. */
+export function verifyCredentials(
+  { address, key, timestamp, nonce, signature }: z.infer<typeof credentialsSchema>,
+  content: SignedContent,
+) {
   const lines = [
     'waxwing-request-v1',
     content.method,
@@ -82,5 +88,4 @@ export function verifyCredentials(credentials: unknown, content: SignedContent) 
   ) {
     throw new Problem('invalid_signature');
   }
-  return result.data;
 }

@@ -18,7 +18,7 @@ export async function settle() {
   await setImmediate();
 }
 
-/** The time of a test. It moves only in `advance`, and replaces no global timer. */
+/** The time of a test. It moves only when told to, and replaces no global timer. */
 export class FakeClock implements Clock {
   private readonly timers;
 
@@ -42,6 +42,12 @@ export class FakeClock implements Clock {
   /** Fires the timers that are due within `durationMs` in order, and settles after each. */
   async advance(durationMs: number) {
     await this.timers.tickAsync(durationMs);
+    await settle();
+  }
+
+  /** Skips `durationMs` as a suspended device does: each overdue timer fires once, at the end. */
+  async jump(durationMs: number) {
+    this.timers.jump(durationMs);
     await settle();
   }
 }

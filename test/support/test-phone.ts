@@ -98,10 +98,14 @@ export class TestPhone extends HeadlessPhone {
   /** Kills the app, replaces its database files, and starts it again. The keychain stays. */
   async restoreDatabaseSnapshot(snapshot: DatabaseSnapshot) {
     await this.stop();
+    this.writeDatabaseFiles(snapshot);
+    await this.start();
+  }
+
+  protected writeDatabaseFiles(snapshot: DatabaseSnapshot) {
     rmSync(this.directory, { recursive: true });
     mkdirSync(this.directory);
     for (const [name, contents] of snapshot) writeFileSync(join(this.directory, name), contents);
-    await this.start();
   }
 
   protected override createRunPlatform() {

@@ -1,0 +1,5 @@
+import { getOneMessage, sendMessage } from 'execa';
+
+import { runSeeds } from './run-seeds';
+
+await sendMessage(await runSeeds((await getOneMessage()) as number[]));
