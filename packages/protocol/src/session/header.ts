@@ -73,7 +73,7 @@ export function parseCiphertext(crypto: CryptoPrimitives, bytes: Uint8Array): Pa
       throw new ProtocolError('malformed_ciphertext', `${bytes.length} bytes are too few`);
     }
     offset += length;
-    return Uint8Array.from(bytes.subarray(offset - length, offset));
+    return new Uint8Array(bytes.subarray(offset - length, offset));
   }
 
   function readUint32(): number {

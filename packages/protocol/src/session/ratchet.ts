@@ -4,7 +4,7 @@ import { encodeHex, equalBytes } from '../bytes';
 import { computeDiffieHellman } from '../crypto/diffie-hellman';
 import type { CryptoPrimitives, KeyPair } from '../crypto/primitives';
 import { ProtocolError } from '../errors';
-import { MAX_FORWARD_JUMP, MAX_SKIPPED_KEYS } from '../limits';
+import { MAX_FORWARD_JUMP, MAX_SKIPPED_KEYS, SKIPPED_KEY_LIFETIME_STEPS } from '../limits';
 import type { RatchetHeader } from './header';
 import { advanceChainKey, advanceRootKey } from './kdf';
 
@@ -20,6 +20,12 @@ interface ReceivingChain extends Chain {
   readonly ratchetKey: Uint8Array;
 }
 
+interface SkippedKey {
+  readonly messageKey: Uint8Array;
+  /** The number of further DHRatchet steps for which the key is kept. */
+  readonly remainingSteps: number;
+}
+
 export interface Ratchet {
   /** RK. */
   readonly rootKey: Uint8Array;
@@ -31,7 +37,7 @@ export interface Ratchet {
   /** PN. */
   readonly previousChainLength: number;
   /** MKSKIPPED, oldest first, keyed by `buildSkippedKeyId`. */
-  readonly skippedKeys: ReadonlyMap<string, Uint8Array>;
+  readonly skippedKeys: ReadonlyMap<string, SkippedKey>;
 }
 
 type ReceivingRatchet = Ratchet & { readonly receivingChain: ReceivingChain };
@@ -127,7 +133,8 @@ function skipMessageKeys<State extends Ratchet>(
   let chainKey = chain.chainKey;
   for (let messageNumber = chain.length; messageNumber < targetLength; messageNumber++) {
     const step = advanceChainKey(crypto, chainKey);
-    entries.push([buildSkippedKeyId(chain.ratchetKey, messageNumber), step.messageKey]);
+    const skippedKey = { messageKey: step.messageKey, remainingSteps: SKIPPED_KEY_LIFETIME_STEPS };
+    entries.push([buildSkippedKeyId(chain.ratchetKey, messageNumber), skippedKey]);
     chainKey = step.chainKey;
   }
   return {
@@ -135,6 +142,15 @@ function skipMessageKeys<State extends Ratchet>(
     receivingChain: { ratchetKey: chain.ratchetKey, chainKey, length: targetLength },
     skippedKeys: new Map(entries.slice(-MAX_SKIPPED_KEYS)),
   };
+}
+
+/** Counts one DHRatchet step against each key, and deletes those that have none left. */
+function expireSkippedKeys({ skippedKeys }: Ratchet): Map<string, SkippedKey> {
+  return new Map(
+    [...skippedKeys]
+      .filter(([, key]) => key.remainingSteps > 0)
+      .map(([id, key]) => [id, { ...key, remainingSteps: key.remainingSteps - 1 }]),
+  );
 }
 
 /** Returns a state whose receiving chain is the one that `header` belongs to. */
@@ -148,7 +164,7 @@ function selectReceivingChain(
     return { ...ratchet, receivingChain };
   }
   return {
-    skippedKeys: skipMessageKeys(crypto, ratchet, header.previousChainLength).skippedKeys,
+    skippedKeys: expireSkippedKeys(skipMessageKeys(crypto, ratchet, header.previousChainLength)),
     previousChainLength: ratchet.sendingChain.length,
     ...startChains(crypto, ratchet.rootKey, ratchet.ownKeyPair, header.ratchetKey),
   };
@@ -166,7 +182,7 @@ export function deriveReceivingKey(
   if (skippedKey !== undefined) {
     const skippedKeys = new Map(ratchet.skippedKeys);
     skippedKeys.delete(skippedKeyId);
-    return { ratchet: { ...ratchet, skippedKeys }, messageKey: skippedKey };
+    return { ratchet: { ...ratchet, skippedKeys }, messageKey: skippedKey.messageKey };
   }
 
   const selected = selectReceivingChain(crypto, ratchet, header);

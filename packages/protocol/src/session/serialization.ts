@@ -6,7 +6,7 @@ import type { Session } from './session';
 /** JSON has no byte arrays or maps, so each is wrapped in an object with one of these keys. */
 interface Wrapper {
   readonly $bytes?: string;
-  readonly $map?: [string, Uint8Array][];
+  readonly $map?: [string, unknown][];
 }
 
 function wrapValue(_key: string, value: unknown): unknown {

@@ -19,6 +19,7 @@ import {
   ProtocolError,
   serializeSession,
   signPrekey,
+  SKIPPED_KEY_LIFETIME_STEPS,
 } from '../index';
 
 const crypto = createCryptoAdapter(nodeCrypto);
@@ -92,6 +93,13 @@ function createEstablishedParties() {
   bob.decryptText(alice.encryptText('first'));
   alice.decryptText(bob.encryptText('answer'));
   return { alice, bob };
+}
+
+function exchangeMessages(alice, bob, roundTripCount) {
+  for (let index = 0; index < roundTripCount; index++) {
+    alice.decryptText(bob.encryptText('question'));
+    bob.decryptText(alice.encryptText('answer'));
+  }
 }
 
 const readHeader = (envelope) => parseCiphertext(crypto, envelope.ciphertext).header;
@@ -199,6 +207,22 @@ describe('the ratchet', () => {
     alice.skipMessages(MAX_SKIPPED_KEYS);
     bob.decryptText(alice.encryptText('second jump'));
     expect(() => bob.decryptText(oldest)).toThrow(withCode('decryption_failed'));
+  });
+
+  it('keeps a skipped key for its lifetime in ratchet steps', () => {
+    const { alice, bob } = createEstablishedParties();
+    const delayed = alice.encryptText('delayed');
+    bob.decryptText(alice.encryptText('overtaking'));
+    exchangeMessages(alice, bob, SKIPPED_KEY_LIFETIME_STEPS);
+    expect(bob.decryptText(delayed)).toBe('delayed');
+  });
+
+  it('deletes a skipped key after its lifetime', () => {
+    const { alice, bob } = createEstablishedParties();
+    const delayed = alice.encryptText('delayed');
+    bob.decryptText(alice.encryptText('overtaking'));
+    exchangeMessages(alice, bob, SKIPPED_KEY_LIFETIME_STEPS + 1);
+    expect(() => bob.decryptText(delayed)).toThrow(withCode('decryption_failed'));
   });
 
   it('tells the next message from one that overtook it', () => {
