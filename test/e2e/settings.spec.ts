@@ -115,7 +115,7 @@ test('removing an account deletes it from the server and from the phone', async 
   await expect(page.getByText(/cannot be undone/)).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove account' }).click();
 
-  await expect(page.getByText('Account removed.')).toBeVisible();
+  await expect(page.getByText('Account removed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Connect to a server' })).toBeVisible();
   const localData = await page.evaluate(async () => ({
     keys: await window.phone.secureStorage.listKeys(),
@@ -124,4 +124,33 @@ test('removing an account deletes it from the server and from the phone', async 
   }));
   expect(localData).toEqual({ keys: [], databases: [], registrations: [] });
   await expect(mara.client.peers.openChat(address)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a report gives an admin in the background a content-free wake and a badge', async ({
+  createPeer,
+  endpoint,
+  openPhoneWithAccount,
+  startServer,
+}) => {
+  const server = await startServer();
+  const { page } = await openPhoneWithAccount('Alex', { server, role: 'admin' });
+  const mara = await createPeer('Mara', { server });
+  const spammer = await createPeer('Prize Desk', { server });
+  await mara.addMutualContact(spammer);
+  await turnOnFcm(page, endpoint);
+  await restartInBackground(page);
+
+  await mara.client.contacts.reportContact(await mara.getContactId(spammer), 'spam', 'Daily ads.');
+  await expect.poll(() => endpoint.requests.map(endpoint.decryptPayload)).toEqual(['wake']);
+  const notifications = await fireWake(page);
+
+  expect(notifications).toEqual([
+    { id: expect.any(String), title: 'New report', channelName: 'Messages' },
+  ]);
+  await expect(page.getByRole('button', { name: /needs your attention$/ })).toBeVisible();
+  await page.evaluate((id) => {
+    window.phone.lifecycle.setForeground(true);
+    window.phone.notifications.tapNotification(id);
+  }, notifications[0].id);
+  await expect(page.getByText('Daily ads.')).toBeVisible();
 });

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles, radius, spacing, useDuration, useTheme } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useCloseOnBlur } from './useCloseOnBlur';
 import { useModalDismissal, type ModalProps } from './useModalDismissal';
 
 interface ConfirmDialogProps extends ModalProps {
@@ -19,10 +20,10 @@ interface ConfirmDialogProps extends ModalProps {
   /** Runs first, with a spinner, while the dialog cannot be closed. It must not reject. */
   readonly beforeConfirm?: () => Promise<void>;
   /** Runs after `onClose`, once the dialog has left the screen. */
-  readonly onConfirm: () => void;
+  readonly onConfirm?: () => void;
 }
 
-/** Asks before an action. Keep it mounted, and toggle `isVisible`. */
+/** Asks before an action. Long text scrolls above the buttons. Keep it mounted, and toggle `isVisible`. */
 export function ConfirmDialog({
   title,
   message,
@@ -46,6 +47,8 @@ export function ConfirmDialog({
     if (!isBusy) closeModal();
   }
 
+  useCloseOnBlur(isOpen, cancelDialog);
+
   async function confirmDialog(): Promise<void> {
     if (beforeConfirm) {
       setIsBusy(true);
@@ -59,6 +62,7 @@ export function ConfirmDialog({
     <Modal
       isVisible={isOpen}
       aria-label={title}
+      accessibilityViewIsModal
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={duration}
@@ -74,43 +78,46 @@ export function ConfirmDialog({
       onDismiss={onDismiss}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <ScrollView
-        onAccessibilityEscape={cancelDialog}
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-      >
-        <Text role="heading" variant="headline">
-          {title}
-        </Text>
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          isLoading={isBusy}
-          onPress={() => void confirmDialog()}
-        />
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t('cancel')}
-          isDisabled={isBusy}
-          onPress={cancelDialog}
-        />
-      </ScrollView>
+      <View onAccessibilityEscape={cancelDialog} style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.texts}
+        >
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isBusy}
+            onPress={() => void confirmDialog()}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('cancel')}
+            isDisabled={isBusy}
+            onPress={cancelDialog}
+          />
+        </View>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createUseStyles((colors) => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     alignSelf: 'center',
     width: '100%',
     maxWidth: 400,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  message: { marginBottom: spacing.md },
+  texts: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));

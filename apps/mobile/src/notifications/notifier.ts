@@ -21,7 +21,18 @@ function isNotifiable({ contact, unreadCount }: Conversation): boolean {
   return unreadCount > 0 && !isBlocked(contact);
 }
 
-/** Shows one notification for each chat with unread messages, and one for an account's requests. */
+async function isHandled(
+  client: Client,
+  { subject }: NotificationTarget,
+  { contactIds }: Change,
+): Promise<boolean> {
+  if (subject === 'test') return false;
+  if (subject === 'requests') return !(await client.requests.hasUnreadRequest());
+  if (subject === 'reports') return (await client.account.getProfile()).openReportCount === 0;
+  return contactIds.has(subject) && !isNotifiable(await client.chats.getConversation(subject));
+}
+
+/** Shows one notification for each chat with unread messages, one for requests and one for reports. */
 export class Notifier {
   /** Keeps a notification from appearing after the change that should have cleared it. */
   private readonly mutex = new Mutex();
@@ -53,6 +64,15 @@ export class Notifier {
     return this.enqueueTask(() =>
       this.showNotification({ accountId, subject: 'test' }, title, body),
     );
+  }
+
+  /** Notifies if there are more open reports than `previousCount`. It says nothing about them. */
+  announceReports(client: Client, previousCount: number): Promise<void> {
+    return this.enqueueTask(async () => {
+      if ((await client.account.getProfile()).openReportCount <= previousCount) return;
+      const reports = { accountId: client.id, subject: 'reports' } as const;
+      await this.showUnlessDisplayed(reports, i18n.t('notifications:newReport'));
+    });
   }
 
   clearAccount(accountId: string): Promise<void> {
@@ -106,22 +126,20 @@ export class Notifier {
     if (status === 'accepted') {
       return this.showNotification(chat, title, nickname ? isolateText(nickname) : undefined);
     }
-    // Replacing a notification alerts again, which any number of unknown senders could cause.
-    const requests = { accountId: client.id, subject: 'requests' } as const;
+    await this.showUnlessDisplayed({ accountId: client.id, subject: 'requests' }, title);
+  }
+
+  /** Replacing a notification alerts again, which any number of unknown senders could cause. */
+  private async showUnlessDisplayed(target: NotificationTarget, title: string): Promise<void> {
     const displayedIds = await this.platform.notifications.listNotificationIds();
-    if (this.isOnScreen(requests) || displayedIds.includes(formatNotificationId(requests))) return;
-    await this.showNotification(requests, title);
+    if (this.isOnScreen(target) || displayedIds.includes(formatNotificationId(target))) return;
+    await this.showNotification(target, title);
   }
 
   /** Clears what the user has read, declined, blocked or deleted. */
-  private async clearHandledTargets(client: Client, { contactIds }: Change): Promise<void> {
+  private async clearHandledTargets(client: Client, change: Change): Promise<void> {
     for (const target of this.listShownTargets(client.id)) {
-      const { subject } = target;
-      const isHandled =
-        typeof subject === 'number'
-          ? contactIds.has(subject) && !isNotifiable(await client.chats.getConversation(subject))
-          : subject === 'requests' && !(await client.requests.hasUnreadRequest());
-      if (isHandled) await this.clearNotification(target);
+      if (await isHandled(client, target, change)) await this.clearNotification(target);
     }
   }
 

@@ -81,10 +81,12 @@ export function useReports(filter: ReportFilter): PagedList<Report> {
 export function useAdminReload(): () => Promise<void> {
   const client = useClient();
   const queryCache = useQueryClient();
-  return useCallback(
-    () => queryCache.invalidateQueries({ queryKey: buildAdminKey(client) }),
-    [client, queryCache],
-  );
+  return useCallback(async () => {
+    const filters = { queryKey: buildAdminKey(client) };
+    // Invalidation alone would keep the result of a first read that is still in progress.
+    await queryCache.cancelQueries(filters);
+    await queryCache.invalidateQueries(filters);
+  }, [client, queryCache]);
 }
 
 /** Reloads the screen in view when the count of reports changes, or after time away or offline. */

@@ -1,6 +1,7 @@
 export const admin = {
   loadFailed: 'Can’t open the admin tools',
   accessEnded: 'You no longer have the admin tools on {{host}}.',
+  reloadFailed: 'This may be out of date. {{cause}}',
   readOnly: 'Only an admin can change this.',
   nameWithAddress: '{{name}} ({{address}})',
   tabs: {
@@ -126,8 +127,8 @@ export const admin = {
     modes: { open: 'Open', allowlist: 'Allowlist', blocklist: 'Blocklist' },
     explanations: {
       open: 'People here can talk to anyone on any server.',
-      allowlist: 'Only to people on the servers that you list.',
-      blocklist: 'To anyone, except on the servers that you list.',
+      allowlist: 'People here can talk only to the servers on the list.',
+      blocklist: 'People here can talk to any server that isn’t on the list.',
     },
     saved: 'Saved. The change applies at once.',
     switchTitles: {
@@ -153,8 +154,8 @@ export const admin = {
       matching: 'Only these exact names are allowed, not their subdomains.',
       add: 'Allow servers',
       field: 'Servers to allow',
-      cleared_one: 'The {{count}} server on your allowlist doesn’t carry over.',
-      cleared_other: 'The {{count}} servers on your allowlist don’t carry over.',
+      cleared_one: 'This deletes your allowlist of {{count}} server.',
+      cleared_other: 'This deletes your allowlist of {{count}} servers.',
       removeMessage: 'Messages to and from this server stop at once.',
     },
     blocklist: {
@@ -163,8 +164,8 @@ export const admin = {
       matching: 'Blocking a server also blocks its subdomains.',
       add: 'Block servers',
       field: 'Servers to block',
-      cleared_one: 'The {{count}} server on your blocklist doesn’t carry over.',
-      cleared_other: 'The {{count}} servers on your blocklist don’t carry over.',
+      cleared_one: 'This deletes your blocklist of {{count}} server.',
+      cleared_other: 'This deletes your blocklist of {{count}} servers.',
       removeMessage: 'Messages to and from this server are no longer blocked by this entry.',
     },
     placeholder: 'chat.example.org',

@@ -11,6 +11,7 @@ import { Divider, SheetAction, useCloseSheet } from '../../components';
 import type { AccountSummary } from '../../store/useAccountSummaries';
 import { useServices } from '../../store/useServices';
 import { spacing } from '../../theme';
+import { isStaff } from '../admin/permissions';
 import { AccountRow } from './AccountRow';
 
 /** The content of the switcher's sheet. */
@@ -25,7 +26,6 @@ export function AccountMenu({
   const closeSheet = useCloseSheet();
   const active = summaries.find(({ isActive }) => isActive);
   const profile = active?.profile;
-  const isStaff = profile?.status === 'active' && profile.role !== 'member';
   const reportCount = profile?.openReportCount ?? 0;
 
   return (
@@ -54,7 +54,7 @@ export function AccountMenu({
             title={t('switcher.myIdentity')}
             onPress={() => navigation.navigate('Identity')}
           />
-          {isStaff && (
+          {profile && isStaff(profile) && (
             <SheetAction
               icon={Server}
               title={t('switcher.serverAdmin')}

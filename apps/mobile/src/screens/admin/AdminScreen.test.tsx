@@ -25,6 +25,16 @@ test('a failed change shows its cause and the saved policy', async () => {
   expect(screen.getByRole('radio', { name: /^Open to all/ })).toBeChecked();
 });
 
+test('a policy that could not be read again after a change is marked as out of date', async () => {
+  const { alice } = await createStaffChat();
+  await renderAdminTab(alice, 'Registration');
+  alice.connection.intercept('GET /admin/policy', refuseWith('unavailable'));
+
+  await pressControl(/^Closed/, 'radio');
+
+  expect(await screen.findByText(/^This may be out of date/)).toBeOnTheScreen();
+});
+
 test.each(['Registration', 'Federation'])('%s is read-only for a moderator', async (tab) => {
   const { alice } = await createStaffChat('moderator');
   await renderAdminTab(alice, tab);

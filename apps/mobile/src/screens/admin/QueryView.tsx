@@ -1,8 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ErrorView, LoadingView } from '../../components';
+import { Banner, ErrorView, LoadingView } from '../../components';
 import { describeError } from '../../i18n';
+import { spacing } from '../../theme';
 
 interface QueryViewProps<Data> {
   readonly query: UseQueryResult<Data>;
@@ -10,15 +14,33 @@ interface QueryViewProps<Data> {
   readonly children: (data: Data) => ReactElement | null;
 }
 
-/** Draws `children` once the query has data. A failed reload keeps them, with any typed text. */
+/** Draws `children` once the query has data. A failed reload keeps them, under a warning. */
 export function QueryView<Data>({
   query: { data, error, refetch },
   errorTitle,
   children,
-}: QueryViewProps<Data>): ReactElement | null {
-  if (data !== undefined) return children(data);
-  if (error === null) return <LoadingView />;
+}: QueryViewProps<Data>): ReactElement {
+  const { t } = useTranslation(['admin', 'common']);
+  const reload = (): void => void refetch();
+  if (data === undefined) {
+    if (error === null) return <LoadingView />;
+    return <ErrorView title={errorTitle} message={describeError(error)} onRetry={reload} />;
+  }
   return (
-    <ErrorView title={errorTitle} message={describeError(error)} onRetry={() => void refetch()} />
+    <>
+      {error && (
+        <Banner
+          icon={CircleAlert}
+          message={t('reloadFailed', { cause: describeError(error) })}
+          action={{ label: t('common:tryAgain'), onPress: reload }}
+          style={styles.banner}
+        />
+      )}
+      {children(data)}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.lg },
+});

@@ -4,6 +4,7 @@ import type { TestPhone } from '../../../../../test/support/test-phone';
 import { createStaffChat } from '../../../test/admin';
 import { pressControl } from '../../../test/interactions';
 import { actAndSettle, renderApp } from '../../../test/render-app';
+import { renderNotifyingApp } from '../../../test/render-notifying-app';
 
 const route = { name: 'Reports' } as const;
 
@@ -52,4 +53,31 @@ test('a moderator is not offered Suspend for a report about an admin', async () 
 
   expect(await screen.findByText(/^Only an admin can suspend/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Suspend/ })).not.toBeOnTheScreen();
+});
+
+async function wakeForReport() {
+  const chat = await createReporter();
+  const app = await renderNotifyingApp(chat.alice, { isInForeground: false });
+  await sendReport(chat.priya, chat.bob);
+  await app.fireWake();
+  return { ...chat, app };
+}
+
+test('a later wake does not announce the same report again', async () => {
+  const { app } = await wakeForReport();
+  await app.platform.notifications.cancelNotification(app.listNotifications()[0].id);
+
+  await app.fireWake();
+
+  expect(app.countAlerts()).toBe(1);
+});
+
+test('the notification clears once someone else has handled the report', async () => {
+  const { app, server } = await wakeForReport();
+  expect(app.listNotifications()).toMatchObject([{ title: 'New report' }]);
+  server.state.reports[0].status = 'dismissed';
+
+  await app.fireWake();
+
+  expect(app.listNotifications()).toEqual([]);
 });

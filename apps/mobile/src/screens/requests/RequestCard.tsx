@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { MessageRequest } from '@waxwing/client';
 import { formatShortAddress, getAccountId } from '@waxwing/protocol';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Card, Text, Touchable } from '../../components';
+import { Avatar, Badge, Card, memoizeRow, Text, Touchable } from '../../components';
 import { formatListTime, isolateText } from '../../i18n';
 import { sizes, spacing, useLargeText } from '../../theme';
 import { ContactSummary, hasClaimedName } from './ContactSummary';
@@ -73,11 +72,7 @@ function RequestCardContent({ request, today, onAction }: RequestCardProps): Rea
   );
 }
 
-/** Compares by value, because a request that moves in the list is read as a new object. */
-export const RequestCard = memo(
-  RequestCardContent,
-  (previous, next) => replaceEqualDeep(previous, next) === previous,
-);
+export const RequestCard = memoizeRow(RequestCardContent);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },

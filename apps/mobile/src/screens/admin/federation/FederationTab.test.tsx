@@ -24,7 +24,7 @@ test('a switch to an allowlist says that the blocklist ends, and allows none of 
   const { server } = await renderBlocklist();
 
   await pressControl(/^Allowlist/, 'radio');
-  await screen.findByText('The 1 server on your blocklist doesn’t carry over.');
+  await screen.findByText('This deletes your blocklist of 1 server.');
   await pressControl('Switch to allowlist');
 
   expect(await screen.findByText(/can talk only to each other/)).toBeOnTheScreen();

@@ -4,13 +4,12 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmDialog } from '../../../components';
 import { useFederationRules } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { spacing } from '../../../theme';
+import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { QueryView } from '../QueryView';
-import { useAdminAction } from '../useAdminAction';
 import { DomainRow } from './DomainRow';
 import { RulesHeader } from './RulesHeader';
 import { RulesSheet, type RulesEdit } from './RulesSheet';
@@ -33,10 +32,6 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
   const { policy } = useClient().admin;
   const [edit, setEdit] = useState<RulesEdit | null>(null);
   const [removal, setRemoval] = useState<Removal | null>(null);
-  const remove = useAdminAction(
-    (entry: Removal) => policy.removeDomain(entry.mode, entry.domain),
-    () => t('saved'),
-  );
   const { mode } = rules;
   const domains = mode === 'open' ? [] : rules.domains;
   const askToRemove = useCallback(
@@ -67,14 +62,17 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
         contentContainerStyle={styles.content}
       />
       <RulesSheet edit={edit} onClose={() => setEdit(null)} />
-      <ConfirmDialog
-        isVisible={removal !== null}
-        isDestructive
-        title={t('removeTitle', { domain: removal?.domain ?? '' })}
-        message={removal ? t(`${removal.mode}.removeMessage`) : ''}
-        confirmLabel={t('remove')}
+      <ActionDialog
+        input={removal}
+        buildQuestion={(entry) => ({
+          title: t('removeTitle', { domain: entry.domain }),
+          message: t(`${entry.mode}.removeMessage`),
+          confirmLabel: t('remove'),
+          isDestructive: true,
+        })}
+        runChange={(entry) => policy.removeDomain(entry.mode, entry.domain)}
+        successMessage={t('saved')}
         onClose={() => setRemoval(null)}
-        onConfirm={() => removal && remove.mutate(removal)}
       />
     </>
   );

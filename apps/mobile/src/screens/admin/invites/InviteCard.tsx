@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconButton, ProgressBar, Tag, Text } from '../../../components';
+import { Card, IconButton, ProgressBar, Tag, Text, memoizeRow } from '../../../components';
 import { sizes, spacing } from '../../../theme';
-import { memoizeRow } from '../memoize-row';
 
 interface InviteCardProps {
   readonly invite: Invite;
@@ -80,5 +79,5 @@ const styles = StyleSheet.create({
   },
   // The icons line up with the card's padding, and their touch targets extend into it.
   actions: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  description: { marginBottom: spacing.md },
+  description: { marginTop: -spacing.xs, marginBottom: spacing.md },
 });

@@ -5,9 +5,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Sheet, SheetAction } from '../../../components';
+import { Sheet, SheetAction } from '../../../components';
 import { useClient } from '../../../store/useClient';
-import { useAdminAction } from '../useAdminAction';
+import { ActionDialog } from '../ActionDialog';
 import { useInviteSharing } from './useInviteSharing';
 
 interface InviteMenuProps {
@@ -22,10 +22,6 @@ export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
   const client = useClient();
   const { shareInvite, copyLink } = useInviteSharing();
   const [inviteToRevoke, setInviteToRevoke] = useState<Invite | null>(null);
-  const revoke = useAdminAction(
-    ({ id }: Invite) => client.admin.invites.revokeInvite(id),
-    () => t('revoke.done'),
-  );
   return (
     <>
       <Sheet showsLabel label={invite?.code ?? ''} isVisible={invite !== null} onClose={onClose}>
@@ -42,14 +38,17 @@ export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
           </>
         )}
       </Sheet>
-      <ConfirmDialog
-        isVisible={inviteToRevoke !== null}
-        isDestructive
-        title={t('revoke.title')}
-        message={t('revoke.message', { code: inviteToRevoke?.code ?? '' })}
-        confirmLabel={t('revoke.action')}
+      <ActionDialog
+        input={inviteToRevoke}
+        buildQuestion={({ code }) => ({
+          title: t('revoke.title'),
+          message: t('revoke.message', { code }),
+          confirmLabel: t('revoke.action'),
+          isDestructive: true,
+        })}
+        runChange={({ id }) => client.admin.invites.revokeInvite(id)}
+        successMessage={t('revoke.done')}
         onClose={() => setInviteToRevoke(null)}
-        onConfirm={() => inviteToRevoke && revoke.mutate(inviteToRevoke)}
       />
     </>
   );

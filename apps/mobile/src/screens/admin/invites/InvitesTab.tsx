@@ -26,7 +26,6 @@ export function InvitesTab({ viewer }: { readonly viewer: Viewer }): ReactElemen
       {isClosed && <Banner icon={DoorClosed} message={t('closed')} style={styles.banner} />}
       <CardList
         list={invites}
-        explanation=""
         errorTitle={t('loadFailed')}
         emptyState={
           <StateView icon={Ticket} title={t('empty.title')} message={t('empty.message')} />

@@ -5,10 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Section, Tag, Text } from '../../../components';
+import { Button, Icon, Section, Tag, Text, memoizeRow } from '../../../components';
 import { formatDayAndTime, i18n, isolateText } from '../../../i18n';
 import { spacing, useLargeText } from '../../../theme';
-import { memoizeRow } from '../memoize-row';
 import { canChangeSuspension, type Viewer } from '../permissions';
 import { formatUserName } from '../users/describe-user';
 import { UserButton } from '../users/UserButton';
@@ -18,7 +17,7 @@ interface ReportCardProps {
   readonly viewer: Viewer;
   /** The start of the current day, which decides how the time is written. */
   readonly today: number;
-  readonly pendingAction: 'dismiss' | 'suspend' | null;
+  readonly isDismissing: boolean;
   readonly onShowUser: (user: ServerUser) => void;
   readonly onDismiss: (report: Report) => void;
   readonly onSuspend: (report: Report) => void;
@@ -37,7 +36,7 @@ function describeReporter({ reporterAddress, reporterName }: Report, viewer: Vie
 function ReportActions({
   report,
   viewer,
-  pendingAction,
+  isDismissing,
   onDismiss,
   onSuspend,
 }: ReportCardProps): ReactElement {
@@ -59,8 +58,7 @@ function ReportActions({
         <Button
           isCompact
           variant="secondary"
-          isLoading={pendingAction === 'dismiss'}
-          isDisabled={pendingAction === 'suspend'}
+          isLoading={isDismissing}
           onPress={() => onDismiss(report)}
           style={buttonStyle}
           {...getLabels(t('reports.dismiss'))}
@@ -69,8 +67,7 @@ function ReportActions({
           <Button
             isCompact
             variant="danger"
-            isLoading={pendingAction === 'suspend'}
-            isDisabled={pendingAction === 'dismiss'}
+            isDisabled={isDismissing}
             onPress={() => onSuspend(report)}
             style={buttonStyle}
             {...getLabels(t('users.suspend.action'))}

@@ -9,9 +9,10 @@ import { useReports } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { useCurrentDay } from '../../../store/useCurrentDay';
 import { CardList } from '../../requests/CardList';
+import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
-import { SuspendDialog } from '../users/SuspendDialog';
+import { buildSuspensionQuestion } from '../users/describe-user';
 import { UserSheet } from '../users/UserSheet';
 import { ReportCard } from './ReportCard';
 
@@ -33,16 +34,6 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
     ({ id }: Report) => moderation.dismissReport(id),
     () => t('reports.dismissed'),
   );
-  const suspend = useAdminAction(
-    ({ id }: Report) => moderation.suspendReportedUser(id),
-    () => t('users.suspend.done'),
-  );
-
-  function getPendingAction({ id }: Report): 'dismiss' | 'suspend' | null {
-    if (dismiss.isPending && dismiss.variables.id === id) return 'dismiss';
-    return suspend.isPending && suspend.variables.id === id ? 'suspend' : null;
-  }
-
   return (
     <>
       <CardList
@@ -62,7 +53,7 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
             report={item}
             viewer={viewer}
             today={today}
-            pendingAction={getPendingAction(item)}
+            isDismissing={dismiss.isPending && dismiss.variables.id === item.id}
             onShowUser={setSelectedUser}
             onDismiss={dismiss.mutate}
             onSuspend={setReportToSuspend}
@@ -70,11 +61,14 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
         )}
       />
       <UserSheet user={selectedUser} viewer={viewer} onClose={() => setSelectedUser(null)} />
-      <SuspendDialog
-        closesReports
-        user={reportToSuspend?.reportedUser ?? null}
+      <ActionDialog
+        input={reportToSuspend}
+        buildQuestion={({ reportedUser }) =>
+          buildSuspensionQuestion(reportedUser, { closesReports: true })
+        }
+        runChange={({ id }) => moderation.suspendReportedUser(id)}
+        successMessage={t('users.suspend.done')}
         onClose={() => setReportToSuspend(null)}
-        onConfirm={() => reportToSuspend && suspend.mutate(reportToSuspend)}
       />
     </>
   );

@@ -2,9 +2,8 @@ import type { ServerUser } from '@waxwing/client';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Touchable } from '../../../components';
+import { Touchable, memoizeRow } from '../../../components';
 import { spacing } from '../../../theme';
-import { memoizeRow } from '../memoize-row';
 import type { Viewer } from '../permissions';
 import { UserSummary } from './UserSummary';
 

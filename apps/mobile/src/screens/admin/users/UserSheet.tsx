@@ -2,15 +2,13 @@ import type { Role, ServerUser } from '@waxwing/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Sheet } from '../../../components';
+import { Sheet } from '../../../components';
 import { useClient } from '../../../store/useClient';
+import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
-import { describeRoleChange, formatUserName } from './describe-user';
-import { SuspendDialog } from './SuspendDialog';
+import { buildRoleQuestion, buildSuspensionQuestion, formatUserName } from './describe-user';
 import { UserDetails } from './UserDetails';
-
-const NO_DIALOG_TEXTS = { title: '', message: '', confirmLabel: '' };
 
 interface UserSheetProps {
   /** The sheet is visible while this is not null. */
@@ -30,13 +28,9 @@ export function UserSheet({ user, viewer, onClose }: UserSheetProps): ReactEleme
   const { moderation } = useClient().admin;
   const [roleChange, setRoleChange] = useState<RoleChange | null>(null);
   const [userToSuspend, setUserToSuspend] = useState<ServerUser | null>(null);
-  const changeRole = useAdminAction(
-    (change: RoleChange) => moderation.setUserRole(change.user.address, change.role),
-    () => t('changeRole.done'),
-  );
-  const toggleSuspension = useAdminAction(
-    ({ address, suspended }: ServerUser) => moderation.setUserSuspension(address, !suspended),
-    ({ suspended }) => t(suspended ? 'restore.done' : 'suspend.done'),
+  const restore = useAdminAction(
+    ({ address }: ServerUser) => moderation.setUserSuspension(address, false),
+    () => t('restore.done'),
   );
   return (
     <>
@@ -47,24 +41,24 @@ export function UserSheet({ user, viewer, onClose }: UserSheetProps): ReactEleme
             viewer={viewer}
             onChangeRole={(role) => setRoleChange({ user, role })}
             onToggleSuspension={() =>
-              user.suspended ? toggleSuspension.mutate(user) : setUserToSuspend(user)
+              user.suspended ? restore.mutate(user) : setUserToSuspend(user)
             }
           />
         )}
       </Sheet>
-      <ConfirmDialog
-        isVisible={roleChange !== null}
-        isDestructive={roleChange?.user.address === viewer.address}
-        {...(roleChange
-          ? describeRoleChange(viewer, roleChange.user, roleChange.role)
-          : NO_DIALOG_TEXTS)}
+      <ActionDialog
+        input={roleChange}
+        buildQuestion={(change) => buildRoleQuestion(viewer, change.user, change.role)}
+        runChange={(change) => moderation.setUserRole(change.user.address, change.role)}
+        successMessage={t('changeRole.done')}
         onClose={() => setRoleChange(null)}
-        onConfirm={() => roleChange && changeRole.mutate(roleChange)}
       />
-      <SuspendDialog
-        user={userToSuspend}
+      <ActionDialog
+        input={userToSuspend}
+        buildQuestion={buildSuspensionQuestion}
+        runChange={({ address }) => moderation.setUserSuspension(address, true)}
+        successMessage={t('suspend.done')}
         onClose={() => setUserToSuspend(null)}
-        onConfirm={() => userToSuspend && toggleSuspension.mutate(userToSuspend)}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { Role, ServerUser } from '@waxwing/client';
 import { getAlias } from '@waxwing/protocol';
 
 import { i18n, isolateText } from '../../../i18n';
+import type { Question } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 
 /** The name for use in a sentence: the contact's name with the alias, or the alias alone. */
@@ -11,22 +12,31 @@ export function formatUserName({ address, contactName }: ServerUser): string {
   return i18n.t('admin:nameWithAddress', { name: isolateText(contactName), address: alias });
 }
 
-/** The texts of the question before `user` gets `role`. */
-export function describeRoleChange(
-  viewer: Viewer,
-  user: ServerUser,
-  role: Role,
-): Record<'title' | 'message' | 'confirmLabel', string> {
+export function buildRoleQuestion(viewer: Viewer, user: ServerUser, role: Role): Question {
   if (user.address === viewer.address && role !== 'admin') {
     return {
       title: i18n.t('admin:users.stepDown.title'),
       message: i18n.t(`admin:users.stepDown.${role}`),
       confirmLabel: i18n.t('admin:users.stepDown.confirm'),
+      isDestructive: true,
     };
   }
   return {
     title: i18n.t(`admin:users.changeRole.titles.${role}`, { name: formatUserName(user) }),
     message: i18n.t(`admin:users.changeRole.messages.${role}`),
     confirmLabel: i18n.t('admin:users.changeRole.confirm'),
+    isDestructive: false,
+  };
+}
+
+export function buildSuspensionQuestion(
+  user: ServerUser,
+  { closesReports = false } = {},
+): Question {
+  return {
+    title: i18n.t('admin:users.suspend.title', { name: formatUserName(user) }),
+    message: i18n.t(`admin:users.suspend.${closesReports ? 'messageWithReports' : 'message'}`),
+    confirmLabel: i18n.t('admin:users.suspend.action'),
+    isDestructive: true,
   };
 }
