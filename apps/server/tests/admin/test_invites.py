@@ -55,6 +55,43 @@ async def test_revoked_invite_is_refused(server, moderator):
     assert get_error(await register_with_invite(server, invite)) == (403, "invite_invalid")
 
 
+@pytest.mark.parametrize(
+    ("setting", "body"), [("suspension", {"suspended": True}), ("role", {"role": "member"})]
+)
+async def test_invite_of_suspended_or_demoted_creator_is_refused(
+    server, admin, moderator, setting, body
+):
+    invite = await create_invite(moderator)
+
+    await admin.put(f"/admin/users/{moderator.account_id}/{setting}", body)
+
+    assert get_error(await register_with_invite(server, invite)) == (403, "invite_invalid")
+
+
+async def test_invite_of_deleted_creator_is_refused(server, moderator):
+    invite = await create_invite(moderator)
+
+    (await moderator.delete("/account")).raise_for_status()
+
+    assert get_error(await register_with_invite(server, invite)) == (403, "invite_invalid")
+
+
+async def test_suspension_keeps_the_invites_of_other_creators(admin, moderator):
+    invite = await create_invite(admin)
+
+    await admin.put(f"/admin/users/{moderator.account_id}/suspension", {"suspended": True})
+
+    assert await list_invites(admin) == [invite]
+
+
+async def test_promotion_keeps_the_invites_of_the_promoted_account(admin, moderator):
+    invite = await create_invite(moderator)
+
+    await admin.put(f"/admin/users/{moderator.account_id}/role", {"role": "admin"})
+
+    assert await list_invites(admin) == [invite]
+
+
 async def test_expiry_counts_from_creation(admin):
     invite = await create_invite(admin, expiresInSeconds=3600)
 

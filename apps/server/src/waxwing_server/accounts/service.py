@@ -8,12 +8,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
 from waxwing_server.accounts.schemas import AccountInfo, RegisterRequest
+from waxwing_server.accounts.staff import ensure_account_deletable
 from waxwing_server.addresses import ACCOUNT_ID_LENGTH, format_address
-from waxwing_server.admin.staff import ensure_account_deletable
 from waxwing_server.auth.signatures import Caller
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.events import EventType, publish_event
-from waxwing_server.invites.service import admit_registration
+from waxwing_server.invites.service import admit_registration, revoke_invites_created_by
 from waxwing_server.messages.models import Mailbox
 from waxwing_server.prekeys.models import PrekeyState
 from waxwing_server.prekeys.service import (
@@ -70,6 +70,7 @@ async def remove_account(session: AsyncSession, account_id: str) -> None:
     """Foreign keys cascade to the account's prekeys, mailbox and push subscription."""
     await ensure_account_deletable(session, account_id)
     await announce_account_deletion(session, account_id)
+    await revoke_invites_created_by(session, account_id)
     # Writers of these two rows go on to lock the account, so the opposite order could deadlock.
     await session.exec(delete(Mailbox).where(col(Mailbox.account_id) == account_id))
     await session.exec(delete(PrekeyState).where(col(PrekeyState.account_id) == account_id))

@@ -5,7 +5,8 @@ from datetime import timedelta
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from waxwing_server.accounts.models import Account, Role
+from waxwing_server.accounts.models import Role
+from waxwing_server.accounts.staff import lock_account
 from waxwing_server.addresses import format_address
 from waxwing_server.admin.paging import split_page
 from waxwing_server.admin.schemas import AdminInvite, AdminInvitePage, InviteRequest, InviteState
@@ -17,7 +18,11 @@ from waxwing_server.tables import get_current_time
 _MEMBER_INVITES = select(Invite).where(Invite.role == Role.MEMBER)
 
 
-def create_invite(session: AsyncSession, creator: Account, request: InviteRequest) -> Invite:
+async def create_invite(session: AsyncSession, creator_id: str, request: InviteRequest) -> Invite:
+    # A suspension or demotion since the request was authorized would not revoke this invite.
+    creator = await lock_account(session, creator_id)
+    if creator.suspended or creator.role is Role.MEMBER:
+        raise ApiError(ErrorCode.ROLE_REQUIRED)
     invite = Invite(
         code=generate_code(), kind=request.kind, max_uses=request.max_uses, created_by=creator.id
     )

@@ -95,7 +95,7 @@ async def create_invite(
     body: schemas.InviteRequest, moderator: ModeratorDep, context: ContextDep, session: SessionDep
 ) -> schemas.AdminInvite:
     """Creates a member invite."""
-    invite = invites.create_invite(session, moderator, body)
+    invite = await invites.create_invite(session, moderator.id, body)
     await session.commit()
     return invites.describe_invite(invite, context.settings.host)
 

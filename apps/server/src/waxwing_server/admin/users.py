@@ -9,13 +9,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account, Role
 from waxwing_server.accounts.service import build_id_prefix_filter
+from waxwing_server.accounts.staff import ensure_not_last_admin, lock_account
 from waxwing_server.addresses import ACCOUNT_ID_PATTERN, ALIAS_LENGTH, format_address
 from waxwing_server.admin.paging import split_page
 from waxwing_server.admin.schemas import AdminUser, AdminUserPage
-from waxwing_server.admin.staff import ensure_not_last_admin, lock_account
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.events import EventType, publish_event
 from waxwing_server.hosts import InvalidHostError, normalize_host
+from waxwing_server.invites.service import revoke_invites_created_by
 
 # The registration time in microseconds since the epoch, and the account id.
 CURSOR_PATTERN = f"^[0-9]{{1,17}}-{ACCOUNT_ID_PATTERN}$"
@@ -48,6 +49,8 @@ async def change_role(session: AsyncSession, account_id: str, role: Role) -> Acc
     account = await lock_account(session, account_id)
     if role is not Role.ADMIN:
         await ensure_not_last_admin(session, account)
+    if role is Role.MEMBER:
+        await revoke_invites_created_by(session, account.id)
     account.role = role
     await publish_event(session, EventType.ACCOUNT_CHANGED, account.id)
     return account
@@ -62,6 +65,7 @@ async def change_suspension(
         raise ApiError(ErrorCode.ROLE_REQUIRED, "Only an admin may suspend or restore this role.")
     if suspended:
         await ensure_not_last_admin(session, account)
+        await revoke_invites_created_by(session, account.id)
         await publish_event(session, EventType.ACCOUNT_DISABLED, account.id)
     account.suspended = suspended
     return account

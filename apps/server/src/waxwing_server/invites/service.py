@@ -1,4 +1,4 @@
-"""Decides whether a new account is admitted, and with which role."""
+"""Decides whether a new account is admitted, and revokes the invites of former staff."""
 
 from sqlmodel import col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -29,6 +29,15 @@ async def admit_registration(session: AsyncSession, typed_code: str | None) -> R
     if policy is RegistrationPolicy.INVITE_ONLY:
         raise ApiError(ErrorCode.INVITE_REQUIRED)
     return Role.MEMBER
+
+
+async def revoke_invites_created_by(session: AsyncSession, account_id: str) -> None:
+    """An account that may no longer create invites must not admit others with its old ones."""
+    await session.exec(
+        update(Invite)
+        .where(col(Invite.created_by) == account_id, col(Invite.uses) < Invite.max_uses)
+        .values(revoked=True)
+    )
 
 
 async def _consume_invite(session: AsyncSession, invite: Invite) -> None:

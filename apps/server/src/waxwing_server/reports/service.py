@@ -7,7 +7,7 @@ from sqlmodel import col, delete, exists, func, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account, Role
-from waxwing_server.admin.staff import is_sole_admin, list_active_staff
+from waxwing_server.accounts.staff import is_sole_admin, list_active_staff
 from waxwing_server.database import Database
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.events import EventType, publish_event

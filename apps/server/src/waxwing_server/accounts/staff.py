@@ -24,7 +24,7 @@ def is_sole_admin(account: Account, active_staff: Sequence[Account]) -> bool:
 
 
 async def lock_account(session: AsyncSession, account_id: str) -> Account:
-    """Loads an account whose role, suspension or existence is about to change.
+    """Loads an account whose role, suspension or existence is about to change, or must not.
 
     All such changes share one lock until `session` ends, so that two admins cannot each remove
     the other.
