@@ -7,11 +7,12 @@ import {
   type Interceptor,
   refuseWith,
 } from '../stand-in';
-import { SECOND } from '../support/fake-clock';
+import { delay, SECOND } from '../support/fake-clock';
 import type { SimulatedPhone } from './simulated-phone';
 import type { World } from './world';
 
 const MAX_LATE_ARRIVAL_MS = 40 * SECOND;
+const MAX_RESPONSE_DELAY_MS = 15 * SECOND;
 
 function createRequestFaults({ clock, random }: World): Record<string, Interceptor> {
   return {
@@ -31,6 +32,11 @@ function createRequestFaults({ clock, random }: World): Record<string, Intercept
       clock.setTimer(forwardLate, random.drawInteger(MAX_LATE_ARRIVAL_MS));
       return dropRequest(request, forward);
     },
+    async slow_response(request, forward) {
+      const response = await forward(request);
+      await delay(clock, random.drawInteger(MAX_RESPONSE_DELAY_MS));
+      return response;
+    },
     async truncated_response(request, forward) {
       const response = await forward(request);
       const length = response.status === 200 ? random.drawInteger(response.body.length) : undefined;
@@ -46,7 +52,7 @@ export function createFaultyInterceptor(world: World, phone: SimulatedPhone): In
 
   async function waitForTransit() {
     const latencyMs = world.drawLatency();
-    if (latencyMs > 0) await new Promise<void>((resolve) => clock.setTimer(resolve, latencyMs));
+    if (latencyMs > 0) await delay(clock, latencyMs);
   }
 
   return async (request, forward) => {

@@ -1,6 +1,6 @@
 import { isLossless } from './profiles';
 import type { SimulatedPhone } from './simulated-phone';
-import { findContact, listMessages, type StoredMessage, type StoredState } from './stored-state';
+import { findContact, type StoredMessage, type StoredState } from './stored-state';
 import type { World } from './world';
 
 /** What is known about a message that a sender has committed. */
@@ -60,25 +60,36 @@ export class Oracle {
     }
   }
 
-  /** Call it when all faults have ended and every conversation has carried a new message. */
+  /** Every message that its sender still has was shown, unless a block stopped it. */
+  checkNothingIsLost() {
+    for (const { id, body, state } of this.listOutgoingMessages()) {
+      const { wasShown, overlapsBlock } = this.records.get(id)!;
+      const hasFailedByBlock = state === 'failed' && this.world.profile.hasContactActions;
+      this.world.journal.checkInvariant(
+        wasShown || overlapsBlock || hasFailedByBlock,
+        `${body} is lost`,
+      );
+    }
+  }
+
+  /** Call it when every conversation has carried a new message, whose receipt reveals the gaps. */
   checkFinalState() {
     const { journal, profile } = this.world;
-    for (const { phone, peer } of this.world.listPairs()) {
-      for (const { id, body, state } of listMessages(phone.state, peer.address, 'out')) {
-        const { wasShown, overlapsBlock } = this.records.get(id)!;
-        journal.recordEvent(`outcome.${state}_and_${wasShown ? 'shown' : 'not_shown'}`, body);
-        if (profile.hasRestores) continue;
-        if (profile.hasContactActions) {
-          journal.checkInvariant(
-            wasShown || overlapsBlock || state === 'failed',
-            `${body} is lost`,
-          );
-        } else {
-          journal.checkInvariant(wasShown, `${body} is lost`);
-          journal.checkInvariant(state === 'delivered', `${body} ends as ${state}`);
-        }
+    const isRecoverable = !profile.hasRestores;
+    if (isRecoverable) this.checkNothingIsLost();
+    for (const { id, body, state } of this.listOutgoingMessages()) {
+      const { wasShown } = this.records.get(id)!;
+      journal.recordEvent(`outcome.${state}_and_${wasShown ? 'shown' : 'not_shown'}`, body);
+      if (isRecoverable && !profile.hasContactActions) {
+        journal.checkInvariant(state === 'delivered', `${body} ends as ${state}`);
       }
     }
+  }
+
+  private listOutgoingMessages() {
+    return this.world.phones
+      .flatMap(({ state }) => state.messages)
+      .filter(({ direction }) => direction === 'out');
   }
 
   private getBlockState({ sender, recipient }: MessageRecord) {

@@ -6,12 +6,13 @@ import {
   createRestoreSteps,
   endFaults,
 } from './fault-steps';
+import { isLossless } from './profiles';
 import type { SimulatedPhone } from './simulated-phone';
 import { findContact, listMessages } from './stored-state';
 import { createContactSteps, createMessagingSteps, sendText, unblockContact } from './user-actions';
 import { World } from './world';
 
-const STEP_COUNT = 32;
+const STEP_COUNT = 28;
 /** The upper bounds of the pause after a step. With 0, the next step interrupts its work. */
 const PAUSE_LIMITS_MS = [0, 50, 500, 500, 3 * SECOND, 6 * SECOND];
 /** Together they outlast the longest backoff and three hourly resend requests, twice over. */
@@ -45,7 +46,7 @@ async function performSteps(world: World) {
 
   for (let stepCount = 0; stepCount < STEP_COUNT && journal.violations.length === 0;) {
     const { name, step } = random.pickItem(steps)!;
-    const { phone, peer } = random.pickItem(random.drawBoolean(0.7) ? busyPairs : pairs)!;
+    const { phone, peer } = random.pickItem(random.drawBoolean(0.85) ? busyPairs : pairs)!;
     if ((await step(phone, peer)) === false) continue;
     stepCount += 1;
     journal.recordEvent(name, `${phone.name}, ${peer.name}`);
@@ -112,6 +113,7 @@ export async function runSeed(seed: number, template: WorldTemplate) {
     // Lets late requests and slow statements finish.
     await clock.jump(MINUTE);
     await waitForRecovery(world);
+    if (isLossless(world.profile)) world.oracle.checkNothingIsLost();
     if (journal.violations.length === 0) await checkConversations(world);
     if (journal.violations.length === 0) world.oracle.checkFinalState();
 

@@ -7,6 +7,7 @@ import {
   type SqlConnection,
 } from '@waxwing/client';
 
+import { delay } from '../support/fake-clock';
 import { TestPhone } from '../support/test-phone';
 import type { AccountTemplate } from './account-templates';
 import { createSeededCrypto } from './random';
@@ -18,10 +19,6 @@ const WRITE_FAILURE_PROBABILITY = 0.3;
 const MAX_STATEMENT_DELAY_MS = 300;
 
 class DiskFullError extends Error {}
-
-function delay(clock: Clock, durationMs: number) {
-  return new Promise<void>((resolve) => clock.setTimer(resolve, durationMs));
-}
 
 /** The shipping client on a device that can be slow, run out of space, or be killed. */
 export class SimulatedPhone extends TestPhone {

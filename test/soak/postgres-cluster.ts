@@ -32,8 +32,19 @@ export async function startPostgresCluster() {
     ...['--log', 'postgres.log', '--options'],
     `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`,
   ];
-  await runProgram('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  await runProgram('pg_ctl', 'start', ...startArguments);
+  try {
+    await runProgram(
+      'initdb',
+      '--username=postgres',
+      '--auth=trust',
+      '--encoding=UTF8',
+      '--no-sync',
+    );
+    await runProgram('pg_ctl', 'start', ...startArguments);
+  } catch (error) {
+    rmSync(directory, { recursive: true });
+    throw error;
+  }
 
   return {
     getUrl: (databaseName: string) => `postgresql://postgres@127.0.0.1:${port}/${databaseName}`,

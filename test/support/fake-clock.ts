@@ -18,6 +18,11 @@ export async function settle() {
   await setImmediate();
 }
 
+/** Resolves when `clock` has moved on by `durationMs`. */
+export function delay(clock: Clock, durationMs: number) {
+  return new Promise<void>((resolve) => clock.setTimer(resolve, durationMs));
+}
+
 /** The time of a test. It moves only when told to, and replaces no global timer. */
 export class FakeClock implements Clock {
   private readonly timers;
