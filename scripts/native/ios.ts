@@ -56,6 +56,7 @@ export function checkPlists(): void {
   assert.deepEqual(info.UIAppFonts, fonts);
   // A build phase adds the exception for local cleartext to debug builds.
   assert.deepEqual(info.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+  assert.ok(info.UIApplicationSceneManifest, 'iOS 27 requires UIApplicationSceneManifest');
   assert.deepEqual(info.UIBackgroundModes, ['fetch']);
   // react-native-background-fetch registers its task under this identifier.
   assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
