@@ -58,7 +58,9 @@ function listFonts(): AppComponent[] {
 
 function listGradleDependencies(): AppComponent[] {
   const buildFile = readText(APP_DIRECTORY, 'android/app/build.gradle');
-  const declarations = buildFile.matchAll(/implementation\("([^:"]+:[^:"]+):([^"]+)"\)/g);
+  const declarations = buildFile.matchAll(
+    /(?:implementation|runtimeOnly)\("([^:"]+:[^:"]+):([^"]+)"\)/g,
+  );
   return [...declarations].map(([, name = '', version = '']) => {
     const license = GRADLE_LICENCES[name];
     if (license === undefined) throw new Error(`GRADLE_LICENCES has no entry for ${name}`);

@@ -29,6 +29,7 @@
   </queries>
 
   <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+  <!-- The app has no right-to-left translation, so its layout must not be mirrored. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -36,9 +37,10 @@
     android:fullBackupContent="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="${usesCleartextTraffic}">
+    android:usesCleartextTraffic="${usesCleartextTraffic}"
+    tools:replace="android:supportsRtl">
 
     <activity
       android:name=".MainActivity"
