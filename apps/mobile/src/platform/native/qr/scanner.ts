@@ -1,11 +1,16 @@
 import { Platform } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
-import type { QrScanner } from '../../interfaces';
+import type { PermissionState, QrScanner } from '../../interfaces';
 import { ObjectOutputCamera } from './ObjectOutputCamera';
 import { SnapshotCamera } from './SnapshotCamera';
 
+async function requestPermission(): Promise<PermissionState> {
+  // On Android the library starts the system's permission activity even if access is granted.
+  if (VisionCamera.cameraPermissionStatus === 'authorized') return 'granted';
+  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
+}
+
 export const qrScanner: QrScanner = {
-  requestPermission: async () =>
-    (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied',
+  requestPermission,
   Camera: Platform.OS === 'ios' ? ObjectOutputCamera : SnapshotCamera,
 };
