@@ -5,7 +5,7 @@ appId: org.waxwing.messenger
 - runFlow: subflows/send-first-message.yaml
 - tapOn: Back
 - tapOn: Accounts and settings.*
-- tapOn: .*Ada.*localhost:8101.*
+- tapOn: .*@localhost:8101.*1 request.*
 - tapOn: Requests \(1\)
 - assertVisible: .*Hello from Ben.*
 - tapOn: Accept .*
