@@ -14,10 +14,20 @@ export async function getContact(queries: Queries, contactId: number): Promise<C
   return convertContactRow(await queries.getRow<ContactRow>(sql, contactId));
 }
 
+/** The contacts that exist for `addresses`, by address. */
+export async function findContacts(
+  queries: Queries,
+  addresses: readonly string[],
+): Promise<Map<string, Contact>> {
+  const rows = await queries.getRows<ContactRow>(
+    `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE address IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(addresses),
+  );
+  return new Map(rows.map((row) => [row.address, convertContactRow(row)]));
+}
+
 export async function findContact(queries: Queries, address: string): Promise<Contact | null> {
-  const sql = `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE address = ?`;
-  const row = await queries.findRow<ContactRow>(sql, address);
-  return row === null ? null : convertContactRow(row);
+  return (await findContacts(queries, [address])).get(address) ?? null;
 }
 
 /** A contact that did not exist starts as `declined`, which no list shows. */
@@ -79,19 +89,22 @@ export async function setContactFlag(
   transaction.markContactChanged(contactId);
 }
 
-/** Moves the conversation to the top of its list. The order is a counter, not a clock. */
+/**
+ * Moves the conversations to the top of their lists, the last of `contactIds` first. The order is
+ * a counter, not a clock.
+ */
 export async function recordActivity(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
   time: number,
 ): Promise<void> {
   await transaction.runStatement(
     `UPDATE contacts
-     SET activity_order = (SELECT coalesce(max(activity_order), 0) + 1 FROM contacts),
+     SET activity_order = (SELECT coalesce(max(activity_order), 0) FROM contacts) + active.key + 1,
          activity_at = ?
-     WHERE id = ?`,
+     FROM json_each(?) AS active WHERE contacts.id = active.value`,
     time,
-    contactId,
+    JSON.stringify(contactIds),
   );
-  transaction.markContactChanged(contactId);
+  for (const contactId of contactIds) transaction.markContactChanged(contactId);
 }

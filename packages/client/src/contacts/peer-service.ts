@@ -83,7 +83,7 @@ export class PeerService {
         contact.id,
       );
       if (listedContact === null) {
-        await recordActivity(transaction, contact.id, platform.clock.getTime());
+        await recordActivity(transaction, [contact.id], platform.clock.getTime());
       }
       return contact.id;
     });

@@ -13,7 +13,7 @@ export async function acceptContact(
   contactId: number,
 ): Promise<void> {
   await setContactStatus(transaction, contactId, 'accepted');
-  await queuePendingReceipts(context, transaction, contactId);
+  await queuePendingReceipts(context, transaction, [contactId]);
 }
 
 /** Drops everything that would later cause a request to this contact's server. */

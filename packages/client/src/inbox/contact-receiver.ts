@@ -7,13 +7,13 @@ import {
 } from '@waxwing/protocol';
 import type { Envelope } from '../api/schemas';
 import { canSendTo, isBlocked, type Contact } from '../contacts/contact';
-import { recordActivity, setContactName, setContactStatus } from '../contacts/contact-table';
+import { setContactName, setContactStatus } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
-import { insertMessage, insertPlaceholder } from '../messages/message-table';
 import { markDelivered, resendRequestedMessages, resendSkippedMessages } from '../outbox/delivery';
 import { ContactDecryptor } from '../sessions/contact-decryptor';
 import type { Transaction } from '../storage/database';
-import { isProcessed, queuePendingReceipts, recordProcessed, repeatReceipt } from './receipts';
+import type { BatchWriter } from './batch-writer';
+import { repeatReceipt } from './receipts';
 
 /**
  * Applies one contact's envelopes inside one transaction. What needs writing only once for all of
@@ -29,10 +29,15 @@ export class ContactReceiver {
   constructor(
     private readonly context: ClientContext,
     private readonly transaction: Transaction,
+    private readonly writer: BatchWriter,
     readonly contact: Contact,
   ) {
     this.decryptor = new ContactDecryptor(context, transaction, contact);
     this.receivedName = contact.receivedName;
+  }
+
+  get hasActivity(): boolean {
+    return this.hasNewMessage || this.hasNewPlaceholder;
   }
 
   /** An open request has already been announced. */
@@ -42,21 +47,21 @@ export class ContactReceiver {
 
   /** `ciphertext` is null if the envelope is malformed. */
   async receiveEnvelope(envelope: Envelope, ciphertext: ParsedCiphertext | null): Promise<void> {
-    const { transaction, contact } = this;
+    const { transaction, writer, contact } = this;
     // Even an envelope that will be discarded is decrypted, so that the ratchet stays in step.
     const plaintext = ciphertext && (await this.decryptor.decryptContent(envelope, ciphertext));
-    if (isBlocked(contact)) return recordProcessed(transaction, contact.id, envelope.id, false);
+    if (isBlocked(contact)) return writer.recordProcessed(contact.id, envelope, false);
 
-    if (await isProcessed(transaction, contact.id, envelope.id)) {
+    if (writer.isProcessed(envelope)) {
       if (plaintext !== null) await repeatReceipt(transaction, contact.id, envelope.id);
     } else if (plaintext !== null) {
       const content = parseContent(envelope.kind, plaintext);
       if (content !== null) await this.applyContent(envelope, content);
       const needsReceipt = content !== null && envelope.kind === 'message';
-      await recordProcessed(transaction, contact.id, envelope.id, needsReceipt);
+      writer.recordProcessed(contact.id, envelope, needsReceipt);
     } else if (envelope.kind === 'message' && (ciphertext !== null || canSendTo(contact))) {
       const time = this.getArrivalTime(envelope);
-      const isNew = await insertPlaceholder(transaction, contact.id, envelope.id, time);
+      const isNew = await writer.addPlaceholder(contact.id, envelope.id, time);
       this.hasNewPlaceholder ||= isNew;
     }
   }
@@ -68,14 +73,12 @@ export class ContactReceiver {
     if (this.receivedName !== contact.receivedName) {
       await setContactName(transaction, contact.id, 'received_name', this.receivedName);
     }
-    if (this.hasNewMessage || this.hasNewPlaceholder) {
-      await recordActivity(transaction, contact.id, now);
-      if (contact.status === 'declined') await setContactStatus(transaction, contact.id, 'request');
+    if (this.hasActivity && contact.status === 'declined') {
+      await setContactStatus(transaction, contact.id, 'request');
     }
     if (this.highestDeliveredSequence > 0) {
       await resendSkippedMessages(transaction, contact.id, this.highestDeliveredSequence, now);
     }
-    if (canSendTo(contact)) await queuePendingReceipts(context, transaction, contact.id);
   }
 
   private async applyContent(
@@ -100,12 +103,9 @@ export class ContactReceiver {
     }
   }
 
-  private async storeMessage(
-    envelope: Envelope,
-    content: TextContent | UnsupportedContent,
-  ): Promise<void> {
+  private storeMessage(envelope: Envelope, content: TextContent | UnsupportedContent): void {
     const isText = content.type === 'text';
-    await insertMessage(this.transaction, {
+    this.writer.addMessage({
       contactId: this.contact.id,
       id: envelope.id,
       direction: 'in',

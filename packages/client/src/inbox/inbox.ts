@@ -13,6 +13,8 @@ export class Inbox {
   private socketEntries: MailboxEntry[] = [];
   /** Whether the mailbox may hold an envelope that the socket will not deliver. */
   private needsFetch = true;
+  /** The senders of the current run's envelopes, who may be owed a receipt or a resend. */
+  private readonly senderIds = new Set<number>();
 
   constructor(
     private readonly context: ClientContext,
@@ -47,6 +49,11 @@ export class Inbox {
     } catch (error) {
       this.needsFetch = true;
       throw error;
+    } finally {
+      // After the acknowledgement, because a server drops a resend while it stores the original,
+      // and after the last page, so that one request carries all of a contact's receipts.
+      for (const contactId of this.senderIds) this.outbox.startSending(contactId);
+      this.senderIds.clear();
     }
   }
 
@@ -78,16 +85,10 @@ export class Inbox {
     );
     for (const { contact, needsAnnouncement } of receivers) {
       if (needsAnnouncement) events.emit('incomingMessage', { contactId: contact.id });
+      if (canSendTo(contact)) this.senderIds.add(contact.id);
     }
-    try {
-      const serverMsgIds = processedEntries.map(({ serverMsgId }) => serverMsgId);
-      if (serverMsgIds.length > 0) await api.acknowledgeEnvelopes({ serverMsgIds });
-    } finally {
-      // After the acknowledgement, because a server drops a resend while it stores the original.
-      for (const { contact } of receivers) {
-        if (canSendTo(contact)) this.outbox.startSending(contact.id);
-      }
-    }
+    const serverMsgIds = processedEntries.map(({ serverMsgId }) => serverMsgId);
+    if (serverMsgIds.length > 0) await api.acknowledgeEnvelopes({ serverMsgIds });
     return processedEntries.length === entries.length;
   }
 }

@@ -6,10 +6,13 @@ import {
   type ParsedCiphertext,
 } from '@waxwing/protocol';
 import { envelopeSchema, type Envelope, type MailboxEntry } from '../api/schemas';
-import { findContact, getOrCreateContact } from '../contacts/contact-table';
+import { canSendTo } from '../contacts/contact';
+import { findContacts, getOrCreateContact, recordActivity } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
 import type { Transaction } from '../storage/database';
+import { BatchWriter } from './batch-writer';
 import { ContactReceiver } from './contact-receiver';
+import { queuePendingReceipts } from './receipts';
 
 /** The mailbox is in order. The socket may overtake an envelope that another process accepted. */
 export type EntrySource = 'mailbox' | 'socket';
@@ -32,6 +35,22 @@ function readCiphertext(crypto: CryptoPrimitives, envelope: Envelope): ParsedCip
   }
 }
 
+async function saveReceivers(
+  context: ClientContext,
+  transaction: Transaction,
+  receivers: readonly ContactReceiver[],
+): Promise<void> {
+  const activeIds: number[] = [];
+  const recipientIds: number[] = [];
+  for (const receiver of receivers) {
+    await receiver.saveChanges();
+    if (receiver.hasActivity) activeIds.push(receiver.contact.id);
+    if (canSendTo(receiver.contact)) recipientIds.push(receiver.contact.id);
+  }
+  await recordActivity(transaction, activeIds, context.platform.clock.getTime());
+  await queuePendingReceipts(context, transaction, recipientIds);
+}
+
 /** Decrypts and stores `entries`. A storage error rolls all of them back. */
 export async function processEntries(
   context: ClientContext,
@@ -39,6 +58,13 @@ export async function processEntries(
   entries: readonly MailboxEntry[],
   source: EntrySource,
 ): Promise<ProcessingResult> {
+  const envelopes = entries.map((entry) => envelopeSchema.safeParse(entry).data);
+  const validEnvelopes = envelopes.filter((envelope) => envelope !== undefined);
+  const contactBySender = await findContacts(
+    transaction,
+    validEnvelopes.map(({ sender }) => sender),
+  );
+  const writer = await BatchWriter.open(transaction, validEnvelopes);
   // In the order of each sender's last envelope, which becomes the order of the chat list.
   const receiverBySender = new Map<string, ContactReceiver>();
 
@@ -48,11 +74,10 @@ export async function processEntries(
   ): Promise<ContactReceiver | null> {
     let receiver = receiverBySender.get(sender);
     if (receiver === undefined) {
-      const contact = canOpenRequest
-        ? await getOrCreateContact(transaction, sender)
-        : await findContact(transaction, sender);
-      if (contact === null) return null;
-      receiver = new ContactReceiver(context, transaction, contact);
+      let contact = contactBySender.get(sender);
+      if (canOpenRequest) contact ??= await getOrCreateContact(transaction, sender);
+      if (contact === undefined) return null;
+      receiver = new ContactReceiver(context, transaction, writer, contact);
     }
     receiverBySender.delete(sender);
     receiverBySender.set(sender, receiver);
@@ -60,8 +85,7 @@ export async function processEntries(
   }
 
   /** Returns false, and changes nothing, if an earlier envelope may still be in the mailbox. */
-  async function processEntry(entry: MailboxEntry): Promise<boolean> {
-    const envelope = envelopeSchema.safeParse(entry).data;
+  async function processEnvelope(envelope: Envelope | undefined): Promise<boolean> {
     if (envelope === undefined || envelope.sender === context.identity.address) return true;
     const ciphertext = readCiphertext(context.platform.crypto, envelope);
     const canOpenRequest = envelope.kind === 'message' && ciphertext !== null;
@@ -75,12 +99,13 @@ export async function processEntries(
     return true;
   }
 
-  const processedEntries: MailboxEntry[] = [];
-  for (const entry of entries) {
-    if (!(await processEntry(entry))) break;
-    processedEntries.push(entry);
+  let processedCount = 0;
+  for (const envelope of envelopes) {
+    if (!(await processEnvelope(envelope))) break;
+    processedCount += 1;
   }
+  await writer.flushWrites();
   const receivers = [...receiverBySender.values()];
-  for (const receiver of receivers) await receiver.saveChanges();
-  return { processedEntries, receivers };
+  await saveReceivers(context, transaction, receivers);
+  return { processedEntries: entries.slice(0, processedCount), receivers };
 }

@@ -1,34 +1,11 @@
-// The record of processed envelopes, and the receipts that this account owes for them.
+// The receipts that this account owes for processed envelopes.
 import { MAX_IDS_PER_LIST } from '@waxwing/protocol';
 import type { ClientContext } from '../context';
 import { queueEnvelope } from '../outbox/outbox-table';
-import type { Queries, Transaction } from '../storage/database';
+import type { Transaction } from '../storage/database';
 
 /** Each receipt repeats this many earlier ids, which covers a lost receipt. */
 const REPEATED_ID_COUNT = 20;
-
-export async function isProcessed(
-  queries: Queries,
-  contactId: number,
-  envelopeId: string,
-): Promise<boolean> {
-  const sql = 'SELECT 1 FROM processed_envelopes WHERE contact_id = ? AND id = ?';
-  return (await queries.findRow(sql, contactId, envelopeId)) !== null;
-}
-
-export function recordProcessed(
-  transaction: Transaction,
-  contactId: number,
-  envelopeId: string,
-  needsReceipt: boolean,
-): Promise<void> {
-  return transaction.runStatement(
-    'INSERT OR IGNORE INTO processed_envelopes (contact_id, id, receipt_state) VALUES (?, ?, ?)',
-    contactId,
-    envelopeId,
-    needsReceipt ? 'pending' : null,
-  );
-}
 
 /** The sender encrypted a message again, so its receipt was lost. A discarded one still gets none. */
 export function repeatReceipt(
@@ -52,32 +29,24 @@ export function dropPendingReceipts(transaction: Transaction, contactId: number)
   );
 }
 
-/** Queues a receipt if one is owed and no queued receipt can still take its ids. */
+/** Queues a receipt for each contact who is owed one, unless a queued receipt can still take its ids. */
 export async function queuePendingReceipts(
-  context: ClientContext,
-  transaction: Transaction,
-  contactId: number,
-): Promise<void> {
-  const { hasQueuedReceipt } = await transaction.getRow<{ hasQueuedReceipt: number }>(
-    `SELECT EXISTS (
-       SELECT 1 FROM outbox WHERE contact_id = ? AND kind = 'receipt' AND ciphertext IS NULL
-     ) AS hasQueuedReceipt`,
-    contactId,
-  );
-  if (hasQueuedReceipt === 0) await queueReceiptIfOwed(context, transaction, contactId);
-}
-
-async function queueReceiptIfOwed(
   { platform }: ClientContext,
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
 ): Promise<void> {
-  const pendingRow = await transaction.findRow(
-    `SELECT 1 FROM processed_envelopes WHERE contact_id = ? AND receipt_state = 'pending' LIMIT 1`,
-    contactId,
+  const rows = await transaction.getRows<{ contactId: number }>(
+    `SELECT value AS contactId FROM json_each(?)
+     WHERE NOT EXISTS (
+       SELECT 1 FROM outbox WHERE contact_id = value AND kind = 'receipt' AND ciphertext IS NULL
+     ) AND EXISTS (
+       SELECT 1 FROM processed_envelopes WHERE contact_id = value AND receipt_state = 'pending'
+     )`,
+    JSON.stringify(contactIds),
   );
-  if (pendingRow !== null)
+  for (const { contactId } of rows) {
     await queueEnvelope(platform, transaction, contactId, { kind: 'receipt' });
+  }
 }
 
 /**
@@ -85,7 +54,7 @@ async function queueReceiptIfOwed(
  * pending ids go first, because the sender resends messages that a receipt passes over.
  */
 export async function takeReceiptIds(
-  context: ClientContext,
+  { platform }: ClientContext,
   transaction: Transaction,
   contactId: number,
 ): Promise<string[]> {
@@ -101,6 +70,12 @@ export async function takeReceiptIds(
      ) RETURNING id`,
     contactId,
   );
-  await queueReceiptIfOwed(context, transaction, contactId);
+  const pendingRow = await transaction.findRow(
+    `SELECT 1 FROM processed_envelopes WHERE contact_id = ? AND receipt_state = 'pending' LIMIT 1`,
+    contactId,
+  );
+  if (pendingRow !== null) {
+    await queueEnvelope(platform, transaction, contactId, { kind: 'receipt' });
+  }
   return [...repeatedRows, ...newRows].map(({ id }) => id);
 }

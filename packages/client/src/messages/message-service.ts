@@ -9,7 +9,7 @@ import type { Queries } from '../storage/database';
 import { checkTextLength } from '../text-input';
 import { deleteMessage } from './deletion';
 import { MAX_PINS_PER_CONVERSATION, type Message } from './message';
-import { insertMessage, selectMessages } from './message-table';
+import { insertMessages, selectMessages } from './message-table';
 import { readMessageWindow, type MessageWindow, type WindowRange } from './message-window';
 
 async function checkRecipient(queries: Queries, contactId: number): Promise<void> {
@@ -43,19 +43,21 @@ export class MessageService {
         contactId,
         replyToSequence ?? null,
       );
-      const sequence = await insertMessage(transaction, {
-        contactId,
-        id: createEnvelopeId(platform.crypto),
-        direction: 'out',
-        type: 'text',
-        body,
-        replyToId: original?.id ?? null,
-        time,
-      });
-      await queueMessages(transaction, [sequence], time);
-      await recordActivity(transaction, contactId, time);
+      const sequences = await insertMessages(transaction, [
+        {
+          contactId,
+          id: createEnvelopeId(platform.crypto),
+          direction: 'out',
+          type: 'text',
+          body,
+          replyToId: original?.id ?? null,
+          time,
+        },
+      ]);
+      await queueMessages(transaction, sequences, time);
+      await recordActivity(transaction, [contactId], time);
       await transaction.runStatement(`UPDATE contacts SET draft = '' WHERE id = ?`, contactId);
-      return sequence;
+      return Math.max(...sequences);
     });
     this.outbox.startSending(contactId);
     return sequence;

@@ -10,7 +10,7 @@ import {
   type MessageRow,
 } from './message';
 
-interface NewMessage {
+export interface NewMessage {
   readonly contactId: number;
   readonly id: string;
   readonly direction: Direction;
@@ -31,34 +31,34 @@ export async function selectMessages(
   return (await queries.getRows<MessageRow>(sql, ...parameters)).map(convertMessageRow);
 }
 
-/** Stores a message and returns its sequence. It takes the position of its placeholder, if any. */
-export async function insertMessage(
+/**
+ * Stores `messages` in order, and returns their sequences. Each takes the position of its
+ * placeholder, if any. FTS5 writes an index segment for each statement, so one covers them all.
+ */
+export async function insertMessages(
   transaction: Transaction,
-  message: NewMessage,
-): Promise<number> {
-  const isIncoming = message.direction === 'in';
-  const { sequence } = await transaction.getRow<{ sequence: number }>(
+  messages: readonly NewMessage[],
+): Promise<number[]> {
+  const rows = await transaction.getRows<{ sequence: number; type: string; body: string }>(
     `INSERT INTO messages (contact_id, id, direction, type, body, reply_to_id, time, state, is_unread)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+     SELECT value->>'contactId', value->>'id', value->>'direction', value->>'type', value->>'body',
+       value->>'replyToId', value->>'time', iif(value->>'direction' = 'out', 'queued', NULL),
+       value->>'direction' = 'in'
+     FROM json_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET type = excluded.type, body = excluded.body,
        reply_to_id = excluded.reply_to_id, is_unread = excluded.is_unread
-     RETURNING sequence`,
-    message.contactId,
-    message.id,
-    message.direction,
-    message.type,
-    message.body,
-    message.replyToId,
-    message.time,
-    isIncoming ? null : 'queued',
-    Number(isIncoming),
+     RETURNING sequence, type, body`,
+    JSON.stringify(messages),
   );
-  if (message.type === 'text') {
-    const sql = 'INSERT INTO message_search (rowid, tokens) VALUES (?, ?)';
-    await transaction.runStatement(sql, sequence, buildSearchTokens(message.body));
-  }
-  transaction.markContactChanged(message.contactId);
-  return sequence;
+  const tokensBySequence = rows
+    .filter(({ type }) => type === 'text')
+    .map(({ sequence, body }) => [sequence, buildSearchTokens(body)]);
+  await transaction.runStatement(
+    'INSERT INTO message_search (rowid, tokens) SELECT value->>0, value->>1 FROM json_each(?)',
+    JSON.stringify(tokensBySequence),
+  );
+  for (const { contactId } of messages) transaction.markContactChanged(contactId);
+  return rows.map(({ sequence }) => sequence);
 }
 
 /**

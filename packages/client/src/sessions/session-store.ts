@@ -41,8 +41,9 @@ export async function saveSession(
   session: Session,
 ): Promise<void> {
   await transaction.runStatement(
-    `REPLACE INTO sessions (contact_id, id, state, use_order)
-     SELECT ?1, ?2, ?3, coalesce(max(use_order), 0) + 1 FROM sessions WHERE contact_id = ?1`,
+    `INSERT INTO sessions (contact_id, id, state, use_order)
+     VALUES (?1, ?2, ?3, (SELECT coalesce(max(use_order), 0) + 1 FROM sessions WHERE contact_id = ?1))
+     ON CONFLICT DO UPDATE SET state = excluded.state, use_order = excluded.use_order`,
     contactId,
     encodeHex(session.id),
     serializeSession(session),
