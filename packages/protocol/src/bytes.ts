@@ -1,15 +1,27 @@
-import { base64, hex, utf8 } from '@scure/base';
+import { hex, utf8 } from '@scure/base';
 import { z } from 'zod';
 
 export { concatBytes, equalBytes } from '@noble/curves/utils.js';
 
-export const encodeBase64: (bytes: Uint8Array) => string = base64.encode;
-/** Throws unless the text is padded standard base64. */
-export const decodeBase64: (text: string) => Uint8Array = base64.decode;
 export const encodeHex: (bytes: Uint8Array) => string = hex.encode;
 export const encodeUtf8: (text: string) => Uint8Array = utf8.decode;
 /** Throws unless the bytes are valid UTF-8. */
 export const decodeUtf8: (bytes: Uint8Array) => string = utf8.encode;
+
+// `atob` and `btoa` are native in Hermes, where a codec in JavaScript costs more than decryption.
+export function encodeBase64(bytes: Uint8Array): string {
+  return btoa(Reflect.apply(String.fromCharCode, null, bytes));
+}
+
+/** Throws unless `text` is padded standard base64. */
+export function decodeBase64(text: string): Uint8Array {
+  const binary = atob(text);
+  // `atob` also accepts white space, missing padding and non-zero padding bits.
+  if (btoa(binary) !== text) throw new Error('text is not canonical base64');
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
 
 /** Encodes `value` as four big-endian bytes. */
 export function encodeUint32(value: number): Uint8Array {

@@ -35,25 +35,31 @@ function extractRawKey(der: Uint8Array): Uint8Array {
 
 /** Implements the primitives on `node:crypto` or on react-native-quick-crypto. */
 export function createCryptoAdapter(library: NodeCryptoModule): CryptoPrimitives {
-  // Importing a key costs more than signing with it, and every request is signed.
-  const signingKeys = new WeakMap<Uint8Array, NodeCrypto.KeyObject>();
-
-  // The declarations ask for a Buffer as `key`. Both libraries accept any Uint8Array.
-  function importPrivateKey(prefix: Uint8Array, rawKey: Uint8Array): NodeCrypto.KeyObject {
-    const key = concatBytes(prefix, rawKey) as Buffer;
-    return library.createPrivateKey({ key, format: 'der', type: 'pkcs8' });
+  function createKeyImporter(
+    prefix: Uint8Array,
+    type: 'pkcs8' | 'spki',
+  ): (rawKey: Uint8Array) => NodeCrypto.KeyObject {
+    // Importing a key costs more than using it, and signing and X3DH use a key repeatedly.
+    const importedKeys = new WeakMap<Uint8Array, NodeCrypto.KeyObject>();
+    return (rawKey) => {
+      let importedKey = importedKeys.get(rawKey);
+      if (importedKey === undefined) {
+        // The declarations ask for a Buffer as `key`. Both libraries accept any Uint8Array.
+        const key = concatBytes(prefix, rawKey) as Buffer;
+        importedKey =
+          type === 'pkcs8'
+            ? library.createPrivateKey({ key, format: 'der', type })
+            : library.createPublicKey({ key, format: 'der', type });
+        importedKeys.set(rawKey, importedKey);
+      }
+      return importedKey;
+    };
   }
 
-  function importPublicKey(prefix: Uint8Array, rawKey: Uint8Array): NodeCrypto.KeyObject {
-    const key = concatBytes(prefix, rawKey) as Buffer;
-    return library.createPublicKey({ key, format: 'der', type: 'spki' });
-  }
-
-  function getSigningKey(seed: Uint8Array): NodeCrypto.KeyObject {
-    const signingKey = signingKeys.get(seed) ?? importPrivateKey(ED25519_PRIVATE_PREFIX, seed);
-    signingKeys.set(seed, signingKey);
-    return signingKey;
-  }
+  const getSigningKey = createKeyImporter(ED25519_PRIVATE_PREFIX, 'pkcs8');
+  const getVerifyingKey = createKeyImporter(ED25519_PUBLIC_PREFIX, 'spki');
+  const getX25519PrivateKey = createKeyImporter(X25519_PRIVATE_PREFIX, 'pkcs8');
+  const getX25519PublicKey = createKeyImporter(X25519_PUBLIC_PREFIX, 'spki');
 
   return {
     generateRandomBytes: (length) => new Uint8Array(library.randomBytes(length)),
@@ -88,7 +94,7 @@ export function createCryptoAdapter(library: NodeCryptoModule): CryptoPrimitives
       new Uint8Array(library.sign(null, message, getSigningKey(seed))),
 
     verifyEd25519: (publicKey, message, signature) =>
-      library.verify(null, message, importPublicKey(ED25519_PUBLIC_PREFIX, publicKey), signature),
+      library.verify(null, message, getVerifyingKey(publicKey), signature),
 
     generateX25519KeyPair() {
       const { privateKey, publicKey } = library.generateKeyPairSync('x25519', {
@@ -104,8 +110,8 @@ export function createCryptoAdapter(library: NodeCryptoModule): CryptoPrimitives
     computeX25519: (privateKey, publicKey) =>
       new Uint8Array(
         library.diffieHellman({
-          privateKey: importPrivateKey(X25519_PRIVATE_PREFIX, privateKey),
-          publicKey: importPublicKey(X25519_PUBLIC_PREFIX, publicKey),
+          privateKey: getX25519PrivateKey(privateKey),
+          publicKey: getX25519PublicKey(publicKey),
         }),
       ),
   };

@@ -29,7 +29,11 @@ export function convertIdentityKey(identityKey: Uint8Array): Uint8Array {
   }
 }
 
-/** Maps an Ed25519 seed to the equivalent X25519 private key. */
+const privateKeyBySeed = new WeakMap<Uint8Array, Uint8Array>();
+
+/** Maps an Ed25519 seed to the equivalent X25519 private key, once for all of its sessions. */
 export function convertIdentitySeed(seed: Uint8Array): Uint8Array {
-  return ed25519.utils.toMontgomerySecret(seed);
+  const privateKey = privateKeyBySeed.get(seed) ?? ed25519.utils.toMontgomerySecret(seed);
+  privateKeyBySeed.set(seed, privateKey);
+  return privateKey;
 }
