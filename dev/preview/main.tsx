@@ -8,7 +8,12 @@ import { createServices } from '../../apps/mobile/src/services';
 import { loadDemo } from './demo';
 import { PhoneFrame } from './PhoneFrame';
 import { createPreviewPlatform } from './platform';
-import { ignoreBackListeners, simulateFontScale, simulateInsets } from './simulate-device';
+import {
+  ignoreBackListeners,
+  ignoreColorSchemeOverrides,
+  simulateFontScale,
+  simulateInsets,
+} from './simulate-device';
 
 /** A wider window shows the phone's frame and the control panel. */
 const MAX_PHONE_WIDTH = 700;
@@ -36,6 +41,7 @@ async function startPhone(): Promise<ReactElement> {
   }
 
   ignoreBackListeners();
+  ignoreColorSchemeOverrides();
   const setFontScale = simulateFontScale(Number(parameters.get('fontScale') ?? 1));
   window.display = { setFontScale, simulateInsets };
   if (parameters.has('insets')) simulateInsets();

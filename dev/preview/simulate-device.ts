@@ -1,5 +1,13 @@
 import { useSyncExternalStore } from 'react';
-import { BackHandler, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import {
+  Appearance,
+  BackHandler,
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 
 import { Emitter } from '../stand-ins/emitter';
 
@@ -49,4 +57,9 @@ export function simulateInsets(): void {
 /** react-native-web logs an error for each back listener. Its modals close on Escape instead. */
 export function ignoreBackListeners(): void {
   BackHandler.addEventListener = () => ({ remove: () => {} });
+}
+
+/** react-native-web lacks this method, and a page has no system views that would follow it. */
+export function ignoreColorSchemeOverrides(): void {
+  Appearance.setColorScheme = () => {};
 }

@@ -66,3 +66,22 @@ test('the server of an unknown sender gets no request before Accept', async ({
   await stranger.waitForMessage({ address }, text, 'delivered');
   expect(listContactedHosts()).toContain(servers.remote.host);
 });
+
+test('a request that arrives while the list is at its top is visible', async ({
+  createPeer,
+  openPhoneWithAccount,
+}) => {
+  const alex = await openPhoneWithAccount('Alex');
+  const { page } = alex;
+  for (const name of ['Idris', 'Noor', 'Teo', 'Jun']) {
+    await (await createPeer(name)).sendText(alex, 'Hello');
+  }
+  await page.getByRole('button', { name: 'Requests (4)' }).click();
+  await expect(page.getByRole('button', { name: /^Request from.*Jun/ })).toBeVisible();
+
+  await (await createPeer('Priya')).sendText(alex, 'Hello');
+
+  const newRequest = page.getByRole('button', { name: /^Request from.*Priya/ });
+  await expect(newRequest).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^They won’t know/)).toBeInViewport({ ratio: 1 });
+});

@@ -42,8 +42,8 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
   await page.getByLabel('Your name').fill('Alexandra Wolfeschlegelsteinhausenberger');
   await pressButton(page, 'Save');
 
-  await expect(page.getByText('Display name saved.')).toBeVisible();
-  await expect(page.getByText('Display name saved.')).toBeHidden();
+  await expect(page.getByText('Display name saved')).toBeVisible();
+  await expect(page.getByText('Display name saved')).toBeHidden();
   await pressButton(page, 'About and licences');
   await captureScreen(page, 'about');
   await page.getByRole('button', { name: /·|OFL/ }).first().click();

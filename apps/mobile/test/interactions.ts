@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { actAndSettle } from './render-app';
 
@@ -19,4 +20,9 @@ export async function pressInModal(name: string | RegExp) {
 export async function enterText(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await actAndSettle(() => fireEvent.changeText(field, text));
+}
+
+/** Presses Android's back button. */
+export function pressBackButton() {
+  return actAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

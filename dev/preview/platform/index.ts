@@ -9,11 +9,14 @@ import {
 import { addPasteField } from './camera';
 import { nobleCrypto } from './crypto';
 import { openDatabaseFiles, type PreviewDatabaseFiles } from './database-files';
+import { addDatabaseFaults, addStorageFaults, type StorageState } from './faults';
 import { createLocalStorage, createPersistentObject } from './storage';
 import { createTransports } from './transports';
 
 export interface PreviewSettings extends DeviceSettings {
   isInAirplaneMode: boolean;
+  databaseState: StorageState;
+  settingsStorageState: StorageState;
 }
 
 export interface PreviewPlatform extends StandInPlatform {
@@ -26,19 +29,25 @@ export interface PreviewPlatform extends StandInPlatform {
 /** One phone, whose data is kept under `profile`. Resolves to null if another tab is that phone. */
 export async function createPreviewPlatform(profile: string): Promise<PreviewPlatform | null> {
   const namespace = `waxwing-${encodeURIComponent(profile)}`;
-  const databaseFiles = await openDatabaseFiles(namespace);
-  if (databaseFiles === null) return null;
+  const files = await openDatabaseFiles(namespace);
+  if (files === null) return null;
 
   const settings = createPersistentObject<PreviewSettings>(`${namespace}/device`, {
     ...DEFAULT_SETTINGS,
     isInAirplaneMode: false,
+    databaseState: 'working',
+    settingsStorageState: 'working',
   });
+  const databaseFiles = addDatabaseFaults(files, () => settings.databaseState);
   const platform: StandInPlatform = createStandInPlatform(
     {
       ...createTransports(() => platform.network),
       crypto: nobleCrypto,
       secureStorage: createLocalStorage(`${namespace}/keychain/`),
-      settingsStorage: createLocalStorage(`${namespace}/settings/`),
+      settingsStorage: addStorageFaults(
+        createLocalStorage(`${namespace}/settings/`),
+        () => settings.settingsStorageState,
+      ),
       databaseFiles,
       clock: systemClock,
       allowsLoopbackHosts: true,

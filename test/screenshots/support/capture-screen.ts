@@ -81,7 +81,8 @@ export async function captureScreen(page: Page, name: string, { scrollTo }: Capt
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await scrollTo?.scrollIntoViewIfNeeded();
-    await page.screenshot({ path: join(directory, `${name}.${variant.name}.png`) });
+    const path = join(directory, `${name}.${variant.name}.png`);
+    await page.screenshot({ path, animations: 'disabled' });
     expect.soft(await listViolations(page), `${name} (${variant.name})`).toEqual([]);
   }
   await applyVariant(page, LIGHT);

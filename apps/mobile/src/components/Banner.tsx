@@ -6,6 +6,7 @@ import { createUseStyles, radius, spacing, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const TEXT_COLORS = { warning: 'warning', danger: 'danger', info: 'textSecondary' } as const;
 
@@ -14,6 +15,8 @@ interface BannerProps {
   readonly message: string;
   readonly tone?: keyof typeof TEXT_COLORS;
   readonly action?: { readonly label: string; readonly onPress: () => void };
+  /** Makes a screen reader speak the message, for one that appears while the screen is open. */
+  readonly isAnnounced?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -23,14 +26,16 @@ export function Banner({
   message,
   tone = 'warning',
   action,
+  isAnnounced = false,
   style,
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
   const color = TEXT_COLORS[tone];
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View style={[styles.banner, styles[tone], !isLargeText && styles.inline, style]}>
-      <View accessible role="alert" aria-live="polite" style={styles.content}>
+      <View accessible role="alert" style={styles.content}>
         <Icon icon={icon} size={18} color={color} />
         <Text variant="note" font="medium" color={color} style={styles.message}>
           {message}

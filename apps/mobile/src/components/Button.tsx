@@ -2,7 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createUseStyles, radius, sizes, spacing, useTheme, type ColorName } from '../theme';
+import {
+  createUseStyles,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +22,9 @@ const VARIANTS = {
   text: { color: 'accentText', feedback: 'highlight', textVariant: 'preview' },
   dangerText: { color: 'danger', feedback: 'highlight', textVariant: 'preview' },
 } as const;
+
+/** Two compact buttons must fit side by side in a card on a narrow screen. */
+const MAX_COMPACT_FONT_SCALE = 1.5;
 
 interface ButtonProps {
   readonly label: string;
@@ -62,7 +73,14 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant={textVariant} font="semibold" color={color} align="center" style={styles.label}>
+      <Text
+        variant={textVariant}
+        font="semibold"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,19 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, typography, useFontScale } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** An inline error, which screen readers announce when it appears. */
 export function ErrorText({ message }: { readonly message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
+  const firstLineHeight = typography.note.lineHeight * useFontScale();
   return (
     <View accessible role="alert" style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </View>
       <Text variant="note" color="danger" style={styles.message}>
@@ -25,6 +25,6 @@ export function ErrorText({ message }: { readonly message: string }): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1, minWidth: 0 },
 });

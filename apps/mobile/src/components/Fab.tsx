@@ -4,6 +4,7 @@ import { createUseStyles, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import type { IconButtonProps } from './IconButton';
 import { Touchable } from './Touchable';
+import { useBottomInset } from './useBottomInset';
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const FAB_CLEARANCE = sizes.fab + 2 * spacing.lg;
@@ -15,8 +16,14 @@ export function Fab({
   onPress,
 }: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactElement {
   const styles = useStyles();
+  const bottom = spacing.lg + useBottomInset();
   return (
-    <Touchable aria-label={label} feedback="fade" onPress={() => onPress()} style={styles.fab}>
+    <Touchable
+      aria-label={label}
+      feedback="fade"
+      onPress={() => onPress()}
+      style={[styles.fab, { bottom }]}
+    >
       <Icon icon={icon} size={24} color="onAccent" />
     </Touchable>
   );
@@ -26,7 +33,7 @@ const useStyles = createUseStyles((colors) => ({
   fab: {
     position: 'absolute',
     end: spacing.gutter,
-    bottom: spacing.lg,
+
     width: sizes.fab,
     height: sizes.fab,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { createUseStyles, MAX_FONT_SCALE, spacing, typography, useTheme } from '../theme';
 
@@ -14,6 +14,9 @@ export function Input({ style, ...props }: InputProps): ReactElement {
   return (
     <TextInput
       cursorColor={colors.accentText}
+      selectionHandleColor={colors.accentText}
+      // iOS draws the cursor in this colour and lightens it for a selection. Android uses it as is.
+      selectionColor={Platform.OS === 'ios' ? colors.accentText : colors.selection}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}

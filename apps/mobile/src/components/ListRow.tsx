@@ -38,6 +38,7 @@ export interface ListRowProps extends AccessibilityProps {
   readonly hasChevron?: boolean;
   readonly tone?: keyof typeof TONES;
   readonly onPress?: () => void;
+  /** Dims only `trailing`, so that a read-only choice stays legible. */
   readonly isDisabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -60,12 +61,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useLargeText();
   const { titleColor, iconColor } = TONES[tone];
-  const rowStyle = [
-    styles.row,
-    action && styles.rowWithAction,
-    isDisabled && styles.disabled,
-    style,
-  ];
+  const rowStyle = [styles.row, action && styles.rowWithAction, style];
   const valueText = Boolean(value) && (
     <Text
       variant="preview"
@@ -89,7 +85,7 @@ export function ListRow({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
-      {trailing}
+      {isDisabled ? <View style={styles.disabled}>{trailing}</View> : trailing}
       {hasChevron && <Icon icon={ChevronRight} size={20} />}
     </>
   );
@@ -126,7 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   rowWithAction: { paddingEnd: 0 },
-  disabled: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
   texts: { flex: 1, minWidth: 0 },
   value: { maxWidth: '50%' },
 });

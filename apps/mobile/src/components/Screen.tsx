@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandScope, createUseStyles, spacing, useTheme } from '../theme';
+import { BottomInsetContext, useBottomInset } from './useBottomInset';
 
 /** The space kept under a focused field, so that its error stays visible above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -23,10 +24,11 @@ interface ScreenProps extends BodyProps {
   /** Stays at the top. Usually an `AppBar`. */
   readonly header?: ReactNode;
   /**
-   * `scroll` scrolls the children inside the gutters. `fixed` gives them the whole area between
-   * the header and the keyboard, for a screen that has its own list.
+   * `scroll` scrolls the children inside the gutters. The others give them the whole area between
+   * the header and the keyboard: `list` for a list or a `StateView`, which scrolls under the
+   * system's bottom bar and adds `useBottomInset` to its padding, and `fixed` to stay above that bar.
    */
-  readonly layout?: 'scroll' | 'fixed';
+  readonly layout?: 'scroll' | 'list' | 'fixed';
   readonly isBrand?: boolean;
 }
 
@@ -40,16 +42,24 @@ function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): React
   const styles = useStyles();
   const { isDark } = useTheme();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const bodyInset = layout === 'fixed' || Boolean(bodyProps.footer) ? 0 : bottom;
   return (
     <View
       style={[
         styles.canvas,
-        { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: bottom },
+        {
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+          paddingBottom: bottom - bodyInset,
+        },
       ]}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <StatusBar animated barStyle={isDark ? 'light-content' : 'dark-content'} />
       {header}
-      {layout === 'scroll' ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
+      <BottomInsetContext value={bodyInset}>
+        {layout === 'scroll' ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
+      </BottomInsetContext>
     </View>
   );
 }
@@ -57,14 +67,16 @@ function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): React
 function ScrollingBody({ footer, contentStyle, children }: BodyProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = spacing.lg + useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.body}
-        contentContainerStyle={[styles.content, contentStyle]}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -99,7 +111,7 @@ const useStyles = createUseStyles((colors) => ({
     flexGrow: 1,
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.lg,
+    paddingTop: spacing.lg,
   },
   footer: {
     gap: spacing.sm,

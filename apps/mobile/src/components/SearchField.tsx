@@ -20,7 +20,7 @@ export function SearchField({ value, onChangeText, label }: SearchFieldProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, value === '' && styles.empty]}>
       <Icon icon={Search} size={18} />
       <Input
         role="searchbox"
@@ -54,4 +54,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  empty: { paddingEnd: spacing.lg },
 }));

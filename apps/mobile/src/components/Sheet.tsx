@@ -9,12 +9,14 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles, radius, spacing, useDuration } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SectionLabel } from './SectionLabel';
+import { useCloseOnBlur } from './useCloseOnBlur';
 import { useModalDismissal, type CloseModal, type ModalProps } from './useModalDismissal';
 
 const HANDLE_HEIGHT = 4;
@@ -41,13 +43,20 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const duration = useDuration('sheet');
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
+  useCloseOnBlur(isOpen, closeModal);
   const sheet = useRef<{ open(): void; close(): void }>(null);
   const wasOpen = useRef(false);
   const [contentHeight, setContentHeight] = useState(0);
 
+  // React Native's keyboard events miss the window of an Android modal, so the library's own
+  // avoidance is off. The sheet extends behind the keyboard instead.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const topMargin = insets.top + spacing.xxl;
   const maxHeight = useWindowDimensions().height - topMargin;
-  const height = Math.min(contentHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN, maxHeight);
+  const height = Math.min(
+    contentHeight + keyboardHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN,
+    maxHeight,
+  );
 
   // The library needs a fixed height. Calling `open` again animates to the newly measured one.
   useEffect(() => {
@@ -58,8 +67,10 @@ export function Sheet({
 
   const handleHide = useCallback(() => {
     wasOpen.current = false;
+    // After a drag or a press on the scrim, a new height must not open the sheet again.
+    closeModal();
     onHide?.();
-  }, [onHide]);
+  }, [closeModal, onHide]);
 
   return (
     <RawBottomSheet
@@ -76,7 +87,7 @@ export function Sheet({
         navigationBarTranslucent: true,
         onDismiss,
       }}
-      customAvoidingViewProps={{ behavior: 'padding' }}
+      customAvoidingViewProps={{ enabled: false, behavior: undefined }}
       customStyles={{
         wrapper: [styles.scrim, { paddingTop: topMargin }],
         container: styles.sheet,
@@ -87,7 +98,10 @@ export function Sheet({
         keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={() => closeModal()}
         onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+        style={{ marginBottom: keyboardHeight }}
+        contentContainerStyle={{
+          paddingBottom: (keyboardHeight > 0 ? 0 : insets.bottom) + spacing.sm,
+        }}
       >
         {showsLabel && <SectionLabel style={styles.label}>{label}</SectionLabel>}
         <CloseSheetContext value={closeModal}>{children}</CloseSheetContext>

@@ -3,13 +3,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { createUseStyles, radius, spacing, useTheme } from '../theme';
+import { createUseStyles, radius, spacing, useDuration, useLargeText, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useBottomInset } from './useBottomInset';
 
 const ICON_COLORS = { neutral: 'accentText', warning: 'warning', danger: 'danger' } as const;
+
+/** Most reads finish sooner, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 300;
+const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 interface StateViewProps {
   readonly title: string;
@@ -22,7 +28,7 @@ interface StateViewProps {
   readonly children?: ReactNode;
 }
 
-/** An empty or blocking state. It fills its parent, and scrolls if it does not fit. */
+/** An empty or blocking state. It fills its parent and scrolls. Large text displaces the picture. */
 export function StateView({
   title,
   message,
@@ -32,17 +38,24 @@ export function StateView({
   children,
 }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
+  const paddingBottom = spacing.xl + useBottomInset();
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      <View style={styles.illustration}>
-        {icon ? (
-          <View style={[styles.tile, styles[tone]]}>
-            <Icon icon={icon} size={32} color={ICON_COLORS[tone]} />
-          </View>
-        ) : (
-          illustration
-        )}
-      </View>
+    <ScrollView
+      contentContainerStyle={[styles.container, { paddingBottom }]}
+      keyboardShouldPersistTaps="handled"
+    >
+      {!isLargeText && (
+        <View style={styles.illustration}>
+          {icon ? (
+            <View style={[styles.tile, styles[tone]]}>
+              <Icon icon={icon} size={32} color={ICON_COLORS[tone]} />
+            </View>
+          ) : (
+            illustration
+          )}{' '}
+        </View>
+      )}
       <Text role="heading" variant="headline" align="center">
         {title}
       </Text>
@@ -51,20 +64,23 @@ export function StateView({
           {message}
         </Text>
       )}
-      {Boolean(children) && <View style={styles.actions}>{children}</View>}
+      {Boolean(children) && (
+        <View style={[styles.actions, !isLargeText && styles.narrow]}>{children}</View>
+      )}
     </ScrollView>
   );
 }
 
-interface ErrorViewProps extends Pick<StateViewProps, 'title' | 'message'> {
+interface ErrorViewProps extends Pick<StateViewProps, 'title' | 'message' | 'children'> {
   readonly onRetry: () => void;
 }
 
-export function ErrorView({ onRetry, ...props }: ErrorViewProps): ReactElement {
+export function ErrorView({ onRetry, children, ...props }: ErrorViewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <StateView icon={CircleAlert} tone="danger" {...props}>
       <Button variant="secondary" label={t('tryAgain')} onPress={onRetry} />
+      {children}
     </StateView>
   );
 }
@@ -73,12 +89,21 @@ export function LoadingView({ message }: Pick<StateViewProps, 'message'>): React
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const animationDuration = useDuration('fade');
   return (
-    <View
+    <Animated.View
       accessible
       role="progressbar"
       aria-label={message ?? t('loading')}
-      style={styles.container}
+      style={[
+        styles.container,
+        {
+          animationName: FADE_IN,
+          animationDuration,
+          animationDelay: SPINNER_DELAY_MS,
+          animationFillMode: 'backwards',
+        },
+      ]}
     >
       <ActivityIndicator aria-hidden color={colors.accentText} />
       {Boolean(message) && (
@@ -86,7 +111,7 @@ export function LoadingView({ message }: Pick<StateViewProps, 'message'>): React
           {message}
         </Text>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -103,5 +128,6 @@ const useStyles = createUseStyles((colors) => ({
   neutral: { backgroundColor: colors.surface },
   warning: { backgroundColor: colors.warningBackground },
   danger: { backgroundColor: colors.dangerBackground },
-  actions: { gap: spacing.sm, marginTop: spacing.sm, marginHorizontal: spacing.lg },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  narrow: { marginHorizontal: spacing.lg },
 }));

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -24,6 +24,7 @@ export function showToast(message: string, tone: ToastTone = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** A tap dismisses it, because it may cover a control. */
 function ToastCard({
   tone,
   message,
@@ -33,12 +34,12 @@ function ToastCard({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="alert" style={styles.toast}>
+    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.toast}>
       <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />
       <Text variant="preview" font="medium" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 

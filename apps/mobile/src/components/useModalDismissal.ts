@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 export interface ModalProps {
   readonly isVisible: boolean;
@@ -30,6 +30,10 @@ export function useModalDismissal({ isVisible, onClose }: ModalProps): ModalDism
   useEffect(() => {
     latestOnClose.current = onClose;
   }, [onClose]);
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   const closeModal = useCallback<CloseModal>((action) => {
     // The first press wins over any press during the closing animation.

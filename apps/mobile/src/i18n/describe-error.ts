@@ -1,4 +1,4 @@
-import { ClientError } from '@waxwing/client';
+import { ClientError, hasErrorCode } from '@waxwing/client';
 
 import { i18n } from './instance';
 
@@ -10,4 +10,10 @@ export function describeError(error: unknown): string {
   // A proxy answers for a server that is down.
   const code = error.code === 'invalid_response' && status >= 500 ? 'unavailable' : error.code;
   return i18n.t(`errors:${code}`, { host });
+}
+
+/** Like `describeError`, for a request to a host that the user typed and may have mistyped. */
+export function describeTypedHostError(error: unknown): string {
+  const host = hasErrorCode(error, 'unreachable') ? error.details.host : undefined;
+  return host === undefined ? describeError(error) : i18n.t('errors:unreachable_typed', { host });
 }

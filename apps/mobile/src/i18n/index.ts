@@ -1,4 +1,4 @@
 export { formatDate, formatDay, formatDayAndTime, formatListTime, formatTimeOfDay } from './dates';
 export { i18n } from './instance';
 export { isolateText } from './isolate-text';
-export { describeError } from './describe-error';
+export { describeError, describeTypedHostError } from './describe-error';

@@ -46,7 +46,7 @@ function AccountNavigator(): ReactElement | null {
   return (
     <ClientContext key={account?.id ?? phase} value={client}>
       <AccountNavigationContainer>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, keyboardHandlingEnabled: true }}>
           {phase === 'loaded' && account === null ? (
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
           ) : (

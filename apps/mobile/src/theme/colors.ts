@@ -14,6 +14,7 @@ const dark = {
   /** Shades an area inside an accent fill, such as a quote in an outgoing bubble. */
   accentShade: '#06201F1A',
   accentText: '#6FD6B9',
+  selection: '#6FD6B966',
   danger: '#FF8F7E',
   dangerBackground: '#2F2221',
   warning: '#E9C353',

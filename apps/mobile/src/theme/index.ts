@@ -11,4 +11,5 @@ export {
   type TextVariant,
 } from './typography';
 export { useDuration } from './useDuration';
+export { useFontScale } from './useFontScale';
 export { useLargeText } from './useLargeText';

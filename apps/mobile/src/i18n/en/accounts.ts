@@ -4,6 +4,7 @@ export const accounts = {
     open: 'Accounts and settings',
     openWithUnread: 'Accounts and settings, {{count}} unread in other accounts',
     openWithPending: 'Accounts and settings, something needs your attention',
+    switchTo: 'Switch to {{name}}',
     addAccount: 'Add account',
     myIdentity: 'My identity',
     serverAdmin: 'Server admin',
@@ -55,7 +56,7 @@ export const accounts = {
     explanation:
       '{{host}} no longer has your account, so you can’t send or receive. Your key and chats are safe on this phone. Register again to keep them and the same address.',
     inviteHint: 'Only if the server asks for one.',
-    success: 'You’re registered again.',
+    success: 'You’re registered again',
   },
   crash: {
     title: 'Something went wrong',

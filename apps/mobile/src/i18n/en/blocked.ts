@@ -1,7 +1,7 @@
 export const blocked = {
   title: 'Blocked',
   explanation: 'Messages from these people are discarded on this phone. They aren’t told.',
-  loadFailed: 'Couldn’t read the list',
+  loadFailed: 'Couldn’t load who is blocked',
   unblock: 'Unblock',
   unblockLabel: 'Unblock {{name}}',
   unblockPending: 'Unblock pending. It takes effect once this phone reaches your server.',

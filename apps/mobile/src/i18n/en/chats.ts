@@ -2,7 +2,7 @@ export const chats = {
   title: 'Chats',
   newChat: 'New chat',
   requests: 'Requests ({{count}})',
-  loadFailed: 'Your chats couldn’t be loaded',
+  loadFailed: 'Couldn’t load your chats',
   status: {
     connecting: 'Connecting…',
     offline: 'Offline',
@@ -25,7 +25,6 @@ export const chats = {
     suspended:
       'Your account is suspended. You can read your chats, but not send or receive. Ask your server’s admin.',
     unknown: 'Your server no longer knows your account.',
-    retry: 'Retry',
   },
   row: {
     draft: 'Draft:',
@@ -38,7 +37,7 @@ export const chats = {
   search: {
     chats: 'Chats',
     messages: 'Messages',
-    failed: 'Search didn’t work',
+    failed: 'Couldn’t search your chats',
     noResults: 'No results',
     noResultsMessage: 'No name or message matches. Check the spelling, or try fewer words.',
   },

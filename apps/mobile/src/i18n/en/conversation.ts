@@ -1,6 +1,6 @@
 export const conversation = {
   openProfile: '{{contact}}. Open profile',
-  loadFailed: 'Can’t open this chat',
+  loadFailed: 'Couldn’t load this chat',
   you: 'You',
   empty: {
     title: 'End-to-end encrypted',

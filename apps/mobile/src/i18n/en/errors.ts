@@ -2,7 +2,8 @@
 export const errors = {
   theServer: 'the server',
   unexpected: 'Something went wrong on this phone. Check that it has free storage, and try again.',
-  unreachable: 'Can’t reach {{host}}. Check the address and your connection.',
+  unreachable: 'Can’t reach {{host}}. Check your connection, or try again later.',
+  unreachable_typed: 'Can’t reach {{host}}. Check the address and your connection.',
   untrusted_certificate:
     'This phone doesn’t trust the security certificate of {{host}}. Tell the person who runs it.',
   invalid_response: 'The answer from {{host}} isn’t from a Waxwing server. Check the address.',

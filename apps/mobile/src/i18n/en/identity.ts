@@ -6,5 +6,5 @@ export const identity = {
   copied: 'Address copied',
   share: 'Share',
   shareText: 'Write to me on Waxwing: {{link}}',
-  shareFailed: 'Sharing didn’t work. Copy your address instead.',
+  shareFailed: 'Sharing didn’t work. Try copying it instead.',
 } as const;

@@ -1,5 +1,5 @@
 export const profile = {
-  loadFailed: 'Couldn’t read this profile',
+  loadFailed: 'Couldn’t load this profile',
   receivedName: 'Calls themself “{{name}}”',
   ownChoice: 'The name they chose',
   noName: 'Hasn’t shared a name yet',
@@ -26,7 +26,7 @@ export const profile = {
     unavailable: 'The number appears once a message from this person has been read on this phone.',
     scan: 'Scan their code',
     markVerified: 'Mark as verified',
-    clearVerified: 'Mark unverified',
+    clearVerified: 'Clear verification',
   },
   block: 'Block',
   report: 'Report',

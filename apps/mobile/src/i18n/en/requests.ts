@@ -6,7 +6,7 @@ export const requests = {
   openProfile: 'Profile of {{name}}',
   openRequest: 'Request from {{name}}, {{address}}, {{time}}: {{preview}}',
   unreadable: 'This message can’t be shown yet.',
-  loadFailed: 'Couldn’t read your requests',
+  loadFailed: 'Couldn’t load your requests',
   accept: 'Accept',
   decline: 'Decline',
   block: 'Block',

@@ -1,7 +1,7 @@
 export const scanner = {
   invite: {
     title: 'Scan an invite',
-    instruction: 'Point the camera at the invite code from your server’s admin.',
+    instruction: 'Point the camera at the QR code from your server’s admin.',
     fallback: 'Type it instead',
   },
   contact: {

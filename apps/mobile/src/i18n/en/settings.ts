@@ -6,9 +6,9 @@ export const settings = {
   displayName: {
     title: 'Display name',
     label: 'Your name',
-    hint: 'People see it with your next message. It is encrypted, so no server can read it.',
-    saved: 'Display name saved.',
-    loadFailed: 'Your name can’t be read',
+    hint: 'People see it with your next message. It’s encrypted, so no server can read it.',
+    saved: 'Display name saved',
+    loadFailed: 'Couldn’t load your name',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Your new display name hasn’t been saved.',
   },
@@ -89,6 +89,6 @@ export const settings = {
     last_admin: 'You’re its only admin. Make someone else an admin first.',
     unreachable: 'Your server can’t be reached. Check your connection, or try again later.',
     removeFromPhone: 'Remove from this phone',
-    done: 'Account removed.',
+    done: 'Account removed',
   },
 } as const;

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,8 +14,6 @@ export function AccountSwitcher(): ReactElement {
   const { t } = useTranslation('accounts');
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  // A link or a notification can open another screen, which the sheet would cover.
-  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
   const summaries = useAccountSummaries();
   const active = summaries.find(({ isActive }) => isActive);
 

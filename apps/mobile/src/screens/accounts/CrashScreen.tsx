@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorView, Screen } from '../../components';
 import { useServices } from '../../store/useServices';
+import { SwitchAccountButtons } from './SwitchAccountButtons';
 
 /** Replaces the navigator after a render error. Retrying starts again at the first screen. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -13,12 +14,10 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
     platform.lifecycle.hideSplashScreen().catch(platform.reportError);
   }, [platform]);
   return (
-    <Screen layout="fixed">
-      <ErrorView
-        title={t('crash.title')}
-        message={t('crash.message')}
-        onRetry={resetErrorBoundary}
-      />
+    <Screen layout="list">
+      <ErrorView title={t('crash.title')} message={t('crash.message')} onRetry={resetErrorBoundary}>
+        <SwitchAccountButtons onSwitch={resetErrorBoundary} />
+      </ErrorView>
     </Screen>
   );
 }

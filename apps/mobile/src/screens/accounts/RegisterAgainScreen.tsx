@@ -33,7 +33,9 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
       showToast(t('registerAgain.success'));
     },
   });
-  const submitForm = (): void => mutate(undefined, { onSuccess: () => navigation.popToTop() });
+  const submitForm = (): void => {
+    if (!isPending) mutate(undefined, { onSuccess: () => navigation.popToTop() });
+  };
 
   return (
     <Screen
@@ -55,8 +57,9 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
         value={inviteCode}
         hint={t('registerAgain.inviteHint')}
         error={isInviteError(error) ? describeError(error) : null}
-        readOnly={isPending}
+
         enterKeyHint="done"
+        onSubmitEditing={submitForm}
         onChangeText={(text) => {
           setInviteCode(text);
           reset();

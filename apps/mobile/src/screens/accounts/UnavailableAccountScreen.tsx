@@ -12,6 +12,7 @@ import { getActiveAccount } from '../../store/accounts-store';
 import { useServices } from '../../store/useServices';
 import { RemoveAccountDialog } from '../settings/RemoveAccountDialog';
 import { HomeHeader } from './HomeHeader';
+import { SwitchAccountButtons } from './SwitchAccountButtons';
 
 const REASONS = {
   storage_unreadable: { icon: Lock, tone: 'warning', canRetry: true },
@@ -48,7 +49,7 @@ export function UnavailableAccountScreen({ account }: UnavailableAccountScreenPr
 
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={
         account !== null && (
           <HomeHeader
@@ -68,6 +69,7 @@ export function UnavailableAccountScreen({ account }: UnavailableAccountScreenPr
         {canRetry && (
           <Button label={t('common:tryAgain')} isLoading={retry.isPending} onPress={retry.mutate} />
         )}
+        <SwitchAccountButtons />
         {canRemove && (
           <Button
             variant={canRetry ? 'dangerText' : 'danger'}

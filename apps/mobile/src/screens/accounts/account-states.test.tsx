@@ -123,6 +123,12 @@ describe.each([
     expect(phone.platform.secureStorage.items.size).toBe(0);
   });
 
+  it('offers to switch to another account', async () => {
+    await renderDamagedAccount({ hasSecondAccount: true });
+    await pressControl(/^Switch to .Work/);
+    expect(await screen.findByText(/^No chats yet/)).toBeOnTheScreen();
+  });
+
   it('leaves another account reachable', async () => {
     await renderDamagedAccount({ hasSecondAccount: true });
     await pressControl(/^Accounts and settings/);

@@ -18,7 +18,7 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElem
   // Without a confirmation, a double tap would also unblock the contact that moves up in the list.
   const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
   return (
-    <Screen layout="fixed" header={<AppBar title={t('title')} onBack={navigation.goBack} />}>
+    <Screen layout="list" header={<AppBar title={t('title')} onBack={navigation.goBack} />}>
       <CardList
         list={contacts}
         explanation={t('explanation')}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ErrorView, FAB_CLEARANCE, LoadingView } from '../../components';
+import { ErrorView, FAB_CLEARANCE, LoadingView, useBottomInset } from '../../components';
 import { describeError } from '../../i18n';
 import { useCurrentDay } from '../../store/useCurrentDay';
 import type { PagedList } from '../../store/usePagedList';
@@ -20,6 +20,7 @@ interface ChatListProps {
 export function ChatList({ chats, header }: ChatListProps): ReactElement {
   const { t } = useTranslation('chats');
   const currentDay = useCurrentDay();
+  const paddingBottom = FAB_CLEARANCE + useBottomInset();
   if (chats.error !== null) {
     return (
       <ErrorView
@@ -32,7 +33,7 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
   if (chats.items === undefined) return <LoadingView />;
   if (chats.items.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+      <ScrollView contentContainerStyle={styles.empty}>
         {header}
         <EmptyChats />
       </ScrollView>
@@ -49,12 +50,11 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FAB_CLEARANCE },
   empty: { flexGrow: 1 },
 });

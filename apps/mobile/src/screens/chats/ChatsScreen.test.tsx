@@ -85,7 +85,7 @@ it('shows a failed read as an error, and recovers on a retry', async () => {
     if (description.includes('ORDER BY activity_order')) throw new Error('disk I/O error');
   };
   await renderApp(alice);
-  expect(screen.getByText('Your chats couldn’t be loaded')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load your chats')).toBeOnTheScreen();
   expect(screen.queryByText(/^No chats yet/)).toBeNull();
 
   alice.beforeOperation = undefined;
@@ -113,7 +113,7 @@ describe('the connection banner', () => {
     await renderApp(alice);
     expect(screen.getByRole('alert')).toHaveTextContent(/^Your server isn’t answering/);
     environment.home.start();
-    await pressControl('Retry');
+    await pressControl('Try again');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 

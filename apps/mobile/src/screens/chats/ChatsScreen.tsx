@@ -1,15 +1,16 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { getHost } from '@waxwing/protocol';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Fab, Screen, SearchField } from '../../components';
+import { useBackAction } from '../../navigation/useBackAction';
 import { useAccountCounts, useConnectionState } from '../../store/account-queries';
 import { useChatList } from '../../store/chat-queries';
 import { useClient } from '../../store/useClient';
-import { spacing } from '../../theme';
+import { spacing, useLargeText } from '../../theme';
 import { HomeHeader } from '../accounts/HomeHeader';
 import { ChatList } from './ChatList';
 import { NoticeBanner } from './NoticeBanner';
@@ -26,22 +27,6 @@ const STATUS_COLORS = {
   unknown: 'danger',
 } as const;
 
-/** The text of the search field. Android's back button clears it instead of leaving the app. */
-function useSearchText(): [string, (text: string) => void] {
-  const [text, setText] = useState('');
-  const hasText = text !== '';
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setText('');
-        return hasText;
-      });
-      return () => subscription.remove();
-    }, [hasText]),
-  );
-  return [text, setText];
-}
-
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation('chats');
   const navigation = useNavigation();
@@ -50,14 +35,17 @@ export function ChatsScreen(): ReactElement {
   const requestCount = useAccountCounts(client).data?.requestCount ?? 0;
   const connectionState = useConnectionState(client);
   const status = useAccountNotice() ?? connectionState;
-  const [searchText, setSearchText] = useSearchText();
+  const [searchText, setSearchText] = useState('');
+  useBackAction(searchText !== '', () => setSearchText(''));
 
   const query = searchText.trim();
   const hasChats = chats.items !== undefined && chats.items.length > 0;
+  // With large text it would cover the empty state's own buttons.
+  const showsFab = !useLargeText() || hasChats;
 
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={
         <HomeHeader
           host={getHost(client.address)}
@@ -82,11 +70,13 @@ export function ChatsScreen(): ReactElement {
               </>
             }
           />
-          <Fab
-            icon={SquarePen}
-            label={t('newChat')}
-            onPress={() => navigation.navigate('NewChat')}
-          />
+          {showsFab && (
+            <Fab
+              icon={SquarePen}
+              label={t('newChat')}
+              onPress={() => navigation.navigate('NewChat')}
+            />
+          )}
         </>
       ) : (
         <SearchResults query={query} />

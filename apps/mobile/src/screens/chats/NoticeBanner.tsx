@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -18,8 +18,9 @@ export function NoticeBanner({
 }: {
   readonly style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
-  const { t } = useTranslation(['chats', 'accounts']);
+  const { t } = useTranslation(['chats', 'accounts', 'common']);
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const client = useClient();
   const notice = useAccountNotice();
   const queuedCount = useAccountCounts(client).data?.queuedCount ?? 0;
@@ -29,7 +30,7 @@ export function NoticeBanner({
     offline: { icon: CloudOff },
     unreachable: {
       icon: ServerOff,
-      action: { label: t('notice.retry'), onPress: () => client.retryNow() },
+      action: { label: t('common:tryAgain'), onPress: () => client.retryNow() },
     },
     suspended: { icon: Ban, tone: 'danger' },
     unknown: {
@@ -43,6 +44,7 @@ export function NoticeBanner({
   } as const;
   return (
     <Banner
+      isAnnounced={isFocused}
       message={t(`notice.${notice}`, { count: queuedCount })}
       style={style}
       {...propsByNotice[notice]}

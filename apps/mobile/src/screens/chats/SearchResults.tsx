@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorView, SectionLabel, StateView } from '../../components';
+import { ErrorView, LoadingView, SectionLabel, StateView, useBottomInset } from '../../components';
 import { describeError } from '../../i18n';
 import { useChatMatches, useMessageMatches } from '../../store/chat-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
@@ -31,9 +31,10 @@ function getItemKey(item: SearchItem): string {
 }
 
 /** The chats whose name matches `query`, followed by the messages that do. */
-export function SearchResults({ query }: { readonly query: string }): ReactElement | null {
+export function SearchResults({ query }: { readonly query: string }): ReactElement {
   const { t } = useTranslation('chats');
   const currentDay = useCurrentDay();
+  const paddingBottom = useBottomInset();
   const chats = useChatMatches(query);
   const messages = useMessageMatches(query);
 
@@ -51,7 +52,7 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
       />
     );
   }
-  if (chats.items === undefined || messages.items === undefined) return null;
+  if (chats.items === undefined || messages.items === undefined) return <LoadingView />;
 
   const items = [
     ...buildSection('chats', chats.items),
@@ -88,6 +89,7 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
     />
   );
 }

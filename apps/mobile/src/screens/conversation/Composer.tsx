@@ -4,9 +4,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { AppState, Platform, useWindowDimensions, View, type TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { CharacterCounter, ErrorText, Icon, IconButton, Input, Touchable } from '../../components';
+import { useBackAction } from '../../navigation/useBackAction';
 import { createUseStyles, radius, sizes, spacing, useLargeText } from '../../theme';
 import { INCOMING_TONE } from './bubble-tones';
 import { QuoteBlock } from './QuoteBlock';
@@ -18,6 +20,9 @@ const COUNTER_THRESHOLD = MAX_BODY_LENGTH - 400;
 
 /** The field stops growing at this share of the window, which leaves room beside a keyboard. */
 const MAX_HEIGHT_SHARE = 0.18;
+
+/** Outside the input, whose own padding scrolls away with its text. */
+const FIELD_PADDING = 8;
 
 interface ComposerProps {
   readonly conversation: Conversation;
@@ -41,8 +46,17 @@ export function Composer({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
   const { text, setText, submitText } = useDraft(conversation, isActive);
   const input = useRef<TextInput>(null);
+  useBackAction(original !== null, onCancelReply);
   useEffect(() => {
-    if (original) input.current?.focus();
+    if (original === null) return undefined;
+    input.current?.focus();
+    if (Platform.OS !== 'android') return undefined;
+    // Android shows no keyboard until the closing sheet has returned the focus to the app's window.
+    const subscription = AppState.addEventListener('focus', () => {
+      subscription.remove();
+      if (input.current?.isFocused()) KeyboardController.setFocusTo('current');
+    });
+    return () => subscription.remove();
   }, [original]);
 
   const body = text.trim();
@@ -69,6 +83,7 @@ export function Composer({
             placeholder={t('composer.label')}
             value={text}
             onChangeText={setText}
+            hitSlop={FIELD_PADDING}
             style={[styles.input, { maxHeight }]}
           />
         </View>
@@ -123,10 +138,16 @@ const useStyles = createUseStyles((colors) => ({
   field: {
     flex: 1,
     flexDirection: 'row',
+    paddingVertical: FIELD_PADDING,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  input: { minHeight: sizes.touchTarget, paddingHorizontal: 14, paddingTop: 14, paddingBottom: 14 },
+  input: {
+    minHeight: sizes.touchTarget - 2 * FIELD_PADDING,
+    paddingHorizontal: 14,
+    paddingTop: 6,
+    paddingBottom: 6,
+  },
   sendButton: {
     alignItems: 'center',
     justifyContent: 'center',

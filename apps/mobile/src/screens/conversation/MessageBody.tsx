@@ -1,11 +1,11 @@
 import type { Message } from '@waxwing/client';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
 import { formatTimeOfDay } from '../../i18n';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import type { BubbleTone } from './bubble-tones';
 import { describeContent } from './describe-message';
 import { isRightToLeft, type TextSegment } from './message-text';
@@ -29,7 +29,7 @@ interface MessageBodyProps {
 /** A message's text, with its time and state at the end of the last line if they fit there. */
 export function MessageBody({ message, segments, tone }: MessageBodyProps): ReactElement {
   const { openLink, openActions } = useMessageContext();
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = useFontScale();
   const time = formatTimeOfDay(message.time);
   const iconSize = ICON_SIZE * Math.sqrt(scale);
   const iconCount = Number(message.isPinned) + Number(message.state !== null);

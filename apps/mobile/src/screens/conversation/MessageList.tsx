@@ -79,6 +79,7 @@ export function MessageList({
         onEndReachedThreshold={PAGING_THRESHOLD}
         onViewableItemsChanged={recordVisibleRows}
         viewabilityConfig={VIEWABILITY_OPTIONS}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
       {!isFollowing && lastVisibleSequence !== null && (

@@ -3,7 +3,6 @@ import type { Contact, Message } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { ConfirmDialog, showToast } from '../../components';
@@ -73,9 +72,7 @@ export function MessageProvider({
       // Opening a stranger's link would tell them the user's IP address.
       canOpenLinks: status === 'accepted',
       openActions: (message) => {
-        if (isPendingEntry(message)) return;
-        Keyboard.dismiss();
-        setSelectedMessage(message);
+        if (!isPendingEntry(message)) setSelectedMessage(message);
       },
       runAction,
       jumpToMessage,

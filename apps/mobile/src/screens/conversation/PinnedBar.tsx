@@ -4,7 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Icon,
@@ -56,10 +56,7 @@ export function PinnedBar({ pins }: { readonly pins: readonly Message[] }): Reac
         icon={List}
         iconSize={20}
         label={t('pins.list')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsListVisible(true);
-        }}
+        onPress={() => setIsListVisible(true)}
       />
       <Sheet
         label={t('pins.list')}

@@ -84,7 +84,7 @@ describe('unreadable messages', () => {
       if (description.includes('AS quoteBody')) throw new Error('disk I/O error');
     };
     await actAndSettle(() => alice.client.contacts.setNickname(contactId, 'Bobby'));
-    await screen.findByText('Can’t open this chat');
+    await screen.findByText('Couldn’t load this chat');
 
     alice.beforeOperation = undefined;
     await pressControl('Try again');

@@ -21,12 +21,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAccountProfile } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 import { useServices } from '../../store/useServices';
-import { spacing } from '../../theme';
+import { spacing, useLargeText } from '../../theme';
 
 /** The active account's address, in the forms that another person can use. */
 export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactElement {
   const { t } = useTranslation('identity');
   const { clipboard, sharing } = useServices().platform;
+  const isLargeText = useLargeText();
   const client = useClient();
   const { address } = client;
   const profile = useAccountProfile(client).data;
@@ -60,7 +61,7 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactEl
       }
     >
       <View style={styles.heading}>
-        <Avatar accountId={getAccountId(address)} size={72} />
+        {!isLargeText && <Avatar accountId={getAccountId(address)} size={72} />}
         <View style={styles.names}>
           <ContactName
             role="heading"

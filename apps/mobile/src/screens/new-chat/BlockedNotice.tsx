@@ -26,6 +26,7 @@ export function BlockedNotice({ contactId, onUnblocked }: BlockedNoticeProps): R
   if (blockState === 'unblock_pending') return <UnblockPendingBanner />;
   return (
     <Banner
+      isAnnounced
       icon={Ban}
       tone="danger"
       message={t('blocked')}

@@ -19,7 +19,7 @@ export function KeyMismatchScreen({ navigation, route }: ScreenProps<'KeyMismatc
   };
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={
         <AppBar onBack={navigation.goBack}>
           <PeerTitle address={address} name={getAlias(address)} />

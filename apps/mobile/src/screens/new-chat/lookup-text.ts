@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@waxwing/client';
 import { getHost, parseLink, parsePeerInput } from '@waxwing/protocol';
 
-import { describeError, i18n } from '../../i18n';
+import { describeTypedHostError, i18n } from '../../i18n';
 
 /** Names the host that a lookup of `text` would contact, which a long address hides in the field. */
 export function describeLookupTarget(text: string, ownHost: string): string {
@@ -13,5 +13,5 @@ export function describeLookupTarget(text: string, ownHost: string): string {
 
 export function describeLookupError(error: Error, text: string): string {
   const isInvite = hasErrorCode(error, 'invalid_address') && parseLink(text)?.kind === 'join';
-  return isInvite ? i18n.t('newChat:inviteLink') : describeError(error);
+  return isInvite ? i18n.t('newChat:inviteLink') : describeTypedHostError(error);
 }

@@ -65,7 +65,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
             value={value}
             hint={getInviteHint(value)}
             error={fieldState.error?.message}
-            readOnly={isSubmitting}
+
             enterKeyHint="next"
             submitBehavior="submit"
             onFocus={state.confirmTypedServer}
@@ -85,7 +85,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
             value={value}
             error={fieldState.error?.message}
             characterLimit={MAX_NAME_LENGTH}
-            readOnly={isSubmitting}
+
             autoCapitalize="words"
             autoCorrect={false}
             enterKeyHint="done"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Card, ContactName, Icon, Tag, Text } from '../../components';
+import { Card, ContactName, Icon, Tag, Text, useAnnouncement } from '../../components';
 import { spacing, useLargeText, useTheme } from '../../theme';
 
 interface ServerCardProps {
@@ -18,8 +18,9 @@ export function ServerCard({ host, info }: ServerCardProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const { colors } = useTheme();
   const isLargeText = useLargeText();
+  useAnnouncement(info ? `${t('server.found')}, ${t(`policy.${info.registrationPolicy}`)}` : null);
   return (
-    <Card accessible aria-live="polite" style={styles.card}>
+    <Card accessible style={styles.card}>
       {info === undefined ? (
         <>
           <ActivityIndicator aria-hidden color={colors.accentText} />

@@ -36,7 +36,7 @@ export function ServerFields({ state }: { readonly state: ConnectForm }): ReactE
             hint={value === '' ? t('server.hint') : undefined}
             value={value}
             error={fieldState.error?.message ?? state.lookupError}
-            readOnly={isSubmitting}
+
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}

@@ -4,7 +4,7 @@ import { normalizeHost, type JoinLink } from '@waxwing/protocol';
 import { useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { describeError } from '../../i18n';
+import { describeTypedHostError } from '../../i18n';
 import { createAccount } from '../../store/create-account';
 import { useServices } from '../../store/useServices';
 import { findJoinLink, getErrorField, type ConnectValues } from './connect-form';
@@ -79,7 +79,11 @@ export function useConnectForm(): ConnectForm {
       const contactAddress = invite?.contactAddress ?? null;
       await createAccount(services, { host, inviteCode, displayName }, contactAddress);
     } catch (error) {
-      form.setError(getErrorField(error), { message: describeError(error) }, { shouldFocus: true });
+      form.setError(
+        getErrorField(error),
+        { message: describeTypedHostError(error) },
+        { shouldFocus: true },
+      );
     }
   }
 
@@ -96,7 +100,7 @@ export function useConnectForm(): ConnectForm {
     invite,
     serverInfo: currentLookup?.data,
     lookupStatus: currentLookup?.status ?? 'idle',
-    lookupError: currentLookup?.isError ? describeError(currentLookup.error) : undefined,
+    lookupError: currentLookup?.isError ? describeTypedHostError(currentLookup.error) : undefined,
     isSubmitting: form.formState.isSubmitting,
     applyLink,
     applyPastedLink: (previousText, text) =>

@@ -19,7 +19,7 @@ export function ProfileLoader({ contactId, children }: ProfileLoaderProps): Reac
   const { data, error, refetch } = useContactProfile(contactId);
   if (data !== undefined) return children(data);
   return (
-    <Screen layout="fixed" header={<AppBar onBack={navigation.goBack} />}>
+    <Screen layout="list" header={<AppBar onBack={navigation.goBack} />}>
       {error ? (
         <ErrorView
           title={t('loadFailed')}

@@ -1,14 +1,17 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorView, LoadingView, Text } from '../../components';
+import { ErrorView, LoadingView, Text, useBottomInset } from '../../components';
 import { describeError } from '../../i18n';
 import type { PagedList } from '../../store/usePagedList';
 import { spacing } from '../../theme';
 
-/** A list that is at its top shows a new first item instead of keeping the old one in view. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
+/**
+ * The header is a row, because FlashList keeps its first visible row in place: at the top, a new
+ * card then appears under the header, and further down it moves nothing.
+ */
+const HEADER = 'header';
 
 interface CardListProps<Item> {
   readonly list: PagedList<Item>;
@@ -17,15 +20,11 @@ interface CardListProps<Item> {
   readonly errorTitle: string;
   readonly emptyState: ReactElement;
   readonly getKey: (item: Item) => string;
-  readonly renderItem: ListRenderItem<Item>;
-}
-
-function Separator(): ReactElement {
-  return <View style={styles.separator} />;
+  readonly renderItem: (info: { item: Item }) => ReactElement;
 }
 
 /** A paged list of cards, with its loading, error and empty states. */
-export function CardList<Item>({
+export function CardList<Item extends object>({
   list,
   explanation,
   errorTitle,
@@ -34,34 +33,42 @@ export function CardList<Item>({
   renderItem,
 }: CardListProps<Item>): ReactElement {
   const { items, error, reload, loadMore } = list;
+  const rows = useMemo<(Item | typeof HEADER)[]>(() => [HEADER, ...(items ?? [])], [items]);
+  const paddingBottom = spacing.xs + useBottomInset();
+
   if (error)
     return <ErrorView title={errorTitle} message={describeError(error)} onRetry={reload} />;
   if (items === undefined) return <LoadingView />;
   if (items.length === 0) return emptyState;
+
+  const header = (
+    <View style={styles.header}>
+      {Boolean(explanation) && (
+        <Text variant="note" color="textSecondary" style={styles.explanation}>
+          {explanation}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderItem}
+      data={rows}
+      keyExtractor={(row) => (row === HEADER ? HEADER : getKey(row))}
+      getItemType={(row) => (row === HEADER ? HEADER : 'card')}
+      renderItem={({ item }) =>
+        item === HEADER ? header : <View style={styles.card}>{renderItem({ item })}</View>
+      }
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={
-        explanation === undefined ? null : (
-          <Text variant="note" color="textSecondary" style={styles.explanation}>
-            {explanation}
-          </Text>
-        )
-      }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  header: { paddingTop: spacing.lg },
   explanation: { paddingBottom: spacing.lg },
-  separator: { height: spacing.md },
+  card: { paddingBottom: spacing.md },
 });

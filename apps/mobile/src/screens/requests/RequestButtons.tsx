@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components';
 import { isolateText } from '../../i18n';
-import { spacing, useLargeText } from '../../theme';
+import { spacing } from '../../theme';
 import type { RequestAction, StartRequestAction } from './useRequestActions';
 
 interface RequestButtonsProps {
@@ -18,19 +18,19 @@ interface RequestButtonsProps {
 /** Accept, Decline, Block and Report. It has no state, so a recycled row can hold it. */
 export function RequestButtons({ contact, onAction }: RequestButtonsProps): ReactElement {
   const { t } = useTranslation('requests');
-  const isLargeText = useLargeText();
+
   const getButtonProps = (action: RequestAction): ComponentProps<typeof Button> => ({
     label: t(action),
     accessibilityLabel: t('actionLabel', { action: t(action), name: isolateText(contact.name) }),
     isCompact: true,
     onPress: () => onAction(action, contact),
   });
-  const mainButtonStyle = !isLargeText && styles.half;
+
   return (
     <View style={styles.buttons}>
-      <View style={[styles.main, !isLargeText && styles.inline]}>
-        <Button style={mainButtonStyle} {...getButtonProps('accept')} />
-        <Button style={mainButtonStyle} variant="secondary" {...getButtonProps('decline')} />
+      <View style={styles.main}>
+        <Button style={styles.half} {...getButtonProps('accept')} />
+        <Button style={styles.half} variant="secondary" {...getButtonProps('decline')} />
       </View>
       <View style={styles.protective}>
         <Button variant="dangerText" icon={Ban} {...getButtonProps('block')} />
@@ -42,13 +42,12 @@ export function RequestButtons({ contact, onAction }: RequestButtonsProps): Reac
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.xs },
-  main: { gap: spacing.sm },
-  inline: { flexDirection: 'row' },
+  main: { flexDirection: 'row', gap: spacing.sm },
   half: { flex: 1 },
   protective: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
   },
 });

@@ -92,5 +92,5 @@ test('a failed read shows an error instead of the empty state', async () => {
 
   await app.openRoute(route);
 
-  expect(await screen.findByText('Couldn’t read your requests')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t load your requests')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
   });
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={<AppBar title={t('title')} onBack={navigation.goBack} actions={<RequestsMenu />} />}
     >
       <CardList

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppBar, Banner, Button, Screen, StateView, Text } from '../../components';
 import type { ScanPurpose } from '../../navigation/routes';
@@ -30,9 +30,6 @@ export function CodeScanner({ purpose, onCode, onFallback }: CodeScannerProps): 
   const hasAcceptedCode = useRef(false);
   const [rejection, setRejection] = useState<ScanRejection | null>(null);
   const rejectionMessage = rejection && t(`rejections.${rejection}`);
-  useEffect(() => {
-    if (rejectionMessage !== null) AccessibilityInfo.announceForAccessibility(rejectionMessage);
-  }, [rejectionMessage]);
 
   const handleScan = (text: string): void => {
     if (hasAcceptedCode.current) return;
@@ -54,7 +51,7 @@ export function CodeScanner({ purpose, onCode, onFallback }: CodeScannerProps): 
         ? { label: t('denied.openSettings'), onPress: camera.openSettings }
         : { label: t('common:tryAgain'), onPress: camera.retry };
     return (
-      <Screen isBrand layout="fixed" header={header}>
+      <Screen isBrand layout="list" header={header}>
         <StateView
           icon={CameraOff}
           title={t(`${camera.state}.title`)}
@@ -79,7 +76,9 @@ export function CodeScanner({ purpose, onCode, onFallback }: CodeScannerProps): 
           <Camera isActive={camera.isActive} onScan={handleScan} onError={camera.reportFailure} />
         )}
       </Viewfinder>
-      {rejectionMessage !== null && <Banner icon={CircleAlert} message={rejectionMessage} />}
+      {rejectionMessage !== null && (
+        <Banner isAnnounced icon={CircleAlert} message={rejectionMessage} />
+      )}
       <Text color="textSecondary" align="center">
         {camera.state === 'asking' ? t('askingForCamera') : t(`${purpose}.instruction`)}
       </Text>

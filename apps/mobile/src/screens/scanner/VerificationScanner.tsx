@@ -33,7 +33,7 @@ export function VerificationScanner({ contactId }: { readonly contactId: number 
   return (
     <Screen
       isBrand
-      layout="fixed"
+      layout="list"
       header={<AppBar title={t('verification.title')} onBack={navigation.goBack} />}
     >
       {error ? (

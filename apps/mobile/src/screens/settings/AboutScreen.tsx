@@ -1,10 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import packageManifest from '../../../package.json';
-import { AppBar, Divider, ListRow, Logo, Screen, SectionLabel, Text } from '../../components';
+import {
+  AppBar,
+  Divider,
+  ListRow,
+  Logo,
+  Screen,
+  SectionLabel,
+  Text,
+  useBottomInset,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { palettes, radius, spacing } from '../../theme';
 import { describeLicence, LICENCES } from './licences';
@@ -30,24 +40,33 @@ function AboutHeader(): ReactElement {
   );
 }
 
+function LicenceList(): ReactElement {
+  const navigation = useNavigation();
+  const paddingBottom = useBottomInset();
+  return (
+    <FlashList
+      data={LICENCES}
+      ListHeaderComponent={AboutHeader}
+      ItemSeparatorComponent={Divider}
+      renderItem={({ item, index }) => (
+        <ListRow
+          title={item.name}
+          subtitle={describeLicence(item)}
+          hasChevron
+          onPress={() => navigation.navigate('Licence', { index })}
+          style={styles.row}
+        />
+      )}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <Screen layout="fixed" header={<AppBar title={t('about.title')} onBack={navigation.goBack} />}>
-      <FlashList
-        data={LICENCES}
-        ListHeaderComponent={AboutHeader}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item, index }) => (
-          <ListRow
-            title={item.name}
-            subtitle={describeLicence(item)}
-            hasChevron
-            onPress={() => navigation.navigate('Licence', { index })}
-            style={styles.row}
-          />
-        )}
-      />
+    <Screen layout="list" header={<AppBar title={t('about.title')} onBack={navigation.goBack} />}>
+      <LicenceList />
     </Screen>
   );
 }

@@ -98,7 +98,7 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
     );
   }
   return (
-    <Screen header={header} layout="fixed">
+    <Screen header={header} layout="list">
       {error ? (
         <ErrorView
           title={t('displayName.loadFailed')}

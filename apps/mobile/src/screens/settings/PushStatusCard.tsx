@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Icon, ListRow, Section, Text } from '../../components';
+import { Icon, ListRow, Section, Text, useAnnouncement } from '../../components';
 import { useClient } from '../../store/useClient';
 import { usePushState } from '../../store/usePushState';
 import { useServices } from '../../store/useServices';
@@ -27,10 +27,10 @@ export function PushStatusCard(): ReactElement {
   const { push } = useServices();
   const state = usePushState();
   const { tone, title, detail } = describePushStatus(state, getHost(client.address));
+  useAnnouncement(title);
   return (
     <Section>
       <ListRow
-        aria-live="polite"
         leading={
           tone === 'busy' ? (
             <ActivityIndicator aria-hidden color={colors.accentText} />

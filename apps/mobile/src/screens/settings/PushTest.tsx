@@ -41,6 +41,7 @@ export function PushTest(): ReactElement {
       )}
       {message !== undefined && (
         <Banner
+          isAnnounced
           icon={isAccepted ? CircleCheck : CircleAlert}
           tone={isAccepted ? 'info' : 'warning'}
           message={message}

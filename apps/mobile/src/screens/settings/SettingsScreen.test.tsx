@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { PUSH_PRESETS } from '../../../../../dev/stand-ins';
 import { MINUTE } from '../../../../../test/support/fake-clock';
@@ -154,6 +155,16 @@ describe('notifications', () => {
 });
 
 describe('the appearance', () => {
+  it('also applies to the system’s own views', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await openSettings();
+
+    await pressControl(/Appearance/);
+    await pressControl('Dark', 'radio');
+
+    await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+  });
+
   it('applies at once, and after a restart', async () => {
     const { alice } = await openSettings();
     const darkText = { color: palettes.dark.textPrimary };
