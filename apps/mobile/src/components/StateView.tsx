@@ -53,7 +53,7 @@ export function StateView({
             </View>
           ) : (
             illustration
-          )}{' '}
+          )}
         </View>
       )}
       <Text role="heading" variant="headline" align="center">
