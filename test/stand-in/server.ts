@@ -178,11 +178,14 @@ export class StandInServer {
   }
 
   /** Stores an envelope with no check, and announces it on the recipient's sockets. */
-  addEnvelope(recipient: string, envelope: Omit<StoredEnvelope, 'serverMsgId' | 'receivedAt'>) {
-    this.envelopeCount += 1;
+  addEnvelope(
+    recipient: string,
+    envelope: Omit<StoredEnvelope, 'serverMsgId' | 'receivedAt'>,
+    serverMsgId = String(++this.envelopeCount),
+  ) {
     const stored = {
       ...envelope,
-      serverMsgId: String(this.envelopeCount),
+      serverMsgId,
       receivedAt: new Date(this.clock.getTime()).toISOString(),
     };
     this.getMailbox(recipient).push(stored);

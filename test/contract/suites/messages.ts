@@ -48,6 +48,13 @@ export function declareMessageTests(fixture: ContractFixture) {
     expect((await fetchMailbox()).envelopes).toHaveLength(1);
   });
 
+  it('answers a repeated envelope alike before and after its acknowledgement', async () => {
+    const envelopes = createEnvelopes(1);
+    const { body } = await sender.sendEnvelopes(recipient, envelopes);
+    await recipient.callRoute('POST /messages/ack', { body });
+    expect((await sender.sendEnvelopes(recipient, envelopes)).body).toEqual(body);
+  });
+
   it('deletes only the acknowledged envelopes', async () => {
     const { serverMsgIds } = (await sender.sendEnvelopes(recipient, createEnvelopes(2))).body;
     const body = { serverMsgIds: [serverMsgIds[0], 'unknown'] };

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { getHost } from '@waxwing/protocol';
 import { z } from 'zod';
 
@@ -20,7 +22,7 @@ const submissionSchema = z.object({
 });
 const acknowledgementSchema = z.object({ serverMsgIds: z.array(z.string()).max(1000) });
 
-type NewEnvelope = Pick<StoredEnvelope, 'id' | 'sender' | 'ciphertext'>;
+type NewEnvelope = Pick<StoredEnvelope, 'id' | 'sender' | 'kind' | 'ciphertext'>;
 
 function exceedsQuota(envelopes: NewEnvelope[], quota: MailboxQuota, share = 1) {
   const byteCount = envelopes.reduce((sum, each) => sum + countBase64Bytes(each.ciphertext), 0);
@@ -42,6 +44,10 @@ function checkQuotas(server: StandInServer, mailbox: NewEnvelope[], sender: stri
   }
 }
 
+function deriveServerMsgId({ sender, id, kind, ciphertext }: NewEnvelope) {
+  return createHash('sha256').update([sender, id, kind, ciphertext].join()).digest('hex');
+}
+
 export const messageRoutes: Route[] = [
   {
     method: 'POST',
@@ -60,13 +66,10 @@ export const messageRoutes: Route[] = [
       if (newEnvelopes.length > 0) {
         checkQuotas(server, [...mailbox, ...newEnvelopes], caller);
       }
-      return {
-        serverMsgIds: envelopes.map(
-          (envelope) =>
-            (findStored(envelope) ?? server.addEnvelope(submission.recipient, envelope))
-              .serverMsgId,
-        ),
-      };
+      for (const envelope of newEnvelopes) {
+        server.addEnvelope(submission.recipient, envelope, deriveServerMsgId(envelope));
+      }
+      return { serverMsgIds: envelopes.map(deriveServerMsgId) };
     },
   },
   {

@@ -46,6 +46,32 @@ async def test_repeated_envelope_is_stored_once_and_keeps_its_server_id(alice, b
     assert list_ids(await bob.fetch_envelopes()) == list_ids([repeated, new])
 
 
+@pytest.mark.parametrize("repeated_ciphertext", [b"original", b"changed"])
+async def test_response_to_a_repeat_does_not_reveal_the_acknowledgement(
+    alice, bob, repeated_ciphertext
+):
+    original = create_envelope(ciphertext=b"original")
+    repeat = create_envelope(ciphertext=repeated_ciphertext) | {"id": original["id"]}
+    await alice.send_envelopes(bob, original)
+    response_while_stored = await alice.send_envelopes(bob, repeat)
+
+    await bob.acknowledge_envelopes(await bob.fetch_envelopes())
+
+    assert (await alice.send_envelopes(bob, repeat)).json() == response_while_stored.json()
+
+
+async def test_late_acknowledgement_keeps_a_resend_with_another_ciphertext(alice, bob):
+    original = create_envelope(ciphertext=b"original")
+    await alice.send_envelopes(bob, original)
+    fetched = await bob.fetch_envelopes()
+    await bob.acknowledge_envelopes(fetched)
+    await alice.send_envelopes(bob, create_envelope(ciphertext=b"resent") | {"id": original["id"]})
+
+    await bob.acknowledge_envelopes(fetched)
+
+    assert list_ids(await bob.fetch_envelopes()) == [original["id"]]
+
+
 async def test_concurrent_repeats_on_two_workers_store_one_envelope(
     server, start_worker, alice, bob
 ):
@@ -140,9 +166,9 @@ async def test_request_with_an_invalid_envelope_stores_nothing(alice, bob, envel
 
 
 async def test_refused_requests_do_not_affect_others_in_their_batch(server, alice, bob):
-    stranger = server.create_client()
+    unregistered = server.create_client()
     envelopes = [create_envelope(ciphertext=bytes([index])) for index in range(30)]
-    routes = [(alice, bob), (stranger, bob), (alice, stranger)] * 10
+    routes = [(alice, bob), (unregistered, bob), (alice, unregistered)] * 10
 
     responses = await asyncio.gather(
         *(

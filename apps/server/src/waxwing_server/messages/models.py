@@ -65,7 +65,7 @@ class StoredEnvelope(Table, table=True):
     recipient_id: str = Field(sa_column=create_owner_column("mailbox.account_id", primary_key=True))
     # Counts up per mailbox, without gaps and in commit order.
     sequence: int = Field(primary_key=True, sa_type=BigInteger)
-    # Random, so that it tells a sender nothing and is not issued again after a restore.
+    # A hash of the envelope, so that it tells a sender nothing about the mailbox.
     server_msg_id: UUID
     id: str = Field(sa_column=Column(BYTEWISE_TEXT, nullable=False))
     sender: str = Field(sa_column=Column(BYTEWISE_TEXT, nullable=False))

@@ -1,6 +1,9 @@
 -- Adds one sender's envelopes to a mailbox, all or none, and updates the usage counters.
 -- The caller holds the mailbox's row lock. An envelope that is already stored is not added again.
 -- first_sequence is null unless every envelope is new.
+--
+-- server_msg_ids are hashes of the input alone. An id that changed once the envelope was
+-- acknowledged would let any sender poll for whether the recipient is online.
 CREATE FUNCTION store_envelopes(
     mailbox_id text,
     sender_address text,
@@ -18,7 +21,6 @@ CREATE FUNCTION store_envelopes(
     OUT first_sequence bigint
 ) LANGUAGE plpgsql AS $$
 DECLARE
-    stored_id uuid;
     new_indexes int[] := '{}';
     added_count int := 0;
     added_bytes bigint := 0;
@@ -26,10 +28,13 @@ DECLARE
     updated_mailbox record;
 BEGIN
     FOR i IN 1 .. cardinality(envelope_ids) LOOP
-        SELECT server_msg_id INTO stored_id FROM envelope
+        server_msg_ids[i] := left(encode(sha256(
+            convert_to(concat(mailbox_id, sender_address, ' ', envelope_ids[i], kinds[i]), 'UTF8')
+            || ciphertexts[i]
+        ), 'hex'), 32);
+        PERFORM FROM envelope
         WHERE recipient_id = mailbox_id AND id = envelope_ids[i] AND sender = sender_address;
-        server_msg_ids[i] := coalesce(stored_id, gen_random_uuid());
-        IF stored_id IS NULL THEN
+        IF NOT FOUND THEN
             new_indexes := new_indexes || i;
             added_count := added_count + 1;
             added_bytes := added_bytes + length(ciphertexts[i]);
