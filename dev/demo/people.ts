@@ -8,7 +8,7 @@ interface DemoAccount {
 }
 
 /** In order of registration. The admin comes first, because the other invites are theirs. */
-export const DEMO_ACCOUNTS = {
+const DEMO_ACCOUNTS = {
   alex: { displayName: 'Alex', server: 'home', phone: 'alex', invite: 'admin' },
   alexAtWork: { displayName: 'Alex (work)', server: 'remote', phone: 'alex' },
   mara: { displayName: 'mara', server: 'remote', phone: 'mara' },

@@ -16,5 +16,5 @@ Waxwing is running. Each link is a phone of its own, and two tabs can chat.
   Servers   ${home.host} and ${remote.host}, federated
   Metro     localhost:${METRO_PORT}, for a debug build on a phone or an emulator
 
-Data is kept between runs; "npm run dev -- --reset" starts afresh. Ctrl-C stops everything.`;
+Data is kept between runs; "npm run dev -- --reset" deletes it. Ctrl-C stops everything.`;
 }

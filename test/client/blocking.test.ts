@@ -107,7 +107,7 @@ test('a queued message is never sent once its recipient is blocked', async () =>
   expect(listRequestsTo(alice, env.remote)).toEqual([]);
 });
 
-test('a block drops placeholders, pending receipts and resend requests for good', async () => {
+test('a block drops placeholders, pending receipts and resend requests permanently', async () => {
   const { env, alice, bob } = await createChat();
   const restoreNetwork = alice.connection.intercept(/POST \/messages$/, dropRequest);
   await bob.sendText(alice, 'readable');
@@ -164,14 +164,14 @@ test('blocking again cancels an unblock whose fetch is in progress', async () =>
 test('a blocked request is hidden, cannot be accepted, and returns after an unblock', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
-  const stranger = new ScriptedPeer(env, alice);
-  await stranger.sendText('Hi');
-  await blockPeer(alice, stranger);
+  const unknownSender = new ScriptedPeer(env, alice);
+  await unknownSender.sendText('Hi');
+  await blockPeer(alice, unknownSender);
   expect(await listRequestAddresses(alice)).toEqual([]);
-  await expect(alice.acceptRequest(stranger)).rejects.toMatchObject({ code: 'blocked' });
+  await expect(alice.acceptRequest(unknownSender)).rejects.toMatchObject({ code: 'blocked' });
 
-  await unblockPeer(alice, stranger);
-  expect(await listRequestAddresses(alice)).toEqual([stranger.address]);
+  await unblockPeer(alice, unknownSender);
+  expect(await listRequestAddresses(alice)).toEqual([unknownSender.address]);
   expect(alice.connection.listContactedHosts()).toEqual([env.home.host]);
 });
 

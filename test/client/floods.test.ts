@@ -56,7 +56,7 @@ test('a message that a flooded mailbox refuses stays queued, and arrives later',
   expect(await listStates(bob, alice)).toEqual(['delivered']);
 });
 
-test('receipts, control envelopes and malformed bytes from strangers store nothing', async () => {
+test('receipts, control envelopes and malformed bytes from unknown senders store nothing', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   const flood = createTexts(20).flatMap(() => {
@@ -71,7 +71,7 @@ test('receipts, control envelopes and malformed bytes from strangers store nothi
 });
 
 test.each([100, 2000])(
-  'a stranger’s forward jump of %i stores less than the largest envelope',
+  'an unknown sender’s forward jump of %i stores less than the largest envelope',
   async (skippedCount) => {
     const env = createTestEnvironment();
     const alice = await env.createPhone('Alice');
@@ -88,19 +88,19 @@ test.each([100, 2000])(
   },
 );
 
-test('a stranger’s forward jumps add up to at most 100 skipped keys in a session', async () => {
+test('an unknown sender’s forward jumps add up to at most 100 skipped keys in a session', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
-  const stranger = new ScriptedPeer(env, alice);
+  const unknownSender = new ScriptedPeer(env, alice);
   for (const skippedCount of [60, 40, 0, 1]) {
-    stranger.skipMessages(skippedCount);
-    await stranger.sendText('Hi');
+    unknownSender.skipMessages(skippedCount);
+    await unknownSender.sendText('Hi');
   }
 
-  expect(await listTypes(alice, stranger)).toEqual(['text', 'text', 'text', 'placeholder']);
+  expect(await listTypes(alice, unknownSender)).toEqual(['text', 'text', 'text', 'placeholder']);
 });
 
-test('an honest stranger past the limit on skipped keys is recovered after Accept', async () => {
+test('an unknown sender past the limit on skipped keys is recovered after Accept', async () => {
   const env = createTestEnvironment();
   const [alice, bob] = [await env.createPhone('Alice'), await env.createPhone('Bob')];
   const texts = createTexts(101, 'lost');
@@ -112,13 +112,13 @@ test('an honest stranger past the limit on skipped keys is recovered after Accep
   expect((await alice.listBodies(bob))[0]).toBe('Hi');
 });
 
-test('one stranger cannot store more than 40 sessions', async () => {
+test('one unknown sender cannot store more than 40 sessions', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
-  const stranger = new ScriptedPeer(env, alice);
+  const unknownSender = new ScriptedPeer(env, alice);
   const flood = createTexts(50).map(() => {
-    stranger.startSession();
-    return stranger.createEnvelope('message', {});
+    unknownSender.startSession();
+    return unknownSender.createEnvelope('message', {});
   });
   await deliverEnvelopes(env.home, alice, flood);
 

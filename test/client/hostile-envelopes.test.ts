@@ -24,9 +24,9 @@ test('an envelope relabelled as another contact’s shows no text', async () => 
 
 test('a first message relabelled with another host shows no text', async () => {
   const { env, alice } = await createScriptedChat();
-  const stranger = new ScriptedPeer(env, alice);
-  const address = stranger.address.replace(env.remote.host, env.home.host);
-  const envelope = stranger.createTextEnvelope('forged');
+  const unknownSender = new ScriptedPeer(env, alice);
+  const address = unknownSender.address.replace(env.remote.host, env.home.host);
+  const envelope = unknownSender.createTextEnvelope('forged');
   await deliverEnvelopes(env.home, alice, [{ ...envelope, sender: address }]);
 
   expect(await listTypes(alice, { address })).toEqual(['placeholder']);

@@ -98,10 +98,10 @@ test('no change to a ciphertext is shown as text', async () => {
 
 test('no key bundle or status causes an unexpected error', async () => {
   const { env, alice, peer } = await createChatWithEnvelope();
-  const stranger = new ScriptedPeer(env, alice);
-  const signedPrekey = stranger.createSignedPrekey(1);
+  const unknownSender = new ScriptedPeer(env, alice);
+  const signedPrekey = unknownSender.createSignedPrekey(1);
   const bundle = fc.oneof(
-    mutateFields({ identityKey: stranger.identityKey, signedPrekey, oneTimePrekey: 1 }),
+    mutateFields({ identityKey: unknownSender.identityKey, signedPrekey, oneTimePrekey: 1 }),
     mutateFields(signedPrekey).map((prekey) => ({
       identityKey: peer.identityKey,
       signedPrekey: prekey,
@@ -113,7 +113,7 @@ test('no key bundle or status causes an unexpected error', async () => {
   const property = fc.asyncProperty(bundle, status, async (body, status) => {
     const response = respondWith({ status, body: JSON.stringify(body) });
     const removeRule = alice.connection.intercept(/^GET \/keys/, response);
-    await expectHandledResult(alice.client.peers.lookUpPeer(stranger.address));
+    await expectHandledResult(alice.client.peers.lookUpPeer(unknownSender.address));
     removeRule();
   });
   await fc.assert(property, SETTINGS);

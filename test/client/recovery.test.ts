@@ -135,7 +135,7 @@ test('a contact gets at most one recovery session in 10 minutes', async () => {
   expect(await countRows(alice, 'sessions')).toBe(3);
 });
 
-test('the app asks hourly, three times in all, over restarts, and then gives up', async () => {
+test('the app asks hourly, three times in all, over restarts, and then marks it unrecoverable', async () => {
   const { env, alice, peer, deliverCorrupted } = await createBackgroundChat();
   await deliverCorrupted();
   for (const expectedCount of [1, 2, 3]) {
@@ -174,7 +174,7 @@ test('recovery ends when the contact’s server never answers', async () => {
   expect(env.clock.countTimers()).toBe(0);
 });
 
-test('a late text still replaces a placeholder that was given up', async () => {
+test('a late text still replaces an unrecoverable placeholder', async () => {
   const { env, alice, peer, deliverCorrupted } = await createBackgroundChat();
   const id = await deliverCorrupted();
   await env.clock.advance(3 * HOUR);

@@ -26,91 +26,93 @@ import { ScriptedPeer } from './support/scripted-peer';
 async function createRequest() {
   const env = createTestEnvironment();
   const bob = await env.createPhone('Bob');
-  const stranger = await env.createPhone('Stranger', env.remote);
-  await stranger.sendText(bob, 'zanzibar');
-  return { env, bob, stranger };
+  const unknownSender = await env.createPhone('Stranger', env.remote);
+  await unknownSender.sendText(bob, 'zanzibar');
+  return { env, bob, unknownSender };
 }
 
 test('30 messages from an unknown sender make one request and one announcement', async () => {
-  const { bob, stranger } = await createRequest();
-  for (const text of createTexts(29)) await stranger.sendText(bob, text);
+  const { bob, unknownSender } = await createRequest();
+  for (const text of createTexts(29)) await unknownSender.sendText(bob, text);
 
-  expect(await bob.listMessages(stranger)).toHaveLength(30);
+  expect(await bob.listMessages(unknownSender)).toHaveLength(30);
   expect(await listChatAddresses(bob)).toEqual([]);
   expect(await bob.client.chats.getCounts()).toMatchObject({ requestCount: 1, unreadCount: 0 });
-  expect(bob.announcedContactIds).toEqual([await bob.getContactId(stranger)]);
+  expect(bob.announcedContactIds).toEqual([await bob.getContactId(unknownSender)]);
 });
 
 test('Accept moves the request to the chat list and releases its receipts', async () => {
-  const { bob, stranger } = await createRequest();
-  await bob.acceptRequest(stranger);
+  const { bob, unknownSender } = await createRequest();
+  await bob.acceptRequest(unknownSender);
 
-  expect(await listChatAddresses(bob)).toEqual([stranger.address]);
+  expect(await listChatAddresses(bob)).toEqual([unknownSender.address]);
   expect(await listRequestAddresses(bob)).toEqual([]);
-  expect(await listStates(stranger, bob)).toEqual(['delivered']);
+  expect(await listStates(unknownSender, bob)).toEqual(['delivered']);
 });
 
 test('nothing reaches the server of an unknown sender before Accept', async () => {
-  const { env, bob, stranger } = await createRequest();
-  corruptPosts(stranger, env.home, bob, 1);
-  await stranger.sendText(bob, 'undecryptable');
-  await getProfile(bob, stranger);
-  await bob.client.peers.lookUpPeer(stranger.address);
+  const { env, bob, unknownSender } = await createRequest();
+  corruptPosts(unknownSender, env.home, bob, 1);
+  await unknownSender.sendText(bob, 'undecryptable');
+  await getProfile(bob, unknownSender);
+  await bob.client.peers.lookUpPeer(unknownSender.address);
   await bob.restart();
   await bob.goOffline();
   await bob.goOnline();
   await bob.client.synchronizeOnce();
   await env.clock.advance(HOUR + SECOND);
 
-  expect(await listTypes(bob, stranger)).toEqual(['text', 'placeholder']);
+  expect(await listTypes(bob, unknownSender)).toEqual(['text', 'placeholder']);
   expect(bob.connection.listContactedHosts()).toEqual([env.home.host]);
 });
 
 test('a request cannot be answered before Accept', async () => {
-  const { bob, stranger } = await createRequest();
+  const { bob, unknownSender } = await createRequest();
 
-  await expect(bob.sendText(stranger, 'Hi')).rejects.toMatchObject({
+  await expect(bob.sendText(unknownSender, 'Hi')).rejects.toMatchObject({
     code: 'request_not_accepted',
   });
 });
 
 test('a declined sender opens a new request, and the declined text stays deleted', async () => {
-  const { env, bob, stranger } = await createRequest();
-  await declinePeer(bob, stranger);
+  const { env, bob, unknownSender } = await createRequest();
+  await declinePeer(bob, unknownSender);
   expect(await listRequestAddresses(bob)).toEqual([]);
 
-  await stranger.sendText(bob, 'again');
-  expect(await listRequestAddresses(bob)).toEqual([stranger.address]);
+  await unknownSender.sendText(bob, 'again');
+  expect(await listRequestAddresses(bob)).toEqual([unknownSender.address]);
   expect(bob.connection.listContactedHosts()).toEqual([env.home.host]);
 
-  await bob.acceptRequest(stranger);
-  expect(await bob.listBodies(stranger)).toEqual(['again']);
-  expect(await listStates(stranger, bob)).toEqual(['sent', 'delivered']);
+  await bob.acceptRequest(unknownSender);
+  expect(await bob.listBodies(unknownSender)).toEqual(['again']);
+  expect(await listStates(unknownSender, bob)).toEqual(['sent', 'delivered']);
   expect(await findTablesContaining(bob, 'zanzibar')).toEqual([]);
 });
 
 test('a declined placeholder does not return when its envelope arrives intact', async () => {
-  const { env, bob, stranger } = await createRequest();
-  const envelopes = await withholdEnvelopes(env.home, bob, () => stranger.sendText(bob, 'late'));
+  const { env, bob, unknownSender } = await createRequest();
+  const envelopes = await withholdEnvelopes(env.home, bob, () =>
+    unknownSender.sendText(bob, 'late'),
+  );
   await deliverEnvelopes(env.home, bob, envelopes.map(corruptEnvelope));
-  await declinePeer(bob, stranger);
+  await declinePeer(bob, unknownSender);
   await deliverEnvelopes(env.home, bob, envelopes);
 
-  expect(await bob.listMessages(stranger)).toEqual([]);
+  expect(await bob.listMessages(unknownSender)).toEqual([]);
   expect(await listRequestAddresses(bob)).toEqual([]);
 });
 
 test('a receipt, a control envelope or malformed bytes open no request', async () => {
   const env = createTestEnvironment();
   const bob = await env.createPhone('Bob');
-  const stranger = new ScriptedPeer(env, bob);
+  const unknownSender = new ScriptedPeer(env, bob);
   await deliverEnvelopes(env.home, bob, [
-    stranger.createEnvelope('receipt', { type: 'receipt', messageIds: [], displayName: 'M' }),
-    stranger.createEnvelope('control', { type: 'resendRequest', messageIds: [] }),
-    { ...createRandomEnvelope('message', 40), sender: stranger.address },
+    unknownSender.createEnvelope('receipt', { type: 'receipt', messageIds: [], displayName: 'M' }),
+    unknownSender.createEnvelope('control', { type: 'resendRequest', messageIds: [] }),
+    { ...createRandomEnvelope('message', 40), sender: unknownSender.address },
   ]);
 
-  expect(await bob.findContactId(stranger)).toBeNull();
+  expect(await bob.findContactId(unknownSender)).toBeNull();
   expect(bob.announcedContactIds).toEqual([]);
   expect(env.home.getMailbox(bob.address)).toEqual([]);
 });
@@ -130,14 +132,14 @@ test('a sender sees "sent" whether blocked, declined or not yet answered', async
 });
 
 test('decline and block work while the sender’s server is down, and a report can be retried', async () => {
-  const { env, bob, stranger } = await createRequest();
-  const contactId = await bob.getContactId(stranger);
+  const { env, bob, unknownSender } = await createRequest();
+  const contactId = await bob.getContactId(unknownSender);
   const report = () => bob.client.contacts.reportContact(contactId, 'spam', '');
   env.remote.stop();
-  await declinePeer(bob, stranger);
-  await blockPeer(bob, stranger);
+  await declinePeer(bob, unknownSender);
+  await blockPeer(bob, unknownSender);
   await expect(report()).rejects.toMatchObject({ code: 'unreachable' });
-  expect(await getProfile(bob, stranger)).toMatchObject({
+  expect(await getProfile(bob, unknownSender)).toMatchObject({
     status: 'declined',
     blockState: 'blocked',
   });
@@ -148,25 +150,27 @@ test('decline and block work while the sender’s server is down, and a report c
 });
 
 test('Decline all deletes every request and leaves the chats', async () => {
-  const { env, bob, stranger } = await createRequest();
-  await bob.acceptRequest(stranger);
+  const { env, bob, unknownSender } = await createRequest();
+  await bob.acceptRequest(unknownSender);
   const others = [new ScriptedPeer(env, bob), new ScriptedPeer(env, bob)];
   for (const other of others) await other.sendText('unwelcome');
   await bob.client.requests.declineAllRequests();
 
   expect(await listRequestAddresses(bob)).toEqual([]);
   expect(await findTablesContaining(bob, 'unwelcome')).toEqual([]);
-  expect(await bob.listBodies(stranger)).toEqual(['zanzibar']);
+  expect(await bob.listBodies(unknownSender)).toEqual(['zanzibar']);
 });
 
 test.each(['request', 'declined'])('starting a chat accepts a %s contact', async (status) => {
-  const { bob, stranger } = await createRequest();
-  if (status === 'declined') await declinePeer(bob, stranger);
-  await bob.client.peers.openChat(stranger.address);
+  const { bob, unknownSender } = await createRequest();
+  if (status === 'declined') await declinePeer(bob, unknownSender);
+  await bob.client.peers.openChat(unknownSender.address);
   await settle();
 
-  expect(await listChatAddresses(bob)).toEqual([stranger.address]);
-  expect(await listStates(stranger, bob)).toEqual([status === 'declined' ? 'sent' : 'delivered']);
+  expect(await listChatAddresses(bob)).toEqual([unknownSender.address]);
+  expect(await listStates(unknownSender, bob)).toEqual([
+    status === 'declined' ? 'sent' : 'delivered',
+  ]);
 });
 
 test('requests are listed a page at a time, most recent first', async () => {
@@ -190,13 +194,13 @@ test.each([
   ['received name', 'STRÄNGER'],
   ['nickname', 'landlord'],
 ])('a request that claims the %s of a contact is a look-alike', async (_field, displayName) => {
-  const { env, bob, stranger } = await createRequest();
-  await bob.acceptRequest(stranger);
-  await bob.client.contacts.setNickname(await bob.getContactId(stranger), 'Landlord');
+  const { env, bob, unknownSender } = await createRequest();
+  await bob.acceptRequest(unknownSender);
+  await bob.client.contacts.setNickname(await bob.getContactId(unknownSender), 'Landlord');
   await new ScriptedPeer(env, bob).sendText('It is me', { displayName });
 
   expect((await bob.client.requests.listRequests()).items).toMatchObject([
-    { lookAlike: { sharedField: 'name', contact: { address: stranger.address } } },
+    { lookAlike: { sharedField: 'name', contact: { address: unknownSender.address } } },
   ]);
 });
 

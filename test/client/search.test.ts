@@ -110,12 +110,12 @@ test('results come a page at a time, newest first', async () => {
 test('a request is found only after Accept', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
-  const stranger = new ScriptedPeer(env, alice);
-  await stranger.sendText('prize');
+  const unknownSender = new ScriptedPeer(env, alice);
+  await unknownSender.sendText('prize');
   expect(await findBodies(alice, 'prize')).toEqual([]);
   expect((await alice.client.search.searchChats('mallory')).items).toEqual([]);
 
-  await alice.acceptRequest(stranger);
+  await alice.acceptRequest(unknownSender);
   expect(await findBodies(alice, 'prize')).toEqual(['prize']);
 });
 

@@ -41,13 +41,13 @@ test('the server of an unknown sender gets no request before Accept', async ({
   openPhoneWithAccount,
   servers,
 }) => {
-  const stranger = await createPeer('Priya', { server: servers.remote });
+  const unknownSender = await createPeer('Priya', { server: servers.remote });
   const { page, address } = await openPhoneWithAccount('Alex');
   const urls = recordTraffic(page);
   const listContactedHosts = () => new Set(urls.map(({ host }) => host));
   const text = `Look at http://${servers.remote.host}/health`;
 
-  await stranger.sendText({ address }, text);
+  await unknownSender.sendText({ address }, text);
   await expect(page.getByRole('button', { name: 'Requests (1)' })).toBeVisible();
   await page.reload();
   await page.getByRole('button', { name: 'Requests (1)' }).click();
@@ -57,13 +57,13 @@ test('the server of an unknown sender gets no request before Accept', async ({
   await page.getByRole('button', { name: /Open profile/ }).click();
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Allotment');
   await page.getByRole('button', { name: 'Back' }).click();
-  await stranger.sendText({ address }, 'Are you there?');
+  await unknownSender.sendText({ address }, 'Are you there?');
   await expect(page.getByRole('article')).toHaveCount(2);
   await page.evaluate(() => window.phone.push.fireWake());
 
   expect(listContactedHosts()).toEqual(new Set([new URL(page.url()).host, servers.home.host]));
   await page.getByRole('button', { name: /^Accept/ }).click();
-  await stranger.waitForMessage({ address }, text, 'delivered');
+  await unknownSender.waitForMessage({ address }, text, 'delivered');
   expect(listContactedHosts()).toContain(servers.remote.host);
 });
 

@@ -42,12 +42,12 @@ async function floodMailbox({ host }: TemporaryServer, address: string) {
 test('a flood of one mailbox stops at its quota, while other accounts keep chatting', async () => {
   const server = await startLimitedServer();
   const { alice, bob } = await createChat(server, server);
-  const victim = new RawAccount(realTransports, server.host);
-  await victim.register();
+  const recipient = new RawAccount(realTransports, server.host);
+  await recipient.register();
 
-  const flood = floodMailbox(server, victim.address);
+  const flood = floodMailbox(server, recipient.address);
   await waitUntil('the flood has begun', async () => {
-    const { body } = await victim.callRoute('GET /messages');
+    const { body } = await recipient.callRoute('GET /messages');
     return body.envelopes?.length > 0;
   });
   await alice.sendText(bob, 'Still there?');

@@ -118,10 +118,10 @@ test('a key mismatch', async ({ chat: { alex, mara }, openPhone }) => {
 });
 
 test('a request from a look-alike', async ({ chat: { alex }, createPeer, openPhone }) => {
-  const stranger = await createPeer('Mara Lindqvist');
+  const unknownSender = await createPeer('Mara Lindqvist');
   const text = 'It’s me, I have a new phone. Sign in at https://login.example.com';
-  await stranger.sendText(alex, text);
-  await alex.waitForMessage(stranger, text);
+  await unknownSender.sendText(alex, text);
+  await alex.waitForMessage(unknownSender, text);
   const page = await openPhone({ from: alex });
   await page.getByRole('button', { name: 'Requests (1)' }).click();
   await page.getByRole('button', { name: /^Request from/ }).click();

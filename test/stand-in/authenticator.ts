@@ -10,7 +10,7 @@ const MAX_CLOCK_SKEW_SECONDS = 300;
 
 /** Runs the checks of a signed request in the protocol's order. */
 export class Authenticator {
-  /** The simulation turns this off, because its phones are honest and verifying is slow. */
+  /** The simulation turns this off, because its signatures are all valid and verifying is slow. */
   verifiesSignatures = true;
   private readonly usedNonces = new Set<string>();
 

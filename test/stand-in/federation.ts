@@ -9,7 +9,7 @@ const CONFIRMATION_LIFETIME_MS = 5 * MINUTE;
 const REFUSAL_LIFETIME_MS = 30 * SECOND;
 const STALE_CONFIRMATION_LIFETIME_MS = DAY;
 
-export function isHostAllowed({ mode, domains }: FederationRules, host: string) {
+function isHostAllowed({ mode, domains }: FederationRules, host: string) {
   const [hostname = '', port = '443'] = host.split(':');
   const isListed = domains.some((entry) => {
     const [domain, entryPort = port] = entry.split(':');

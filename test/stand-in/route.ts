@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Problem } from './problems';
 import type { StandInServer } from './server';
 
-export interface RouteContext {
+interface RouteContext {
   server: StandInServer;
   /** The address that signed the request. Empty on a public route. */
   caller: string;

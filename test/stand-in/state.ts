@@ -43,7 +43,7 @@ export interface Invite {
   revoked: boolean;
 }
 
-export interface Report {
+interface Report {
   reporterAddress: string;
   reportedAddress: string;
   reason: 'spam' | 'harassment' | 'other';

@@ -41,7 +41,7 @@ export interface ClientErrorDetails {
   readonly invalidEntry?: string;
 }
 
-/** A request that the network duplicated gets `nonce_reused`; a new signature cures it. */
+/** A request that the network duplicated gets `nonce_reused`; a retry has a new nonce. */
 const RETRYABLE_CODES: readonly ClientErrorCode[] = [
   'unreachable',
   'untrusted_certificate',

@@ -15,5 +15,4 @@ export * from './session/prekeys';
 export { isNextMessage } from './session/ratchet';
 export * from './session/serialization';
 export * from './session/session';
-export type { ResponderPrekeys } from './session/x3dh';
 export * from './text';

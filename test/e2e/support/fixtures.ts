@@ -18,7 +18,7 @@ import { type Environment, readEnvironment } from './environment';
 import { openPreviewPage, type PreviewOptions, recordProblems } from './preview-page';
 
 export { expect } from '@playwright/test';
-export { createInvite, runServerCommand } from '../../../dev/servers/server-process';
+export { createInvite } from '../../../dev/servers/server-process';
 
 interface AccountOptions {
   /** Defaults to `servers.home`. */

@@ -194,9 +194,9 @@ describe('pressing a notification', () => {
   it('opens the list of requests for a request', async () => {
     const env = createEnvironment();
     const alice = await env.createPhone('Alice');
-    const stranger = await env.createPhone('Stranger');
+    const unknownSender = await env.createPhone('Stranger');
     const app = await renderNotifyingApp(alice);
-    await actAndSettle(() => stranger.sendText(alice, 'Hi'));
+    await actAndSettle(() => unknownSender.sendText(alice, 'Hi'));
 
     await app.pressNotification(app.listNotifications()[0].id);
 

@@ -21,8 +21,8 @@ async function createNotifiedChat() {
 async function createRequestEnvironment() {
   const env = createEnvironment();
   const alice = await env.createPhone('Alice');
-  const stranger = await env.createPhone('Your bank');
-  return { env, alice, stranger, app: await renderNotifyingApp(alice) };
+  const unknownSender = await env.createPhone('Your bank');
+  return { env, alice, unknownSender, app: await renderNotifyingApp(alice) };
 }
 
 describe('a notification for a chat', () => {
@@ -165,10 +165,10 @@ describe('clearing a notification', () => {
 
 describe('a notification for requests', () => {
   it('is shown once for 30 messages, without the name that the sender chose', async () => {
-    const { app, alice, stranger } = await createRequestEnvironment();
+    const { app, alice, unknownSender } = await createRequestEnvironment();
 
     await actAndSettle(async () => {
-      for (let count = 0; count < 30; count += 1) await stranger.sendText(alice, 'Call us');
+      for (let count = 0; count < 30; count += 1) await unknownSender.sendText(alice, 'Call us');
     });
 
     expect(app.countAlerts()).toBe(1);
@@ -193,10 +193,10 @@ describe('a notification for requests', () => {
   it.each(['receipt', 'control', 'message'] as const)(
     'is not shown for a malformed %s envelope',
     async (kind) => {
-      const { env, app, alice, stranger } = await createRequestEnvironment();
+      const { env, app, alice, unknownSender } = await createRequestEnvironment();
       env.home.addEnvelope(alice.address, {
         ...createRandomEnvelope(kind),
-        sender: stranger.address,
+        sender: unknownSender.address,
       });
 
       await app.fireWake();
@@ -207,13 +207,15 @@ describe('a notification for requests', () => {
   );
 
   it('stays until every request has been declined', async () => {
-    const { env, app, alice, stranger } = await createRequestEnvironment();
+    const { env, app, alice, unknownSender } = await createRequestEnvironment();
     const other = await env.createPhone('Other');
-    await actAndSettle(() => stranger.sendText(alice, 'Hi'));
+    await actAndSettle(() => unknownSender.sendText(alice, 'Hi'));
     await actAndSettle(() => other.sendText(alice, 'Hi'));
     const { requests } = alice.client;
 
-    await actAndSettle(async () => requests.declineRequest(await alice.getContactId(stranger)));
+    await actAndSettle(async () =>
+      requests.declineRequest(await alice.getContactId(unknownSender)),
+    );
     expect(app.listNotifications()).toHaveLength(1);
 
     await actAndSettle(async () => requests.declineRequest(await alice.getContactId(other)));
@@ -221,8 +223,8 @@ describe('a notification for requests', () => {
   });
 
   it('is cleared by opening the list of requests', async () => {
-    const { app, alice, stranger } = await createRequestEnvironment();
-    await actAndSettle(() => stranger.sendText(alice, 'Hi'));
+    const { app, alice, unknownSender } = await createRequestEnvironment();
+    await actAndSettle(() => unknownSender.sendText(alice, 'Hi'));
 
     await app.openRoute({ name: 'Requests' });
 

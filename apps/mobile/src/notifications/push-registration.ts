@@ -21,7 +21,7 @@ export class DistributorError extends Error {
   override readonly name = 'DistributorError';
 }
 
-/** Keeps one account's endpoint, at the distributor and on its server, in step with the settings. */
+/** Applies the settings to one account's endpoint, at the distributor and on its server. */
 export class AccountPushRegistration {
   readonly state: StoreApi<PushState> = createStore<PushState>(() => ({
     method: null,

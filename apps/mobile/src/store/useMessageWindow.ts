@@ -14,7 +14,7 @@ export interface ScrollTarget {
 
 export interface OpenWindow extends MessageWindow {
   readonly target: ScrollTarget;
-  /** Increases with each `openAt`, so that the list knows when to start afresh. */
+  /** Increases with each `openAt`, so that the list knows when to remount. */
   readonly generation: number;
 }
 

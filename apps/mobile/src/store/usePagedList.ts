@@ -6,7 +6,6 @@ export interface PagedList<Item> {
   readonly items: Item[] | undefined;
   readonly error: Error | null;
   readonly hasMore: boolean;
-  readonly isLoadingMore: boolean;
   /** Reads the next page, if there is one. Give it to a list's `onEndReached`. */
   readonly loadMore: () => void;
   readonly reload: () => void;
@@ -21,21 +20,18 @@ export function usePagedList<Item, Cursor>(
   readPage: (cursor?: Cursor) => Promise<{ items: Item[]; nextCursor: Cursor | null }>,
   { keepsPreviousItems = false } = {},
 ): PagedList<Item> {
-  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery(
-    {
-      queryKey,
-      queryFn: ({ pageParam }) => readPage(pageParam as Cursor | undefined),
-      initialPageParam: undefined as Cursor | undefined,
-      getNextPageParam: (page) => page.nextCursor,
-      placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
-    },
-  );
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(pageParam as Cursor | undefined),
+    initialPageParam: undefined as Cursor | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+  });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   return {
     items,
     error,
     hasMore: hasNextPage,
-    isLoadingMore: isFetchingNextPage,
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

@@ -57,7 +57,7 @@ def normalize_host(text: str) -> str:
 
 
 def is_loopback_host(host: str) -> bool:
-    """Returns whether `host`, with or without a port, names this machine (RFC 6761)."""
+    """Returns whether `host`, with or without a port, is a loopback host (RFC 6761)."""
     hostname = host.partition(":")[0]
     if hostname == "localhost" or hostname.endswith(".localhost"):
         return True

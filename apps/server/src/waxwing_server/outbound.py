@@ -24,7 +24,7 @@ IpNetwork = IPv4Network | IPv6Network
 Resolver = Callable[[str], Awaitable[list[IpAddress]]]
 
 TIMEOUT_SECONDS = 5.0
-# Shorter than the total, so that one dead address of a host leaves time for the next.
+# Shorter than the total, so that one unreachable address of a host leaves time for the next.
 CONNECT_TIMEOUT_SECONDS = 3.0
 MAX_RESPONSE_BYTES = 64 * 1024
 

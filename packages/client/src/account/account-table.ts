@@ -4,7 +4,7 @@ import { hasErrorCode } from '../errors';
 import type { Queries, Transaction } from '../storage/database';
 
 /** `unknown`: the server has no record of the account. Its key can be registered again. */
-export type AccountStatus = 'active' | 'suspended' | 'unknown';
+type AccountStatus = 'active' | 'suspended' | 'unknown';
 
 export interface AccountProfile {
   readonly displayName: string;

@@ -2,7 +2,7 @@ import { Client } from '../client';
 import type { ClientPlatform } from '../platform/interfaces';
 import { loadCredentials, type Credentials } from './credentials';
 
-export type UnavailableReason =
+type UnavailableReason =
   /** The keychain could not be read. It may work later. */
   | 'keychain_locked'
   /** The keychain has no key for this account's database. */

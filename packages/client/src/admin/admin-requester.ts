@@ -4,7 +4,7 @@ import { ignoredBodySchema } from '../api/schemas';
 import type { ApiRequest, SignedRequester } from '../api/signed-requester';
 import { ClientError, hasErrorCode } from '../errors';
 
-/** Calls the routes under `/admin`, and keeps the stored role in step with their refusals. */
+/** Calls the routes under `/admin`, and reads the role again after a refusal. */
 export class AdminRequester {
   constructor(
     private readonly requester: SignedRequester,

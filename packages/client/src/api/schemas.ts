@@ -125,5 +125,4 @@ export type AccountInfo = z.infer<typeof accountInfoSchema>;
 export type Envelope = z.infer<typeof envelopeSchema>;
 export type MailboxEntry = z.infer<typeof mailboxEntrySchema>;
 export type MailboxPage = z.infer<typeof mailboxPageSchema>;
-export type SocketEvent = z.infer<typeof socketEventSchema>;
 export type Role = z.infer<typeof roleSchema>;

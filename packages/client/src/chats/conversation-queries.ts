@@ -12,7 +12,7 @@ import type { Queries } from '../storage/database';
 /** More than any list row can show. */
 const PREVIEW_LENGTH = 300;
 
-export interface LastMessage {
+interface LastMessage {
   readonly direction: Direction;
   readonly type: MessageType;
   readonly state: MessageState | null;
@@ -48,7 +48,7 @@ const SELECT_CONVERSATIONS = `
   SELECT ${CONTACT_COLUMNS}, activity_order AS cursor, draft, latest.sequence AS lastSequence,
     latest.direction, latest.type, latest.state, coalesce(latest.time, activity_at) AS time,
     iif(latest.type = 'text', substr(latest.body, 1, ${PREVIEW_LENGTH}), '') AS preview,
-    (SELECT count(*) FROM messages WHERE contact_id = contacts.id AND is_unread) AS unreadCount,
+    unread_count AS unreadCount,
     (SELECT min(sequence) FROM messages WHERE contact_id = contacts.id AND is_unread)
       AS firstUnreadSequence,
     EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_pinned) AS hasPinnedMessage

@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 10 * SECOND_MS;
 /** With a working socket, polling only covers what the socket missed. */
 const POLL_INTERVAL_WITH_SOCKET_MS = MINUTE_MS;
 
-/** Keeps the account in step with its own server, by socket and, in the foreground, by polling. */
+/** Synchronizes the account with its own server, by socket and, in the foreground, by polling. */
 export class Synchronizer {
   connectionState: ConnectionState = 'connecting';
   private readonly task = new CoalescedTask(() => this.performSynchronization());

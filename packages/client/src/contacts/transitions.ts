@@ -1,33 +1,36 @@
 // What accepting, declining and blocking do to a conversation's stored work.
 import type { ClientContext } from '../context';
 import { dropPendingReceipts, queuePendingReceipts } from '../inbox/receipts';
-import { deleteConversation, deletePlaceholders } from '../messages/deletion';
+import { deleteConversations, deletePlaceholders } from '../messages/deletion';
 import { failAllOutboxItems } from '../outbox/outbox-table';
 import type { Transaction } from '../storage/database';
 import { setContactStatus } from './contact-table';
 
-/** Accepts a contact who is not blocked. Wake the outbox afterwards to send what was held back. */
+/** Accepts a contact who is not blocked. Call `startSending` afterwards for the queued envelopes. */
 export async function acceptContact(
   context: ClientContext,
   transaction: Transaction,
   contactId: number,
 ): Promise<void> {
-  await setContactStatus(transaction, contactId, 'accepted');
+  await setContactStatus(transaction, [contactId], 'accepted');
   await queuePendingReceipts(context, transaction, [contactId]);
 }
 
-/** Drops everything that would later cause a request to this contact's server. */
+/** Drops everything that would later cause a request to these contacts' servers. */
 export async function discardPendingWork(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
 ): Promise<void> {
-  await deletePlaceholders(transaction, contactId);
-  await dropPendingReceipts(transaction, contactId);
-  await failAllOutboxItems(transaction, contactId, 'blocked');
+  await deletePlaceholders(transaction, contactIds);
+  await dropPendingReceipts(transaction, contactIds);
+  await failAllOutboxItems(transaction, contactIds, 'blocked');
 }
 
-export async function declineContact(transaction: Transaction, contactId: number): Promise<void> {
-  await discardPendingWork(transaction, contactId);
-  await deleteConversation(transaction, contactId);
-  await setContactStatus(transaction, contactId, 'declined');
+export async function declineContacts(
+  transaction: Transaction,
+  contactIds: readonly number[],
+): Promise<void> {
+  await discardPendingWork(transaction, contactIds);
+  await deleteConversations(transaction, contactIds);
+  await setContactStatus(transaction, contactIds, 'declined');
 }

@@ -48,7 +48,7 @@ export class ContactReceiver {
   /** `ciphertext` is null if the envelope is malformed. */
   async receiveEnvelope(envelope: Envelope, ciphertext: ParsedCiphertext | null): Promise<void> {
     const { transaction, writer, contact } = this;
-    // Even an envelope that will be discarded is decrypted, so that the ratchet stays in step.
+    // Even an envelope that will be discarded is decrypted, so that the ratchet advances.
     const plaintext = ciphertext && (await this.decryptor.decryptContent(envelope, ciphertext));
     if (isBlocked(contact)) return writer.recordProcessed(contact.id, envelope, false);
 
@@ -74,7 +74,7 @@ export class ContactReceiver {
       await setContactName(transaction, contact.id, 'received_name', this.receivedName);
     }
     if (this.hasActivity && contact.status === 'declined') {
-      await setContactStatus(transaction, contact.id, 'request');
+      await setContactStatus(transaction, [contact.id], 'request');
     }
     if (this.highestDeliveredSequence > 0) {
       await resendSkippedMessages(transaction, contact.id, this.highestDeliveredSequence, now);

@@ -10,8 +10,8 @@ const REQUEST_INTERVAL_MS = HOUR_MS;
 const MAX_REQUEST_COUNT = 3;
 
 /**
- * Queues resend requests for the contact's due placeholders, and gives up on those asked for three
- * times. It queues no repetition while an earlier request is still in the outbox.
+ * Queues resend requests for the contact's due placeholders, and marks those requested three times
+ * as unrecoverable. It queues no repetition while an earlier request is still in the outbox.
  */
 export async function queueResendRequests(
   { platform }: ClientContext,

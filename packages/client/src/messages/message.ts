@@ -23,7 +23,7 @@ export type FailureReason =
   /** The recipient's account does not exist, or is suspended. */
   | 'recipient_not_found'
   | 'own_account_suspended'
-  /** The user's own server does not vouch for the account. */
+  /** The user's own server does not confirm the account. */
   | 'own_account_unverified'
   | 'key_mismatch'
   | 'invalid_keys'

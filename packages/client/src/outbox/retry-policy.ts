@@ -6,7 +6,7 @@ import type { OutboxItem } from './outbox-table';
 const FIRST_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const MAX_DELAY_MS = 30 * MINUTE_MS;
 
-/** An item whose attempt fails this long after it was queued is given up. */
+/** An item whose attempt fails this long after it was queued is not retried. */
 export const ITEM_LIFETIME_MS = DAY_MS;
 
 export type RetrySchedule = Pick<OutboxItem, 'attemptCount' | 'nextAttemptAt'>;

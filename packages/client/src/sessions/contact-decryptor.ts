@@ -23,7 +23,7 @@ import { addSession, findSession, saveSession } from './session-store';
 /**
  * The skipped keys per session allowed to a sender who is blocked or not accepted. Accounts cost
  * nothing, and the usual limit would let each small envelope make the phone derive and store 2,000
- * keys. An honest sender past this limit is recovered after Accept.
+ * keys. A valid envelope past this limit is recovered after Accept.
  */
 const MAX_UNTRUSTED_SKIPPED_KEYS = 100;
 

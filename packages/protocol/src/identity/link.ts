@@ -1,7 +1,7 @@
 import { isValidAddress } from './address';
 import { foldTypedText, normalizeHost } from './host';
 
-export interface ContactLink {
+interface ContactLink {
   readonly kind: 'contact';
   readonly address: string;
 }

@@ -80,9 +80,9 @@ describe('drafts', () => {
 describe('in place of the composer', () => {
   async function renderRequest(text: string) {
     const { environment, alice, openRoute } = await renderConversation();
-    const stranger = await actAndSettle(() => environment.createPhone('Bob'));
-    await actAndSettle(() => stranger.sendText(alice, text));
-    const contactId = await alice.getContactId(stranger);
+    const unknownSender = await actAndSettle(() => environment.createPhone('Bob'));
+    await actAndSettle(() => unknownSender.sendText(alice, text));
+    const contactId = await alice.getContactId(unknownSender);
     await openRoute({ name: 'Conversation', params: { contactId } });
     await findBubble(text);
   }

@@ -21,7 +21,7 @@ from waxwing_server.settings import Settings
 
 CONFIRMATION_TTL_SECONDS = 5 * 60
 REFUSAL_TTL_SECONDS = 30
-# How long a confirmation stands in for a home server that cannot be reached.
+# How long a cached confirmation is used while its home server is unreachable.
 STALE_CONFIRMATION_TTL_SECONDS = 24 * 60 * 60
 MAX_CACHED_ADDRESS_COUNT = 50_000
 MAX_CALL_COUNT = 256
@@ -102,7 +102,7 @@ class SenderVerifier:
             self._short_lived_verdicts[address] = verdict
             self._stale_confirmations.pop(address, None)
         elif address in self._stale_confirmations:
-            # Spares each following request of this sender the wait for another timeout.
+            # Otherwise each following request of this sender would wait for another timeout.
             self._short_lived_verdicts[address] = verdict
 
     async def _ask_home_server(self, sender: Caller) -> Verdict:

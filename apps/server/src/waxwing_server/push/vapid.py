@@ -17,7 +17,7 @@ _PRIVATE_KEY_LENGTH = 32
 
 
 class VapidKey:
-    """A P-256 signing key. Subscriptions are bound to it, so a server keeps one for good."""
+    """A P-256 signing key. Subscriptions are bound to it, so a server never replaces it."""
 
     def __init__(self, private_key: ec.EllipticCurvePrivateKey) -> None:
         self._private_key = private_key
