@@ -156,7 +156,9 @@ test('a message to a server on the blocklist fails, and says that the own server
 }) => {
   const alex = await createPeer('Alex', { server: await startServer(), role: 'admin' });
   const idris = await createPeer('Idris', { server: remote });
-  await alex.addMutualContact(idris);
+  // Alex has not called the other server, which would cache the permission for five minutes.
+  await idris.sendText(alex, 'Are you there?');
+  await alex.waitForMessage(idris, 'Are you there?');
   const page = await openPhone({ from: alex });
   await openAdminTab(page, 'Federation');
   await expectTestResult(page, remote.host, 'It works.');
@@ -165,7 +167,8 @@ test('a message to a server on the blocklist fails, and says that the own server
 
   await expectTestResult(page, remote.host, `Your server refuses ${remote.host}.`);
   await pressButton(page, 'Back');
-  await openChat(page, getAlias(idris.address));
+  await pressButton(page, /^Requests/);
+  await pressButton(page, /^Accept/);
   await sendMessage(page, 'Hello');
   await expect(page.getByText(`doesn’t allow contact with ${remote.host}`)).toBeVisible();
 });

@@ -118,7 +118,7 @@ test('federation', async ({ openPhoneWithAccount, servers, startServer }) => {
   await captureWithText(page, 'isn’t a server address', 'federation-invalid');
   await field.fill(`https://relay.example.net/ talk.example.com ${LONG_HOST}`);
   await pressInDialog(page, 'Add to the list');
-  await page.getByText('Saved.').waitFor({ state: 'hidden' });
+  await page.getByText('Federation rules saved').waitFor({ state: 'hidden' });
   await captureWithText(page, LONG_HOST, 'federation');
   await page.getByRole('radio', { name: /^Blocklist/ }).click();
   await captureWithText(page, 'This deletes your allowlist', 'federation-switch');

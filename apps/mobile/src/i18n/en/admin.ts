@@ -96,7 +96,8 @@ export const admin = {
         admin: 'Make {{name}} an admin?',
       },
       messages: {
-        member: 'They lose the admin tools at once, and keep their account and chats.',
+        member:
+          'They lose the admin tools at once, and their invites are revoked. They keep their account and chats.',
         moderator:
           'They can invite people, handle reports and suspend members, but not change roles, registration or federation.',
         admin: 'They can change everything on this server, including your own role.',
@@ -106,7 +107,8 @@ export const admin = {
     },
     stepDown: {
       title: 'Step down as admin?',
-      member: 'You lose these tools at once. Only another admin can give them back.',
+      member:
+        'You lose these tools at once, and your invites are revoked. Only another admin can give the tools back.',
       moderator:
         'You can no longer change roles, registration or federation. Only another admin can undo this.',
       confirm: 'Step down',
@@ -130,7 +132,7 @@ export const admin = {
       allowlist: 'People here can talk only to the servers on the list.',
       blocklist: 'People here can talk to any server that isn’t on the list.',
     },
-    saved: 'Saved. The change applies at once.',
+    saved: 'Federation rules saved',
     switchTitles: {
       open: 'Talk to every server?',
       allowlist: 'Switch to an allowlist?',
@@ -139,9 +141,9 @@ export const admin = {
     switchMessages: {
       open: 'Messages can go to and come from any server.',
       allowlist:
-        'Messages to and from every other server stop at once, except for those that you list here.',
+        'Only the servers that you list here stay connected. Messages from any other stop at once, and messages to it within 5 minutes.',
       blocklist:
-        'Messages can go to and come from any server, except for those that you list here.',
+        'Every server is connected except those that you list here. Messages from them stop at once, and messages to them within 5 minutes.',
     },
     switchActions: {
       open: 'Switch to open',
@@ -156,7 +158,7 @@ export const admin = {
       field: 'Servers to allow',
       cleared_one: 'This deletes your allowlist of {{count}} server.',
       cleared_other: 'This deletes your allowlist of {{count}} servers.',
-      removeMessage: 'Messages to and from this server stop at once.',
+      removeMessage: 'Messages from this server stop at once, and messages to it within 5 minutes.',
     },
     blocklist: {
       title: 'Blocked servers',
