@@ -1,0 +1,27 @@
+// The README's pictures. Copy them to docs/images, reduced with pngquant.
+import { seedDemo } from '../../dev/demo/seed';
+import { expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './support/capture-screen';
+
+test('readme', async ({ openPhone, servers, startServer }) => {
+  const freshPage = await openPhone();
+  await expect(freshPage.getByRole('button', { name: 'Connect to a server' })).toBeVisible();
+  await captureScreen(freshPage, 'welcome');
+
+  const home = await startServer({ name: 'Harbour Street' });
+  const images = await seedDemo({ home, remote: servers.remote });
+  const page = await openPhone({ image: images.get('alex') });
+  const chatRow = page.getByRole('button', { name: /Mara Lindqvist/ });
+  await expect(chatRow).toBeVisible();
+  await captureScreen(page, 'chats');
+
+  await chatRow.click();
+  await expect(page.getByRole('article').last()).toBeVisible();
+  await captureScreen(page, 'conversation');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Accounts and settings/ }).click();
+  await page.getByRole('button', { name: 'My identity' }).click();
+  await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await captureScreen(page, 'identity');
+});
