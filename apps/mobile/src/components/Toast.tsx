@@ -6,6 +6,7 @@ import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { describeError } from '../i18n';
 import { createUseStyles, radius, sizes, spacing, useDuration } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,10 @@ type ToastTone = keyof typeof TONES;
 export function showToast(message: string, tone: ToastTone = 'success'): void {
   Toast.show({ type: tone, text1: message, visibilityTime: TONES[tone].visibilityMs });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), 'error');
 }
 
 /** A tap dismisses it, because it may cover a control. */

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { useNotificationPresses } from '../notifications/useNotificationPresses';
 import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 import { CrashScreen } from '../screens/accounts/CrashScreen';
-import { HomeScreen } from '../screens/accounts/HomeScreen';
 import { RegisterAgainScreen } from '../screens/accounts/RegisterAgainScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { ReportsScreen } from '../screens/admin/ReportsScreen';
@@ -30,6 +29,7 @@ import { getActiveAccount } from '../store/accounts-store';
 import { ClientContext } from '../store/useClient';
 import { useServices } from '../store/useServices';
 import { AccountNavigationContainer } from './AccountNavigationContainer';
+import { HomeScreen } from './HomeScreen';
 import type { RouteParameters } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
 

@@ -3,6 +3,8 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   save: 'Save',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   tryAgain: 'Try again',
   loading: 'Loading',
   search: 'Search',

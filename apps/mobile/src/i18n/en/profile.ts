@@ -37,6 +37,4 @@ export const profile = {
       'Its messages, pins and draft are deleted from this phone, and can’t be recovered. The other person keeps their copy.',
     done: 'Chat deleted',
   },
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 } as const;

@@ -7,7 +7,8 @@ import { showToast } from '../../components';
 import { useAccountProfile } from '../../store/account-queries';
 import { useAutomaticAdminReload } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
-import { isStaff, type Viewer } from './permissions';
+import { isStaff } from '../shared/accounts/is-staff';
+import type { Viewer } from './permissions';
 import { QueryView } from './QueryView';
 
 /** Draws `children` for a moderator or an admin. Anyone else returns to the chat list. */

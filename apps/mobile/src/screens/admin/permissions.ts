@@ -1,14 +1,10 @@
 // Which actions to offer. The server enforces the same rules.
-import type { AccountProfile, ServerUser } from '@waxwing/client';
+import type { ServerUser } from '@waxwing/client';
 
 /** The moderator or admin who is using the tools. */
 export interface Viewer {
   readonly address: string;
   readonly isAdmin: boolean;
-}
-
-export function isStaff({ status, role }: AccountProfile): boolean {
-  return status === 'active' && role !== 'member';
 }
 
 /** Self-suspension is not offered, because only someone else could undo it. */

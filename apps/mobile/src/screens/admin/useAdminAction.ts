@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ClientError } from '@waxwing/client';
 import { useEffect, useRef } from 'react';
 
-import { showToast, useCloseSheet } from '../../components';
+import { showErrorToast, showToast, useCloseSheet } from '../../components';
 import { describeError } from '../../i18n';
 import { useAdminReload } from '../../store/admin-queries';
 
@@ -35,7 +35,7 @@ export function useAdminAction<Input>(
   return useReloadingMutation(
     runChange,
     (_result, input) => showToast(describeSuccess(input)),
-    (error) => showToast(describeError(error), 'error'),
+    showErrorToast,
   );
 }
 

@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, ListRow } from '../../components';
 import { isolateText } from '../../i18n';
 import { spacing, useLargeText } from '../../theme';
-import { ContactSummary } from '../requests/ContactSummary';
-import { UnblockPendingBanner } from './UnblockPendingBanner';
+import { ContactSummary } from '../shared/contacts/ContactSummary';
+import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
 
 interface BlockedCardProps {
   readonly contact: Contact;

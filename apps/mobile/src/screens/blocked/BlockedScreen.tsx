@@ -3,13 +3,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, ConfirmDialog, Screen, StateView } from '../../components';
+import { AppBar, CardList, ConfirmDialog, Screen, StateView } from '../../components';
 import { isolateText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBlockedContacts } from '../../store/contact-queries';
-import { CardList } from '../requests/CardList';
+import { useUnblockContact } from '../shared/contacts/useUnblockContact';
 import { BlockedCard } from './BlockedCard';
-import { useUnblockContact } from './useUnblockContact';
 
 export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElement {
   const { t } = useTranslation('blocked');

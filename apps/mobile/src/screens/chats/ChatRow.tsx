@@ -5,10 +5,9 @@ import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Icon, Text } from '../../components';
+import { Badge, Icon, MessageStateIcon, Text } from '../../components';
 import { formatListTime } from '../../i18n';
 import { useLargeText } from '../../theme';
-import { MessageStateIcon } from '../conversation/MessageStateIcon';
 import { getChatPreview } from './chat-preview';
 import { RowFrame, rowStyles } from './RowFrame';
 

@@ -11,12 +11,12 @@ import { useAccountCounts, useConnectionState } from '../../store/account-querie
 import { useChatList } from '../../store/chat-queries';
 import { useClient } from '../../store/useClient';
 import { spacing, useLargeText } from '../../theme';
-import { HomeHeader } from '../accounts/HomeHeader';
+import { HomeHeader } from '../shared/accounts/HomeHeader';
+import { NoticeBanner } from '../shared/accounts/NoticeBanner';
+import { useAccountNotice } from '../shared/accounts/useAccountNotice';
 import { ChatList } from './ChatList';
-import { NoticeBanner } from './NoticeBanner';
 import { RequestsRow } from './RequestsRow';
 import { SearchResults } from './SearchResults';
-import { useAccountNotice } from './useAccountNotice';
 
 const STATUS_COLORS = {
   connected: 'accentText',

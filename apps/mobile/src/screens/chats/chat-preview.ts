@@ -1,7 +1,6 @@
 import { isBlocked, type Conversation, type MessageState } from '@waxwing/client';
 
-import { i18n, isolateText } from '../../i18n';
-import { describeContent } from '../conversation/describe-message';
+import { describeContent, i18n, isolateText } from '../../i18n';
 
 export interface ChatPreview {
   readonly kind: 'message' | 'draft' | 'blocked' | 'notice';

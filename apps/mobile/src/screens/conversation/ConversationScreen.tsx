@@ -10,8 +10,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useConversation } from '../../store/conversation-queries';
 import { radius } from '../../theme';
+import { hasClaimedName } from '../shared/contacts/ContactSummary';
+import { PeerTitle } from '../shared/contacts/PeerTitle';
 import { ConversationBody } from './ConversationBody';
-import { PeerTitle } from './PeerTitle';
 
 export function ConversationScreen({
   navigation,
@@ -65,7 +66,7 @@ function ProfileButton({ contact, onPress }: ProfileButtonProps): ReactElement {
   const { t } = useTranslation(['conversation', 'requests', 'common']);
   const { address, isVerified } = contact;
   const name = isolateText(contact.name);
-  const isClaimed = contact.status !== 'accepted' && contact.name === contact.receivedName;
+  const isClaimed = hasClaimedName(contact);
   const labelParts = [
     isClaimed ? t('requests:claimedNameLabel', { name }) : name,
     isVerified && t('common:verified'),

@@ -3,13 +3,11 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '../../components';
-import { formatTimeOfDay } from '../../i18n';
+import { Icon, MessageStateIcon, Text } from '../../components';
+import { describeContent, formatTimeOfDay } from '../../i18n';
 import { spacing, useFontScale } from '../../theme';
 import type { BubbleTone } from './bubble-tones';
-import { describeContent } from './describe-message';
 import { isRightToLeft, type TextSegment } from './message-text';
-import { MessageStateIcon } from './MessageStateIcon';
 import { useMessageContext } from './useMessageContext';
 
 const ICON_SIZE = 14;

@@ -4,14 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../components';
+import { describeContent } from '../../i18n';
 import { radius, spacing, useLargeText, useTheme } from '../../theme';
 import { getBubbleTone, type BubbleTone } from './bubble-tones';
-import {
-  describeContent,
-  describeFailure,
-  describeMessage,
-  describeQuote,
-} from './describe-message';
+import { describeFailure, describeMessage, describeQuote } from './describe-message';
 import { listMessageActions } from './message-actions';
 import { splitLinks } from './message-text';
 import { MessageBody } from './MessageBody';

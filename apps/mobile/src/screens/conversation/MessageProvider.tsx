@@ -5,8 +5,8 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
-import { ConfirmDialog, showToast } from '../../components';
-import { describeError, isolateText } from '../../i18n';
+import { ConfirmDialog, showErrorToast, showToast } from '../../components';
+import { isolateText } from '../../i18n';
 import { useClient } from '../../store/useClient';
 import { isPendingEntry } from '../../store/usePendingMessages';
 import { useServices } from '../../store/useServices';
@@ -39,7 +39,7 @@ export function MessageProvider({
   const [messageToDelete, setMessageToDelete] = useState<Message | null>(null);
   const { mutate: applyChange } = useMutation({
     mutationFn: (change: () => Promise<void>) => change(),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   const runAction = useLatestCallback((action: MessageAction, message: Message): void => {
@@ -69,7 +69,7 @@ export function MessageProvider({
       contactHost: getHost(address),
       ownHost: getHost(ownAddress),
       canSend,
-      // Opening a stranger's link would tell them the user's IP address.
+      // Opening an unknown sender's link would tell them the user's IP address.
       canOpenLinks: status === 'accepted',
       openActions: (message) => {
         if (!isPendingEntry(message)) setSelectedMessage(message);

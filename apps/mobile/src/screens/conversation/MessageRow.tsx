@@ -1,17 +1,15 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { WindowEntry } from '@waxwing/client';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, SectionLabel, Text } from '../../components';
-import { formatDay } from '../../i18n';
+import { Icon, memoizeRow, SectionLabel, Text } from '../../components';
+import { describeContent, formatDay } from '../../i18n';
 import { useCurrentDay } from '../../store/useCurrentDay';
 import { createUseStyles, radius, spacing } from '../../theme';
 import type { Row } from './build-rows';
-import { describeContent } from './describe-message';
 import { listMessageActions } from './message-actions';
 import { MessageBubble } from './MessageBubble';
 import { SwipeToReply } from './SwipeToReply';
@@ -22,12 +20,7 @@ interface MessageRowProps {
   readonly isHighlighted: boolean;
 }
 
-/** Every read of the window makes new objects, so rows are compared by value. */
-function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
-  return replaceEqualDeep(previous, next) === previous;
-}
-
-export const MessageRow = memo(function MessageRow({
+export const MessageRow = memoizeRow(function MessageRow({
   row: { entry, startsDay, unreadCount, continuesRun },
   isHighlighted,
 }: MessageRowProps): ReactElement {
@@ -58,7 +51,7 @@ export const MessageRow = memo(function MessageRow({
       </SwipeToReply>
     </View>
   );
-}, arePropsEqual);
+});
 
 function DaySeparator({ time }: { readonly time: number }): ReactElement {
   const styles = useStyles();

@@ -10,9 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sheet, SheetAction, SheetContent, Text } from '../../components';
-import { formatDayAndTime } from '../../i18n';
+import { describeContent, formatDayAndTime } from '../../i18n';
 import { createUseStyles, radius, spacing } from '../../theme';
-import { describeContent } from './describe-message';
 import { listMessageActions } from './message-actions';
 import { useMessageContext } from './useMessageContext';
 

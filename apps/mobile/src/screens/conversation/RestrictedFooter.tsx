@@ -10,11 +10,11 @@ import { Banner, Button, Text } from '../../components';
 import { isolateText } from '../../i18n';
 import { useContactProfile } from '../../store/contact-queries';
 import { createUseStyles, spacing } from '../../theme';
-import { UnblockPendingBanner } from '../blocked/UnblockPendingBanner';
-import { useUnblockContact } from '../blocked/useUnblockContact';
-import { LookAlikeWarning } from '../requests/LookAlikeWarning';
-import { RequestActions } from '../requests/RequestActions';
-import { useKeyCheck } from './useKeyCheck';
+import { LookAlikeWarning } from '../shared/contacts/LookAlikeWarning';
+import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
+import { useKeyCheck } from '../shared/contacts/useKeyCheck';
+import { useUnblockContact } from '../shared/contacts/useUnblockContact';
+import { RequestActions } from './RequestActions';
 
 interface FooterProps {
   readonly contact: Contact;

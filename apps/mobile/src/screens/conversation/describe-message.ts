@@ -1,12 +1,7 @@
-import type { Message, MessageType, Quote } from '@waxwing/client';
+import type { Message, Quote } from '@waxwing/client';
 
-import { formatTimeOfDay, i18n } from '../../i18n';
+import { describeContent, formatTimeOfDay, i18n } from '../../i18n';
 import type { MessageContextValue } from './useMessageContext';
-
-/** The text of a message, or what stands in for it if it cannot be shown. */
-export function describeContent(type: MessageType, text: string, count = 1): string {
-  return type === 'text' ? text : i18n.t(`conversation:notice.${type}`, { count });
-}
 
 export function describeQuote(quote: Quote, { authors }: MessageContextValue): string {
   if (quote.isDeleted) return i18n.t('conversation:message.deleted');

@@ -2,8 +2,7 @@ import { hasErrorCode, type Conversation } from '@waxwing/client';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { showToast } from '../../components';
-import { describeError } from '../../i18n';
+import { showErrorToast } from '../../components';
 import { useClient } from '../../store/useClient';
 
 /** A pause in typing after which the draft is saved, in case the app is killed. */
@@ -33,7 +32,7 @@ export function useDraft({ contact, draft }: Conversation, isActive: boolean): D
     saving.isSaved = true;
     client.chats.saveDraft(contact.id, saving.text).catch((error: unknown) => {
       saving.isSaved = false;
-      if (!hasErrorCode(error, 'closed')) showToast(describeError(error), 'error');
+      if (!hasErrorCode(error, 'closed')) showErrorToast(error);
     });
   });
 
@@ -52,7 +51,7 @@ export function useDraft({ contact, draft }: Conversation, isActive: boolean): D
       await send(submittedText);
     } catch (error) {
       setText([submittedText, latest.current.text].filter(Boolean).join('\n'));
-      showToast(describeError(error), 'error');
+      showErrorToast(error);
       saveDraft();
     }
   }

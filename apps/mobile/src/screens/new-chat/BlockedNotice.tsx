@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { useContactProfile } from '../../store/contact-queries';
-import { UnblockPendingBanner } from '../blocked/UnblockPendingBanner';
-import { useUnblockContact } from '../blocked/useUnblockContact';
+import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
+import { useUnblockContact } from '../shared/contacts/useUnblockContact';
 
 interface BlockedNoticeProps {
   readonly contactId: number;

@@ -5,12 +5,20 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppBar, Button, ErrorText, Icon, Screen, Text, TextField } from '../../components';
+import {
+  AppBar,
+  Button,
+  DiscardGuard,
+  ErrorText,
+  Icon,
+  Screen,
+  Text,
+  TextField,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { DiscardGuard } from '../profile/DiscardGuard';
-import { validateDisplayName, validateInviteCode } from './connect-form';
-import { InviteCodeField } from './InviteCodeField';
+import { validateDisplayName, validateInviteCode } from '../shared/accounts/account-form';
+import { InviteCodeField } from '../shared/accounts/InviteCodeField';
 import { ServerFields } from './ServerFields';
 import { useConnectForm } from './useConnectForm';
 

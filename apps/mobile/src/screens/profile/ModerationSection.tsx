@@ -7,12 +7,19 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListRow, Section, showToast, SwitchRow } from '../../components';
-import { describeError, isolateText } from '../../i18n';
+import {
+  ConfirmDialog,
+  ListRow,
+  Section,
+  showErrorToast,
+  showToast,
+  SwitchRow,
+} from '../../components';
+import { isolateText } from '../../i18n';
 import { useClient } from '../../store/useClient';
-import { BlockDialog } from '../blocked/BlockDialog';
-import { useUnblockContact } from '../blocked/useUnblockContact';
-import { useLeaveContact } from './useLeaveContact';
+import { BlockDialog } from '../shared/contacts/BlockDialog';
+import { useLeaveContact } from '../shared/contacts/useLeaveContact';
+import { useUnblockContact } from '../shared/contacts/useUnblockContact';
 
 /** Block, Report and Delete chat. */
 export function ModerationSection({ contact }: { readonly contact: Contact }): ReactElement {
@@ -29,7 +36,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
       showToast(t('deleteChat.done'));
       leaveContact();
     },
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   const blockNotes = {
     none: undefined,

@@ -6,11 +6,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 
-import { CharacterCounter, ErrorText, Icon, Input, Text } from '../../components';
+import { CharacterCounter, DiscardGuard, ErrorText, Icon, Input, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useClient } from '../../store/useClient';
 import { sizes, spacing, useLargeText } from '../../theme';
-import { DiscardGuard } from './DiscardGuard';
 
 /** Saves on every keystroke, so that leaving the screen or the app loses nothing. */
 export function NicknameRow({ contact }: { readonly contact: Contact }): ReactElement {

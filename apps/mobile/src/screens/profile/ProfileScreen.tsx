@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar, Banner, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { LookAlikeWarning } from '../requests/LookAlikeWarning';
+import { LookAlikeWarning } from '../shared/contacts/LookAlikeWarning';
+import { ProfileLoader } from '../shared/contacts/ProfileLoader';
 import { IdentitySection } from './IdentitySection';
 import { ModerationSection } from './ModerationSection';
 import { ProfileHeader } from './ProfileHeader';
-import { ProfileLoader } from './ProfileLoader';
 import { SafetySection } from './SafetySection';
 
 function ProfileNotices({ profile }: { readonly profile: ContactProfile }): ReactElement {

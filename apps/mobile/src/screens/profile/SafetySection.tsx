@@ -6,8 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, SafetyNumber, SectionLabel, showToast, Text } from '../../components';
-import { describeError } from '../../i18n';
+import {
+  Button,
+  Card,
+  Icon,
+  SafetyNumber,
+  SectionLabel,
+  showErrorToast,
+  Text,
+} from '../../components';
 import { useClient } from '../../store/useClient';
 import { spacing } from '../../theme';
 
@@ -19,7 +26,7 @@ export function SafetySection({ profile }: { readonly profile: ContactProfile })
   const { id: contactId, isVerified, safetyNumber } = profile;
   const setVerified = useMutation({
     mutationFn: (value: boolean) => client.contacts.setVerified(contactId, value),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <Card style={styles.card}>

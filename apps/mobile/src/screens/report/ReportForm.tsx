@@ -11,6 +11,7 @@ import {
   Avatar,
   Button,
   CheckboxRow,
+  DiscardGuard,
   ErrorText,
   ListRow,
   RadioRow,
@@ -20,9 +21,8 @@ import {
   TextField,
 } from '../../components';
 import { spacing } from '../../theme';
-import { DiscardGuard } from '../profile/DiscardGuard';
-import { useLeaveContact } from '../profile/useLeaveContact';
-import { ContactSummary } from '../requests/ContactSummary';
+import { ContactSummary } from '../shared/contacts/ContactSummary';
+import { useLeaveContact } from '../shared/contacts/useLeaveContact';
 import { useSendReport } from './useSendReport';
 
 const REASONS: readonly ReportReason[] = ['spam', 'harassment', 'other'];

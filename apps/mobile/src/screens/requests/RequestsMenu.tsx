@@ -6,8 +6,14 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, IconButton, Sheet, SheetAction, showToast } from '../../components';
-import { describeError } from '../../i18n';
+import {
+  ConfirmDialog,
+  IconButton,
+  Sheet,
+  SheetAction,
+  showErrorToast,
+  showToast,
+} from '../../components';
 import { useAccountCounts } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 
@@ -22,7 +28,7 @@ export function RequestsMenu(): ReactElement {
   const declineAll = useMutation({
     mutationFn: () => client.requests.declineAllRequests(),
     onSuccess: () => showToast(t('declineAll.done')),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <>

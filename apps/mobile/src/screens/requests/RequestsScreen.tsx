@@ -2,15 +2,14 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, Screen, StateView } from '../../components';
+import { AppBar, CardList, Screen, StateView } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useRequests } from '../../store/contact-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
-import { CardList } from './CardList';
+import { useRequestActions } from '../shared/contacts/useRequestActions';
 import { RequestCard } from './RequestCard';
 import { RequestsMenu } from './RequestsMenu';
-import { useRequestActions } from './useRequestActions';
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactElement {
   const { t } = useTranslation('requests');

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RadioRow, Sheet, showToast, useCloseSheet } from '../../components';
-import { describeError } from '../../i18n';
+import { RadioRow, Sheet, showErrorToast, useCloseSheet } from '../../components';
 import { APPEARANCES } from '../../store/appearance-store';
 import { useServices } from '../../store/useServices';
 import { spacing, type Appearance } from '../../theme';
@@ -49,7 +48,7 @@ export function AppearanceSheet(props: AppearanceSheetProps): ReactElement {
   const { appearance } = useServices();
   const { mutate } = useMutation({
     mutationFn: (choice: Appearance) => appearance.saveAppearance(choice),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <Sheet label={t('appearance.title')} showsLabel {...props}>

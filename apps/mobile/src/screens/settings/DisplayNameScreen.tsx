@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppBar,
   Button,
+  DiscardGuard,
   ErrorView,
   LoadingView,
   Screen,
@@ -16,8 +17,7 @@ import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountProfile } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
-import { validateDisplayName } from '../onboarding/connect-form';
-import { DiscardGuard } from '../profile/DiscardGuard';
+import { validateDisplayName } from '../shared/accounts/account-form';
 
 interface DisplayNameFormProps {
   readonly savedName: string;

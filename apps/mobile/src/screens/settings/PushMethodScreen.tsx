@@ -12,10 +12,9 @@ import {
   RadioRow,
   Screen,
   Section,
-  showToast,
+  showErrorToast,
   Text,
 } from '../../components';
-import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDistributorId, sortByPreference } from '../../notifications/push-method';
 import { useClient } from '../../store/useClient';
@@ -38,7 +37,7 @@ export function PushMethodScreen({ navigation }: ScreenProps<'PushMethod'>): Rea
   const selectedId = method && getDistributorId(method);
   const { mutate: runAction } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

@@ -11,10 +11,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAccountCounts } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 import { useServices } from '../../store/useServices';
+import { RemoveAccountDialog } from '../shared/accounts/RemoveAccountDialog';
 import { AccountsSection } from './AccountsSection';
 import { AppearanceSheet } from './AppearanceSheet';
 import { NotificationsSection } from './NotificationsSection';
-import { RemoveAccountDialog } from './RemoveAccountDialog';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');

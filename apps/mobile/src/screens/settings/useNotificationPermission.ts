@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { showToast } from '../../components';
-import { describeError } from '../../i18n';
+import { showErrorToast } from '../../components';
 import { useServices } from '../../store/useServices';
 
 interface NotificationPermission {
@@ -27,7 +26,7 @@ export function useNotificationPermission(): NotificationPermission {
       else await links.openSystemSettings();
       await refetch();
     },
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   return {

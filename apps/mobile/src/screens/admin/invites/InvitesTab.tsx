@@ -5,10 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, StateView } from '../../../components';
+import { Banner, CardList, StateView } from '../../../components';
 import { useInvites, useRegistrationPolicy } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
-import { CardList } from '../../requests/CardList';
 import type { Viewer } from '../permissions';
 import { describeInvite } from './describe-invite';
 import { InviteCard } from './InviteCard';

@@ -4,11 +4,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateView } from '../../../components';
+import { CardList, StateView } from '../../../components';
 import { useReports } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { useCurrentDay } from '../../../store/useCurrentDay';
-import { CardList } from '../../requests/CardList';
 import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';

@@ -4,10 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchField, Section, StateView } from '../../../components';
+import { CardList, SearchField, Section, StateView } from '../../../components';
 import { useServerUsers } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
-import { CardList } from '../../requests/CardList';
 import type { Viewer } from '../permissions';
 import { UserButton } from './UserButton';
 import { UserSheet } from './UserSheet';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ContactName, Text } from '../../components';
-import { isolateText } from '../../i18n';
+import { ContactName, Text } from '../../../components';
+import { isolateText } from '../../../i18n';
 
 /** Whether `contact.name` is only what a sender who has not been accepted calls themself. */
 export function hasClaimedName({ status, nickname, receivedName }: Contact): boolean {

@@ -4,10 +4,10 @@ import type { Contact } from '@waxwing/client';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, showToast } from '../../components';
-import { describeError, isolateText } from '../../i18n';
-import { useClient } from '../../store/useClient';
-import { BlockDialog } from '../blocked/BlockDialog';
+import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
+import { isolateText } from '../../../i18n';
+import { useClient } from '../../../store/useClient';
+import { BlockDialog } from './BlockDialog';
 
 export type RequestAction = 'accept' | 'decline' | 'block' | 'report';
 export type RequestOutcome = 'accepted' | 'declined' | 'blocked';
@@ -33,7 +33,7 @@ export function useRequestActions(
   const { mutate: acceptRequest } = useMutation({
     mutationFn: ({ id }: Contact) => client.requests.acceptRequest(id),
     onSuccess: (_result, contact) => onDone('accepted', contact),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   const { mutate: declineRequest } = useMutation({
     mutationFn: ({ id }: Contact) => client.requests.declineRequest(id),
@@ -41,7 +41,7 @@ export function useRequestActions(
       showToast(t('declineDialog.done'));
       onDone('declined', contact);
     },
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   const startAction = useCallback<StartRequestAction>(

@@ -2,8 +2,8 @@ import { formatShortAddress, getAccountId } from '@waxwing/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ContactName, Text } from '../../components';
-import { spacing } from '../../theme';
+import { Avatar, ContactName, Text } from '../../../components';
+import { spacing } from '../../../theme';
 
 /** Two lines have to fit the app bar. */
 const MAX_TITLE_SCALE = 1.3;

@@ -5,8 +5,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { Icon } from '../../components';
-import type { ColorName } from '../../theme';
+import type { ColorName } from '../theme';
+import { Icon } from './Icon';
 
 const ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert };
 

@@ -1,8 +1,8 @@
 import type { Contact } from '@waxwing/client';
 import type { ReactElement } from 'react';
 
-import { RequestButtons } from './RequestButtons';
-import { useRequestActions, type RequestOutcome } from './useRequestActions';
+import { RequestButtons } from '../shared/contacts/RequestButtons';
+import { useRequestActions, type RequestOutcome } from '../shared/contacts/useRequestActions';
 
 interface RequestActionsProps {
   readonly contact: Contact;

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useAccountProfile, useConnectionState } from '../../store/account-queries';
-import { useClient } from '../../store/useClient';
-import { useServices } from '../../store/useServices';
+import { useAccountProfile, useConnectionState } from '../../../store/account-queries';
+import { useClient } from '../../../store/useClient';
+import { useServices } from '../../../store/useServices';
 
 export type AccountNotice = 'suspended' | 'unknown' | 'offline' | 'unreachable';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from '../../components';
+import { Banner } from '../../../components';
 
 export function UnblockPendingBanner({
   style,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, pressInModal } from '../../../test/interactions';
-import { actAndSettle, createEnvironment, renderApp } from '../../../test/render-app';
+import { pressControl, pressInModal } from '../../../../test/interactions';
+import { actAndSettle, createEnvironment, renderApp } from '../../../../test/render-app';
 
 const SWITCHER = /^Accounts and settings/;
 

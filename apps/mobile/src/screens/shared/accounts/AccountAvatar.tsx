@@ -3,8 +3,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar, Icon } from '../../components';
-import { createUseStyles, radius } from '../../theme';
+import { Avatar, Icon } from '../../../components';
+import { createUseStyles, radius } from '../../../theme';
 
 interface AccountAvatarProps {
   /** Null for an account whose key could not be read. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components';
-import { spacing, useTheme, type ColorName } from '../../theme';
+import { Text } from '../../../components';
+import { spacing, useTheme, type ColorName } from '../../../theme';
 import { AccountSwitcher } from './AccountSwitcher';
 
 interface HomeHeaderProps {

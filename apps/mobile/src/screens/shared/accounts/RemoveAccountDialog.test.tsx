@@ -2,11 +2,11 @@ import { readdirSync } from 'node:fs';
 
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { DEFAULT_SETTINGS } from '../../../../../dev/stand-ins';
-import { createHold } from '../../../../../test/stand-in';
-import { pressControl, pressInModal } from '../../../test/interactions';
-import { actAndSettle, createEnvironment } from '../../../test/render-app';
-import { renderNotifyingApp } from '../../../test/render-notifying-app';
+import { DEFAULT_SETTINGS } from '../../../../../../dev/stand-ins';
+import { createHold } from '../../../../../../test/stand-in';
+import { pressControl, pressInModal } from '../../../../test/interactions';
+import { actAndSettle, createEnvironment } from '../../../../test/render-app';
+import { renderNotifyingApp } from '../../../../test/render-notifying-app';
 
 async function openDialog() {
   const env = createEnvironment();

@@ -11,7 +11,7 @@ import {
   type JoinLink,
 } from '@waxwing/protocol';
 
-import { i18n } from '../../i18n';
+import { i18n } from '../../../i18n';
 
 const LINK_IN_TEXT = /waxwing:\/\/\S*[a-z0-9]/i;
 

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardGuardProps {
   readonly hasUnsavedText: boolean;
@@ -12,7 +12,7 @@ interface DiscardGuardProps {
 
 /** Asks before its screen is left with unsaved text, by a button, a gesture or the back key. */
 export function DiscardGuard({ hasUnsavedText, title, message }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedText, ({ data }) => setHeldAction(data.action));

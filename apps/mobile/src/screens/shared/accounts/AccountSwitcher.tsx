@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Sheet, Touchable } from '../../components';
-import { useAccountSummaries } from '../../store/useAccountSummaries';
-import { createUseStyles, radius } from '../../theme';
+import { Badge, Sheet, Touchable } from '../../../components';
+import { useAccountSummaries } from '../../../store/useAccountSummaries';
+import { createUseStyles, radius } from '../../../theme';
 import { AccountAvatar } from './AccountAvatar';
 import { AccountMenu } from './AccountMenu';
 import { listPendingItems } from './describe-account';

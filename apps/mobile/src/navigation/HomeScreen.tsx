@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { getActiveAccount } from '../../store/accounts-store';
-import { useServices } from '../../store/useServices';
-import { ChatsScreen } from '../chats/ChatsScreen';
-import { UnavailableAccountScreen } from './UnavailableAccountScreen';
+import { UnavailableAccountScreen } from '../screens/accounts/UnavailableAccountScreen';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { getActiveAccount } from '../store/accounts-store';
+import { useServices } from '../store/useServices';
 
 /** The first screen of an account: its chats, or the reason why they cannot be shown. */
 export function HomeScreen(): ReactElement {

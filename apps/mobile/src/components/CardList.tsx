@@ -2,10 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorView, LoadingView, Text, useBottomInset } from '../../components';
-import { describeError } from '../../i18n';
-import type { PagedList } from '../../store/usePagedList';
-import { spacing } from '../../theme';
+import { describeError } from '../i18n';
+import type { PagedList } from '../store/usePagedList';
+import { spacing } from '../theme';
+import { ErrorView, LoadingView } from './StateView';
+import { Text } from './Text';
+import { useBottomInset } from './useBottomInset';
 
 /**
  * The header is a row, because FlashList keeps its first visible row in place: at the top, a new

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../components';
+import { TextField } from '../../../components';
 
 export function InviteCodeField(
   props: Omit<ComponentProps<typeof TextField>, 'label'>,

@@ -1,7 +1,7 @@
 import { formatShortAddress, getAlias } from '@waxwing/protocol';
 
-import { i18n } from '../../i18n';
-import type { AccountSummary } from '../../store/useAccountSummaries';
+import { i18n } from '../../../i18n';
+import type { AccountSummary } from '../../../store/useAccountSummaries';
 
 export function getAccountName({ profile, address }: AccountSummary): string {
   if (profile !== undefined) return profile.displayName;

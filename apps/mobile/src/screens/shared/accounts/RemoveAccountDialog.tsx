@@ -4,10 +4,10 @@ import { formatShortAddress } from '@waxwing/protocol';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, showToast } from '../../components';
-import { describeError, i18n } from '../../i18n';
-import { revokeSubscription, wipeAccount } from '../../store/remove-account';
-import { useServices } from '../../store/useServices';
+import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
+import { describeError, i18n } from '../../../i18n';
+import { revokeSubscription, wipeAccount } from '../../../store/remove-account';
+import { useServices } from '../../../store/useServices';
 
 interface RemoveAccountDialogProps {
   readonly account: LocalAccount;
@@ -45,7 +45,7 @@ export function RemoveAccountDialog({
   const wipe = useMutation({
     mutationFn: () => wipeAccount(services, account.id),
     onSuccess: () => showToast(t('removal.done')),
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
 
   async function deleteFromServer(): Promise<void> {

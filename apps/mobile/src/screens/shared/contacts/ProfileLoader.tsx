@@ -3,9 +3,9 @@ import type { ContactProfile } from '@waxwing/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, ErrorView, LoadingView, Screen } from '../../components';
-import { describeError } from '../../i18n';
-import { useContactProfile } from '../../store/contact-queries';
+import { AppBar, ErrorView, LoadingView, Screen } from '../../../components';
+import { describeError } from '../../../i18n';
+import { useContactProfile } from '../../../store/contact-queries';
 
 interface ProfileLoaderProps {
   readonly contactId: number;

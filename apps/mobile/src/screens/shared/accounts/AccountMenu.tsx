@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, SheetAction, useCloseSheet } from '../../components';
-import type { AccountSummary } from '../../store/useAccountSummaries';
-import { useServices } from '../../store/useServices';
-import { spacing } from '../../theme';
-import { isStaff } from '../admin/permissions';
+import { Divider, SheetAction, useCloseSheet } from '../../../components';
+import type { AccountSummary } from '../../../store/useAccountSummaries';
+import { useServices } from '../../../store/useServices';
+import { spacing } from '../../../theme';
 import { AccountRow } from './AccountRow';
+import { isStaff } from './is-staff';
 
 /** The content of the switcher's sheet. */
 export function AccountMenu({

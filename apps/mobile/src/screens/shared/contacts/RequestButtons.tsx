@@ -5,9 +5,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components';
-import { isolateText } from '../../i18n';
-import { spacing } from '../../theme';
+import { Button } from '../../../components';
+import { isolateText } from '../../../i18n';
+import { spacing } from '../../../theme';
 import type { RequestAction, StartRequestAction } from './useRequestActions';
 
 interface RequestButtonsProps {

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from '../../components';
-import { isolateText } from '../../i18n';
+import { Banner } from '../../../components';
+import { isolateText } from '../../../i18n';
 
 interface LookAlikeWarningProps {
   /** Null draws nothing. */

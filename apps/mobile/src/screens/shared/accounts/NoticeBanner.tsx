@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from '../../components';
-import { useAccountCounts } from '../../store/account-queries';
-import { useClient } from '../../store/useClient';
+import { Banner } from '../../../components';
+import { useAccountCounts } from '../../../store/account-queries';
+import { useClient } from '../../../store/useClient';
 import { useAccountNotice } from './useAccountNotice';
 
 /** Says why the active account cannot send or receive. It draws nothing while the account can. */

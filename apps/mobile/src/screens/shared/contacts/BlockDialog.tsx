@@ -3,9 +3,9 @@ import type { Contact } from '@waxwing/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, showToast } from '../../components';
-import { describeError, isolateText } from '../../i18n';
-import { useClient } from '../../store/useClient';
+import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
+import { isolateText } from '../../../i18n';
+import { useClient } from '../../../store/useClient';
 
 interface BlockDialogProps {
   /** The dialog is visible while this is not null. */
@@ -24,7 +24,7 @@ export function BlockDialog({ contact, onClose, onBlocked }: BlockDialogProps): 
       showToast(t('done', { name: isolateText(blockedContact.name) }));
       onBlocked(blockedContact);
     },
-    onError: (error) => showToast(describeError(error), 'error'),
+    onError: showErrorToast,
   });
   return (
     <ConfirmDialog

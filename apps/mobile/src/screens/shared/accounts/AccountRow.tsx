@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Badge, ContactName, Icon, ListRow } from '../../components';
-import type { AccountSummary } from '../../store/useAccountSummaries';
+import { Badge, ContactName, Icon, ListRow } from '../../../components';
+import type { AccountSummary } from '../../../store/useAccountSummaries';
 import { AccountAvatar } from './AccountAvatar';
 import { describeAccount, getAccountName } from './describe-account';
 
