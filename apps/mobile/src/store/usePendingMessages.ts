@@ -22,7 +22,7 @@ export function isPendingEntry({ sequence }: Message): boolean {
 }
 
 /**
- * Sends messages, and keeps a pending entry for each until the window reaches it at `lastWindowSequence`. The
+ * Sends messages, and keeps a pending entry for each until `lastWindowSequence` reaches it. The
  * database may be busy decrypting a batch, and the bubble must not wait for that.
  */
 export function usePendingMessages(contactId: number, lastWindowSequence: number): PendingMessages {

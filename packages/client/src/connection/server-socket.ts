@@ -37,7 +37,7 @@ export class ServerSocket {
     this.timer = context.scheduler.createTimer();
   }
 
-  /** Connects now if there is no socket, and otherwise sends a heartbeat to detect a half-open one. */
+  /** Connects now if there is no socket, and otherwise sends a heartbeat. */
   ensureConnected(): void {
     if (this.socket === null) this.openSocket();
     else if (this.isReady) this.sendHeartbeat();

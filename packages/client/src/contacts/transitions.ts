@@ -6,7 +6,7 @@ import { failAllOutboxItems } from '../outbox/outbox-table';
 import type { Transaction } from '../storage/database';
 import { setContactStatus } from './contact-table';
 
-/** Accepts a contact who is not blocked. Call `startSending` afterwards for the queued envelopes. */
+/** Accepts a contact who is not blocked. Call `startSending` afterwards for the receipts. */
 export async function acceptContact(
   context: ClientContext,
   transaction: Transaction,

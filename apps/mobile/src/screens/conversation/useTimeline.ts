@@ -77,7 +77,7 @@ export function useTimeline(
   const [highlight, setHighlight] = useState<{ sequence: number } | null>(null);
   const animated = useDuration('sheet') > 0;
 
-  // Opening the route again, or returning to messages that arrived out of sight, starts afresh.
+  // Opening the route again, or returning to messages that arrived meanwhile, reopens the list.
   const [previous, setPrevious] = useState({ parameters, isActive });
   if (previous.parameters !== parameters || previous.isActive !== isActive) {
     setPrevious({ parameters, isActive });
