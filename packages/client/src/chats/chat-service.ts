@@ -1,9 +1,9 @@
 import { replaceInvalidCharacters } from '@waxwing/protocol';
 import { IS_NOT_BLOCKED, IS_OPEN_REQUEST } from '../contacts/contact';
 import { getContact } from '../contacts/contact-table';
-import { declineContact } from '../contacts/transitions';
+import { declineContacts } from '../contacts/transitions';
 import type { ClientContext } from '../context';
-import { deleteConversation } from '../messages/deletion';
+import { deleteConversations } from '../messages/deletion';
 import { FIRST_CURSOR, type Page } from '../page';
 import { getConversation, listConversations, type Conversation } from './conversation-queries';
 
@@ -35,8 +35,8 @@ export class ChatService {
     return this.context.database.runQueries((queries) =>
       queries.getRow<AccountCounts>(
         `SELECT
-           (SELECT count(*) FROM messages CROSS JOIN contacts ON contacts.id = contact_id
-            WHERE is_unread AND contacts.status = 'accepted' AND ${IS_NOT_BLOCKED}) AS unreadCount,
+           (SELECT coalesce(sum(unread_count), 0) FROM contacts
+            WHERE unread_count > 0 AND contacts.status = 'accepted' AND ${IS_NOT_BLOCKED}) AS unreadCount,
            (SELECT count(*) FROM contacts WHERE ${IS_OPEN_REQUEST}) AS requestCount,
            (SELECT count(*) FROM messages WHERE state = 'queued') AS queuedCount,
            (SELECT count(*) FROM blocks) AS blockedCount`,
@@ -47,13 +47,13 @@ export class ChatService {
   /** Marks the messages up to and including `sequence` as read. The sender is not told. */
   markRead(contactId: number, sequence: number): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
-      const rows = await transaction.getRows(
-        `UPDATE messages SET is_unread = 0
-         WHERE contact_id = ? AND is_unread AND sequence <= ? RETURNING sequence`,
+      await transaction.runStatement(
+        'UPDATE messages SET is_unread = 0 WHERE contact_id = ? AND is_unread AND sequence <= ?',
         contactId,
         sequence,
       );
-      if (rows.length > 0) transaction.markContactChanged(contactId);
+      const { count } = await transaction.getRow<{ count: number }>('SELECT changes() AS count');
+      if (count > 0) transaction.markContactChanged(contactId);
     });
   }
 
@@ -72,8 +72,8 @@ export class ChatService {
   deleteChat(contactId: number): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       const { status } = await getContact(transaction, contactId);
-      if (status === 'request') await declineContact(transaction, contactId);
-      else await deleteConversation(transaction, contactId);
+      if (status === 'request') await declineContacts(transaction, [contactId]);
+      else await deleteConversations(transaction, [contactId]);
     });
   }
 }

@@ -19,9 +19,10 @@ export class BlockService {
         'REPLACE INTO blocks (account_id, contact_id) SELECT account_id, id FROM contacts WHERE id = ?',
         contactId,
       );
-      for (const id of await listContactIdsWithSameKey(transaction, contactId)) {
-        await discardPendingWork(transaction, id);
-      }
+      await discardPendingWork(
+        transaction,
+        await listContactIdsWithSameKey(transaction, contactId),
+      );
     });
   }
 

@@ -56,11 +56,15 @@ export async function findIdentityKey(
 
 export async function setContactStatus(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
   status: ContactStatus,
 ): Promise<void> {
-  await transaction.runStatement('UPDATE contacts SET status = ? WHERE id = ?', status, contactId);
-  transaction.markContactChanged(contactId);
+  await transaction.runStatement(
+    'UPDATE contacts SET status = ? WHERE id IN (SELECT value FROM json_each(?))',
+    status,
+    JSON.stringify(contactIds),
+  );
+  for (const contactId of contactIds) transaction.markContactChanged(contactId);
 }
 
 export async function setContactName(

@@ -6,7 +6,7 @@ import { FIRST_CURSOR, type Page } from '../page';
 import { IS_OPEN_REQUEST, isBlocked } from './contact';
 import { getContact } from './contact-table';
 import { findLookAlikes, type LookAlike } from './look-alike';
-import { acceptContact, declineContact } from './transitions';
+import { acceptContact, declineContacts } from './transitions';
 
 export interface MessageRequest extends Conversation {
   readonly lookAlike: LookAlike | null;
@@ -34,8 +34,7 @@ export class RequestService {
   }
 
   hasUnreadRequest(): Promise<boolean> {
-    const sql = `SELECT 1 FROM contacts WHERE ${IS_OPEN_REQUEST}
-      AND EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_unread) LIMIT 1`;
+    const sql = `SELECT 1 FROM contacts WHERE ${IS_OPEN_REQUEST} AND unread_count > 0 LIMIT 1`;
     return this.context.database.runQueries(
       async (queries) => (await queries.findRow(sql)) !== null,
     );
@@ -57,16 +56,18 @@ export class RequestService {
   declineRequest(contactId: number): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       const { status } = await getContact(transaction, contactId);
-      if (status === 'request') await declineContact(transaction, contactId);
+      if (status === 'request') await declineContacts(transaction, [contactId]);
     });
   }
 
   declineAllRequests(): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       const sql = `SELECT id FROM contacts WHERE ${IS_OPEN_REQUEST}`;
-      for (const { id } of await transaction.getRows<{ id: number }>(sql)) {
-        await declineContact(transaction, id);
-      }
+      const rows = await transaction.getRows<{ id: number }>(sql);
+      await declineContacts(
+        transaction,
+        rows.map(({ id }) => id),
+      );
     });
   }
 }

@@ -21,11 +21,14 @@ export function repeatReceipt(
   );
 }
 
-export function dropPendingReceipts(transaction: Transaction, contactId: number): Promise<void> {
+export function dropPendingReceipts(
+  transaction: Transaction,
+  contactIds: readonly number[],
+): Promise<void> {
   return transaction.runStatement(
     `UPDATE processed_envelopes SET receipt_state = NULL
-     WHERE contact_id = ? AND receipt_state = 'pending'`,
-    contactId,
+     WHERE contact_id IN (SELECT value FROM json_each(?)) AND receipt_state = 'pending'`,
+    JSON.stringify(contactIds),
   );
 }
 

@@ -1,28 +1,34 @@
 import type { SqlValue } from '../platform/interfaces';
+import { eraseFromSearchIndex } from '../search/search-index';
 import type { Transaction } from '../storage/database';
 
 const IS_PLACEHOLDER = `type IN ('placeholder', 'unrecoverable')`;
 
 /**
- * Deletes the contact's messages that meet `condition`. The schema also deletes their search
- * tokens and outbox items. Placeholders are recorded as processed, so that no resend restores them.
+ * Deletes the contacts' messages that meet `condition`, with their search tokens and outbox items.
+ * Placeholders are recorded as processed, so that no resend restores them.
  */
 async function deleteMessages(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
   condition: string,
-  ...parameters: SqlValue[]
+  ...conditionParameters: SqlValue[]
 ): Promise<void> {
-  const source = `messages WHERE contact_id = ? AND ${condition}`;
+  const source = `messages WHERE contact_id IN (SELECT value FROM json_each(?)) AND ${condition}`;
+  const parameters = [JSON.stringify(contactIds), ...conditionParameters];
   await transaction.runStatement(
     `INSERT OR IGNORE INTO processed_envelopes (contact_id, id)
      SELECT contact_id, id FROM ${source} AND ${IS_PLACEHOLDER}`,
-    contactId,
     ...parameters,
   );
-  await transaction.runStatement(`DELETE FROM ${source}`, contactId, ...parameters);
+  await eraseFromSearchIndex(
+    transaction,
+    `SELECT sequence FROM ${source} AND type = 'text'`,
+    ...parameters,
+  );
+  await transaction.runStatement(`DELETE FROM ${source}`, ...parameters);
   transaction.hasDeletedText = true;
-  transaction.markContactChanged(contactId);
+  for (const contactId of contactIds) transaction.markContactChanged(contactId);
 }
 
 export function deleteMessage(
@@ -30,19 +36,24 @@ export function deleteMessage(
   contactId: number,
   sequence: number,
 ): Promise<void> {
-  return deleteMessages(transaction, contactId, 'sequence = ?', sequence);
+  return deleteMessages(transaction, [contactId], 'sequence = ?', sequence);
 }
 
-export function deletePlaceholders(transaction: Transaction, contactId: number): Promise<void> {
-  return deleteMessages(transaction, contactId, IS_PLACEHOLDER);
-}
-
-/** Takes the conversation off its list. The contact, its sessions and the processed ids stay. */
-export async function deleteConversation(
+export function deletePlaceholders(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
 ): Promise<void> {
-  await deleteMessages(transaction, contactId, 'TRUE');
-  const sql = `UPDATE contacts SET activity_order = NULL, draft = '' WHERE id = ?`;
-  await transaction.runStatement(sql, contactId);
+  return deleteMessages(transaction, contactIds, IS_PLACEHOLDER);
+}
+
+/** Takes the conversations off their lists. Contacts, sessions and processed ids stay. */
+export async function deleteConversations(
+  transaction: Transaction,
+  contactIds: readonly number[],
+): Promise<void> {
+  await deleteMessages(transaction, contactIds, 'TRUE');
+  await transaction.runStatement(
+    `UPDATE contacts SET activity_order = NULL, draft = '' WHERE id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(contactIds),
+  );
 }

@@ -1,5 +1,5 @@
 import type { SqlValue } from '../platform/interfaces';
-import { buildSearchTokens } from '../search/tokens';
+import { addToSearchIndex } from '../search/search-index';
 import type { Queries, Transaction } from '../storage/database';
 import {
   convertMessageRow,
@@ -33,7 +33,7 @@ export async function selectMessages(
 
 /**
  * Stores `messages` in order, and returns their sequences. Each takes the position of its
- * placeholder, if any. FTS5 writes an index segment for each statement, so one covers them all.
+ * placeholder, if any.
  */
 export async function insertMessages(
   transaction: Transaction,
@@ -50,12 +50,9 @@ export async function insertMessages(
      RETURNING sequence, type, body`,
     JSON.stringify(messages),
   );
-  const tokensBySequence = rows
-    .filter(({ type }) => type === 'text')
-    .map(({ sequence, body }) => [sequence, buildSearchTokens(body)]);
-  await transaction.runStatement(
-    'INSERT INTO message_search (rowid, tokens) SELECT value->>0, value->>1 FROM json_each(?)',
-    JSON.stringify(tokensBySequence),
+  await addToSearchIndex(
+    transaction,
+    rows.filter(({ type }) => type === 'text'),
   );
   for (const { contactId } of messages) transaction.markContactChanged(contactId);
   return rows.map(({ sequence }) => sequence);

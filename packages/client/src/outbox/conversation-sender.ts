@@ -67,7 +67,7 @@ export class ConversationSender {
     this.isAttemptForced = false;
     try {
       for (;;) {
-        const step = await this.context.database.runTransaction((transaction) =>
+        const step = await this.context.database.runBackgroundTransaction((transaction) =>
           this.prepareStep(transaction, isForced),
         );
         if (step.action === 'wait') return this.scheduleRun(step.delayMs);
@@ -114,7 +114,7 @@ export class ConversationSender {
     try {
       if (action === 'fetch_keys') {
         const bundle = await api.fetchKeyBundle(contact.address);
-        await database.runTransaction((transaction) =>
+        await database.runBackgroundTransaction((transaction) =>
           startRecoverySession(this.context, transaction, contact, bundle),
         );
       } else {
@@ -124,7 +124,7 @@ export class ConversationSender {
           ciphertext,
         }));
         await api.sendEnvelopes({ recipient: contact.address, envelopes });
-        await database.runTransaction(async (transaction) => {
+        await database.runBackgroundTransaction(async (transaction) => {
           await finishBatch(transaction, contact.id, items, null);
           await restartRequestInterval(transaction, contact.id, items, platform.clock.getTime());
         });
@@ -132,7 +132,9 @@ export class ConversationSender {
       return true;
     } catch (error) {
       if (!(error instanceof ClientError) || error.code === 'closed') throw error;
-      await database.runTransaction((transaction) => this.recordFailure(transaction, items, error));
+      await database.runBackgroundTransaction((transaction) =>
+        this.recordFailure(transaction, items, error),
+      );
       return false;
     }
   }

@@ -119,10 +119,14 @@ export function failItemsCreatedBefore(
   return finishItems(transaction, contactId, reason, 'created_at <= ?', time);
 }
 
-export function failAllOutboxItems(
+export async function failAllOutboxItems(
   transaction: Transaction,
-  contactId: number,
+  contactIds: readonly number[],
   reason: FailureReason,
 ): Promise<void> {
-  return finishItems(transaction, contactId, reason, 'TRUE');
+  const rows = await transaction.getRows<{ id: number }>(
+    `SELECT DISTINCT contact_id AS id FROM outbox WHERE contact_id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(contactIds),
+  );
+  for (const { id } of rows) await finishItems(transaction, id, reason, 'TRUE');
 }

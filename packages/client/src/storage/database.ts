@@ -11,6 +11,9 @@ const PRAGMAS = [
   'PRAGMA foreign_keys = ON',
 ];
 
+/** Below the default of 0, so that many contacts' sends delay a screen by one transaction at most. */
+const BACKGROUND_PRIORITY = -1;
+
 export interface Change {
   /** The contacts whose details or messages changed. */
   readonly contactIds: ReadonlySet<number>;
@@ -70,11 +73,22 @@ export class Database {
     return this.runExclusively(() => operation(new Queries(this.connection)));
   }
 
-  async runTransaction<Result>(
+  /** Like `runTransaction`, but lets every other waiting operation go first. */
+  runBackgroundTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
+    return this.runTransaction(operation, BACKGROUND_PRIORITY);
+  }
+
+  async runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+    priority = 0,
+  ): Promise<Result> {
     const transaction = new Transaction(this.connection);
-    const result = await this.runExclusively(() => this.commitOperation(transaction, operation));
+    const result = await this.runExclusively(
+      () => this.commitOperation(transaction, operation),
+      priority,
+    );
     if (transaction.contactIds.size > 0 || transaction.hasAccountChange) this.onChange(transaction);
     if (transaction.hasDeletedText) {
       await this.runQueries((queries) => queries.runStatement('PRAGMA wal_checkpoint(TRUNCATE)'));
@@ -105,11 +119,11 @@ export class Database {
     await this.mutex.runExclusive(() => this.connection.close());
   }
 
-  private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+  private runExclusively<Result>(operation: () => Promise<Result>, priority = 0): Promise<Result> {
     return this.mutex.runExclusive(() => {
       if (this.isClosed) throw new ClientError('closed');
       return operation();
-    });
+    }, priority);
   }
 
   private async commitOperation<Result>(

@@ -48,11 +48,13 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       recovery_session_created_at INTEGER NOT NULL DEFAULT 0,
       activity_order INTEGER,
       activity_at INTEGER NOT NULL DEFAULT 0,
+      unread_count INTEGER NOT NULL DEFAULT 0,
       draft TEXT NOT NULL DEFAULT ''
     ) STRICT`,
     'CREATE INDEX contacts_by_account_id ON contacts (account_id)',
     'CREATE INDEX contacts_by_activity ON contacts (activity_order)',
     'CREATE INDEX contacts_by_status ON contacts (status, activity_order)',
+    'CREATE INDEX unread_contacts ON contacts (status) WHERE unread_count > 0',
     'CREATE INDEX contacts_by_received_name ON contacts (folded_received_name, status)',
     'CREATE INDEX contacts_by_nickname ON contacts (folded_nickname, status)',
 
@@ -97,17 +99,31 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX queued_messages ON messages (contact_id) WHERE state = 'queued'`,
     `CREATE INDEX sent_messages ON messages (contact_id) WHERE state = 'sent'`,
     `CREATE INDEX placeholders ON messages (contact_id) WHERE type = 'placeholder'`,
+    `CREATE INDEX unreadable_messages ON messages (contact_id)
+      WHERE type IN ('placeholder', 'unrecoverable')`,
+
+    // These keep `contacts.unread_count`, so that no list has to count messages.
+    `CREATE TRIGGER count_inserted_unread AFTER INSERT ON messages WHEN new.is_unread BEGIN
+      UPDATE contacts SET unread_count = unread_count + 1 WHERE id = new.contact_id;
+    END`,
+    `CREATE TRIGGER count_updated_unread AFTER UPDATE OF is_unread ON messages BEGIN
+      UPDATE contacts SET unread_count = unread_count + new.is_unread - old.is_unread
+      WHERE id = new.contact_id;
+    END`,
+    `CREATE TRIGGER count_deleted_unread AFTER DELETE ON messages WHEN old.is_unread BEGIN
+      UPDATE contacts SET unread_count = unread_count - 1 WHERE id = old.contact_id;
+    END`,
 
     // The rowid is the message's sequence. `secure-delete` removes a deleted message's tokens from
-    // the index at once, instead of at a later merge.
+    // the index at once, instead of at a later merge. Without `prefix`, a short query would merge
+    // the entries of every word that starts with it.
     `CREATE VIRTUAL TABLE message_search USING fts5 (
       tokens,
+      prefix = '1 2 3',
+      columnsize = 0,
       tokenize = "unicode61 remove_diacritics 0 categories 'L* M* N* P* S* Co'"
     )`,
     `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', 1)`,
-    `CREATE TRIGGER delete_search_tokens AFTER DELETE ON messages BEGIN
-      DELETE FROM message_search WHERE rowid = old.sequence;
-    END`,
 
     // `receipt_state` is null for an envelope that gets no receipt.
     `CREATE TABLE processed_envelopes (
