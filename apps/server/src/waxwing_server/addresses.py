@@ -13,7 +13,8 @@ MAX_ADDRESS_LENGTH = ACCOUNT_ID_LENGTH + 1 + MAX_HOST_LENGTH
 
 
 def derive_account_id(identity_key: bytes) -> str:
-    digest = hashlib.sha256(identity_key).digest()
+    # 20 bytes give 32 characters. `b32encode` is pure Python, so the rest is not encoded.
+    digest = hashlib.sha256(identity_key).digest()[:20]
     return base64.b32encode(digest).decode().lower()[:ACCOUNT_ID_LENGTH]
 
 

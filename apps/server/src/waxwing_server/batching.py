@@ -6,7 +6,9 @@ from typing import Generic, TypeVar
 
 from waxwing_server.errors import ApiError, ErrorCode
 
-MAX_BATCH_SIZE = 64
+# Small enough that a burst forms several batches, so that Python answers the requests of one
+# while PostgreSQL runs the next.
+MAX_BATCH_SIZE = 16
 MAX_PENDING_COUNT = 2048
 
 Item = TypeVar("Item")

@@ -57,7 +57,7 @@ class ServerContext:
 
 
 def get_context(connection: HTTPConnection) -> ServerContext:
-    context: ServerContext = connection.app.state.context
+    context: ServerContext = connection.app.state["context"]
     return context
 
 

@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Below the idle timeouts of common firewalls, which drop a connection without notice.
+CONNECTION_LIFETIME_SECONDS = 230
 POOL_TIMEOUT_SECONDS = 10
 STATEMENT_TIMEOUT_SECONDS = 30
 
@@ -32,21 +34,33 @@ async def open_connection(
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=statement_timeout,
-        server_settings={"application_name": "waxwing-server"},
+        # No statement runs long enough to repay JIT compilation.
+        server_settings={"application_name": "waxwing-server", "jit": "off"},
     )
 
 
 def create_engine(
     database_url: str, pool_size: int, statement_timeout: float | None = STATEMENT_TIMEOUT_SECONDS
 ) -> AsyncEngine:
+    """Its connections commit each statement. `enable_transactions` derives the other kind."""
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(open_connection, database_url, statement_timeout),
+        # Switching a connection to another level has a cost, which the hot path must not pay.
+        isolation_level="AUTOCOMMIT",
         pool_size=pool_size,
         max_overflow=0,
+        # The connection that was used last has the statements prepared and its caches warm.
+        pool_use_lifo=True,
+        pool_recycle=CONNECTION_LIFETIME_SECONDS,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+
+
+def enable_transactions(engine: AsyncEngine) -> AsyncEngine:
+    """Returns an engine that shares the pool of `engine`."""
+    return engine.execution_options(isolation_level="READ COMMITTED")
 
 
 class Database:
@@ -54,17 +68,17 @@ class Database:
 
     def __init__(self, database_url: str, pool_size: int) -> None:
         self._engine = create_engine(database_url, pool_size)
-        self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._transactional_engine = enable_transactions(self._engine)
 
     def open_session(self) -> AsyncSession:
         """Returns an ORM session for `async with`. What is not committed is rolled back."""
-        return AsyncSession(self._engine, expire_on_commit=False)
+        return AsyncSession(self._transactional_engine, expire_on_commit=False)
 
     async def execute_statement(
         self, statement: Executable, parameters: Mapping[str, Any] | None = None
     ) -> Sequence[Row[Any]]:
         """Runs and commits `statement` in a single round trip, and returns its rows."""
-        async with self._autocommit_engine.connect() as connection:
+        async with self._engine.connect() as connection:
             result = await connection.execute(statement, parameters)
             return result.all() if result.returns_rows else []
 

@@ -2,10 +2,11 @@
 
 import math
 import time
+from dataclasses import dataclass
 from enum import Enum, auto
+from functools import lru_cache
 from ipaddress import IPv6Address, IPv6Network
 
-from cachetools import LRUCache
 from starlette.types import Scope
 
 from waxwing_server.errors import ApiError, ErrorCode
@@ -43,22 +44,29 @@ def get_ip_key(scope: Scope) -> str:
     )
 
 
+@dataclass(slots=True)
+class _Bucket:
+    tokens: float
+    updated_at: float = 0
+
+
 class _TokenBuckets:
     """Each key may spend `capacity` tokens at once, and regains as many in `period_seconds`."""
 
     def __init__(self, capacity: int, period_seconds: int) -> None:
         self._capacity = capacity
         self._tokens_per_second = capacity / period_seconds
-        self._buckets: LRUCache[str, tuple[float, float]] = LRUCache(MAX_BUCKET_COUNT)
+        self._get_bucket = lru_cache(MAX_BUCKET_COUNT)(lambda _key: _Bucket(capacity))
 
     def take_token(self, key: str) -> None:
         now = time.time()
-        tokens, updated_at = self._buckets.get(key, (self._capacity, now))
-        tokens = min(self._capacity, tokens + max(0, now - updated_at) * self._tokens_per_second)
+        bucket = self._get_bucket(key)
+        regained_tokens = max(0, now - bucket.updated_at) * self._tokens_per_second
+        tokens = min(self._capacity, bucket.tokens + regained_tokens)
         if tokens < 1:
             retry_after = math.ceil((1 - tokens) / self._tokens_per_second)
             raise ApiError(ErrorCode.RATE_LIMITED, retry_after=retry_after)
-        self._buckets[key] = (tokens - 1, now)
+        bucket.tokens, bucket.updated_at = tokens - 1, now
 
 
 class RateLimiter:

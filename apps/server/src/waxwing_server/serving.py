@@ -21,6 +21,9 @@ from waxwing_server.logs import configure_logging
 from waxwing_server.protocols import BoundedHttpProtocol, BoundedWebSocketProtocol
 from waxwing_server.settings import ConfigurationError, Settings, load_settings
 
+# At the default of 700, the collector mostly scans the objects of requests that are in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 UVICORN_OPTIONS: dict[str, Any] = {
     "http": BoundedHttpProtocol,
     "ws": BoundedWebSocketProtocol,
@@ -56,6 +59,7 @@ def create_worker_app() -> FastAPI:
         app.add_middleware(MetricsMiddleware)
     # Keeps the garbage collector from rescanning every imported module while requests wait.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

@@ -37,7 +37,7 @@ class Credentials(ApiModel):
     signature: Signature
 
 
-_CREDENTIAL_NAMES = tuple(Credentials.model_fields)
+_FIELD_NAMES_BY_HEADER = {f"waxwing-{name}".encode(): name for name in Credentials.model_fields}
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,7 +64,11 @@ class Caller:
 
 
 def parse_credentials(headers: Headers) -> Credentials:
-    values = {name: headers.get(f"waxwing-{name}") for name in _CREDENTIAL_NAMES}
+    values = {
+        _FIELD_NAMES_BY_HEADER[header]: value.decode("latin-1")
+        for header, value in headers.raw
+        if header in _FIELD_NAMES_BY_HEADER
+    }
     try:
         return Credentials.model_validate(values)
     except ValidationError as error:

@@ -110,25 +110,26 @@ class MailboxStore:
     async def accept_submission(self, submission: Submission) -> Acceptance:
         """Checks the accounts, the nonce and the quotas, and commits all envelopes or none."""
         row = await self._submission_batcher.submit_item(submission)
-        if row.error_code == ErrorCode.MAILBOX_FULL:
+        error_code, server_msg_ids, first_sequence, received_at = row
+        if error_code == ErrorCode.MAILBOX_FULL:
             raise ApiError(ErrorCode.MAILBOX_FULL, retry_after=MAILBOX_FULL_RETRY_AFTER_SECONDS)
-        if row.error_code is not None:
-            raise ApiError(ErrorCode(row.error_code))
-        if row.first_sequence is None:
-            return Acceptance(row.server_msg_ids, [])
+        if error_code is not None:
+            raise ApiError(ErrorCode(error_code))
+        if first_sequence is None:
+            return Acceptance(server_msg_ids, [])
         entries = [
             MailboxEntry(
-                row.first_sequence + index,
-                row.server_msg_ids[index],
+                first_sequence + index,
+                server_msg_ids[index],
                 envelope.id,
                 submission.sender.address,
                 envelope.kind,
                 envelope.ciphertext,
-                row.received_at,
+                received_at,
             )
             for index, envelope in enumerate(submission.envelopes)
         ]
-        return Acceptance(row.server_msg_ids, entries)
+        return Acceptance(server_msg_ids, entries)
 
     async def read_entries(
         self, account_id: str, *, after_sequence: int, limit: int

@@ -8,7 +8,7 @@ from sqlalchemy import Connection, text
 
 # Importing the application defines every table.
 import waxwing_server.app  # noqa: F401
-from waxwing_server.database import create_engine
+from waxwing_server.database import create_engine, enable_transactions
 from waxwing_server.tables import Table
 
 
@@ -23,7 +23,7 @@ def run_migrations(connection: Connection) -> None:
 async def connect_and_run_migrations(database_url: str) -> None:
     engine = create_engine(database_url, pool_size=1, statement_timeout=None)
     try:
-        async with engine.connect() as connection:
+        async with enable_transactions(engine).connect() as connection:
             await connection.run_sync(run_migrations)
     finally:
         await engine.dispose()
