@@ -31,8 +31,7 @@ export class Service {
 
   /** Resolves once the service is ready. Rejects with its log if it exits before that. */
   async start(): Promise<void> {
-    const { name, command, commandArguments, environment, workingDirectory, readinessUrl } =
-      this.definition;
+    const { name, command, commandArguments, environment, workingDirectory } = this.definition;
     const subprocess = execa(command, commandArguments, {
       env: environment,
       cwd: workingDirectory,
@@ -49,12 +48,16 @@ export class Service {
     let hasExited = false;
     void subprocess.then(() => (hasExited = true));
 
-    async function checkReadiness(log: string): Promise<boolean> {
-      if (hasExited) throw new Error(`${name} exited while starting:\n${log}`);
-      const response = await fetch(readinessUrl).catch(() => null);
-      return response?.ok === true;
-    }
-    await waitUntil(`${name} is ready`, () => checkReadiness(this.log), STARTUP_TIMEOUT_MS);
+    const checkStartup = (): Promise<boolean> => {
+      if (hasExited) throw new Error(`${name} exited while starting:\n${this.log}`);
+      return this.checkReadiness();
+    };
+    await waitUntil(`${name} is ready`, checkStartup, STARTUP_TIMEOUT_MS);
+  }
+
+  protected async checkReadiness(): Promise<boolean> {
+    const response = await fetch(this.definition.readinessUrl).catch(() => null);
+    return response?.ok === true;
   }
 
   async waitForExit(): Promise<void> {
