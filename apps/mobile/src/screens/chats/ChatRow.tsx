@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@waxwing/client';
 import Ban from 'lucide-react-native/icons/ban';
 import Pin from 'lucide-react-native/icons/pin';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Icon, MessageStateIcon, Text } from '../../components';
+import { Badge, Icon, memoizeRow, MessageStateIcon, Text } from '../../components';
 import { formatListTime } from '../../i18n';
 import { useLargeText } from '../../theme';
 import { getChatPreview } from './chat-preview';
@@ -16,7 +16,7 @@ interface ChatRowProps {
   readonly currentDay: number;
 }
 
-export const ChatRow = memo(function ChatRow({
+export const ChatRow = memoizeRow(function ChatRow({
   conversation,
   currentDay,
 }: ChatRowProps): ReactElement {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { buildSnippet, type MessageMatch } from '@waxwing/client';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../components';
+import { memoizeRow, Text } from '../../components';
 import { formatListTime } from '../../i18n';
 import { RowFrame, rowStyles } from './RowFrame';
 
@@ -13,7 +13,7 @@ interface MessageMatchRowProps {
   readonly currentDay: number;
 }
 
-export const MessageMatchRow = memo(function MessageMatchRow({
+export const MessageMatchRow = memoizeRow(function MessageMatchRow({
   match: { contact, sequence, direction, body, time },
   query,
   currentDay,
