@@ -67,8 +67,8 @@ export const admin = {
     },
   },
   users: {
-    search: 'Search by alias or address',
-    explanation: 'Newest first. Servers don’t know names, so you see only those of your contacts.',
+    search: 'Alias or address',
+    explanation: 'Newest first. Only your contacts have names.',
     loadFailed: 'Can’t load the users',
     empty: {
       title: 'No user matches',

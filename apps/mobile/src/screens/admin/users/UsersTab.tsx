@@ -23,7 +23,7 @@ export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement 
       </View>
       <CardList
         list={users}
-        explanation={t('explanation')}
+        explanation={query === '' ? t('explanation') : undefined}
         errorTitle={t('loadFailed')}
         emptyState={
           <StateView icon={SearchX} title={t('empty.title')} message={t('empty.message')} />
