@@ -8,7 +8,10 @@ export const encodeUtf8: (text: string) => Uint8Array = utf8.decode;
 /** Throws unless the bytes are valid UTF-8. */
 export const decodeUtf8: (bytes: Uint8Array) => string = utf8.encode;
 
-// `atob` and `btoa` are native in Hermes, where a codec in JavaScript costs more than decryption.
+/**
+ * `btoa` is native in Hermes, where a codec in JavaScript costs more than encryption. Each byte
+ * becomes an argument, so this is for keys and ciphertexts, not for megabytes.
+ */
 export function encodeBase64(bytes: Uint8Array): string {
   return btoa(Reflect.apply(String.fromCharCode, null, bytes));
 }
