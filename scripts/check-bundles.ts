@@ -11,7 +11,7 @@ import {
   ROOT_DIRECTORY,
   runChecks,
   withTemporaryDirectory,
-} from './native/project';
+} from './project';
 
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,

@@ -8,7 +8,7 @@ import { listNativeComponents } from './licences/native-components';
 import { formatAppLicences, formatNotices } from './licences/notices';
 import { listNpmComponents } from './licences/npm-packages';
 import { listPythonComponents } from './licences/python-packages';
-import { readText, ROOT_DIRECTORY, runChecks } from './native/project';
+import { readText, ROOT_DIRECTORY, runChecks } from './project';
 
 const appComponents = sortComponents([...listNpmComponents(), ...listNativeComponents()]);
 const serverComponents = sortComponents(await listPythonComponents());

@@ -12,7 +12,7 @@ import {
   loadAutolinkingConfig,
 } from './native/autolinking';
 import { checkPlists, checkXcodeProject } from './native/ios';
-import { runChecks } from './native/project';
+import { runChecks } from './project';
 import { checkVersions } from './native/versions';
 
 const config = await loadAutolinkingConfig();

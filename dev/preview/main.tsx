@@ -48,7 +48,7 @@ async function startPhone(): Promise<ReactElement> {
   for (const link of parameters.getAll('link')) platform.links.openAppLink(link);
   for (const id of parameters.getAll('notification')) platform.notifications.tapNotification(id);
 
-  const services = await createServices(platform);
+  const services = createServices(platform);
   window.phone = platform;
   return <App services={services} />;
 }

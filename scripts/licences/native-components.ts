@@ -1,5 +1,5 @@
 // Fonts and native libraries. No lock file lists them, because Gradle and CocoaPods have not run.
-import { APP_DIRECTORY, listFiles, readText } from '../native/project';
+import { APP_DIRECTORY, listFiles, readText } from '../project';
 import type { AppComponent } from './component';
 import { getStandardText, readLicenceFile } from './texts';
 

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join, posix } from 'node:path';
 
-import { readText, ROOT_DIRECTORY } from '../native/project';
+import { readText, ROOT_DIRECTORY } from '../project';
 import type { AppComponent } from './component';
 import { getStandardText, readLicenceFile } from './texts';
 

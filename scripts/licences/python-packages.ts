@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 
-import { readText, ROOT_DIRECTORY } from '../native/project';
+import { readText, ROOT_DIRECTORY } from '../project';
 import type { Component } from './component';
 
 /** Packages whose metadata has no SPDX expression, or that are installed on Windows only. */

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { listAndroidLibraryDirectories, type AutolinkingConfig } from './autolinking';
-import { ANDROID_SOURCE_DIRECTORY, APP_ID, listFiles, readText, URL_SCHEME } from './project';
+import { ANDROID_SOURCE_DIRECTORY, APP_ID, listFiles, readText, URL_SCHEME } from '../project';
 import { parseXmlFile } from './xml';
 
 const MANIFEST_FILE = 'AndroidManifest.xml';

@@ -10,7 +10,7 @@ import {
   readText,
   ROOT_DIRECTORY,
   withTemporaryDirectory,
-} from './project';
+} from '../project';
 
 const IOS_ONLY_PACKAGES = ['react-native-background-fetch'];
 const PROPRIETARY_GRADLE_GROUPS =

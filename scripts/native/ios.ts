@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import plist, { type PlistObject } from 'plist';
 import xcode, { type Project } from 'xcode';
-import { APP_DIRECTORY, APP_ID, IOS_DIRECTORY, listFiles, readText, URL_SCHEME } from './project';
+import { APP_DIRECTORY, APP_ID, IOS_DIRECTORY, listFiles, readText, URL_SCHEME } from '../project';
 import { parseXmlFile } from './xml';
 
 const TARGET_DIRECTORY = path.join(IOS_DIRECTORY, 'Waxwing');

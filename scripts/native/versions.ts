@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseToml } from 'smol-toml';
 import { listBuildSettingValues } from './ios';
-import { readText, ROOT_DIRECTORY } from './project';
+import { readText, ROOT_DIRECTORY } from '../project';
 
 function readPackageVersion(workspace: string): string {
   return JSON.parse(readText(ROOT_DIRECTORY, workspace, 'package.json')).version;

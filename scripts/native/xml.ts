@@ -1,5 +1,5 @@
 import { DOMParser, onWarningStopParsing, type Document } from '@xmldom/xmldom';
-import { readText } from './project';
+import { readText } from '../project';
 
 /** Throws unless the file is well-formed XML. */
 export function parseXmlFile(...segments: string[]): Document {

@@ -9,7 +9,6 @@ import {
 import { ClientError, convertKeyErrors } from '../errors';
 import {
   accountInfoSchema,
-  ignoredBodySchema,
   keyBundleSchema,
   mailboxPageSchema,
   resolvedAliasSchema,
@@ -18,7 +17,7 @@ import {
   type ApiSchemas,
   type MailboxPage,
 } from './schemas';
-import type { ApiRequest, SignedRequester } from './signed-requester';
+import type { SignedRequester } from './signed-requester';
 
 /** The messaging routes. No identity key leaves this class without passing the key check. */
 export class ServerApi {
@@ -37,11 +36,11 @@ export class ServerApi {
   }
 
   deleteAccount(): Promise<void> {
-    return this.sendCommand({ method: 'DELETE', path: '/account' });
+    return this.requester.sendCommand({ method: 'DELETE', path: '/account' });
   }
 
   uploadPrekeys(body: ApiSchemas['UploadPrekeysRequest']): Promise<void> {
-    return this.sendCommand({ method: 'POST', path: '/prekeys', body });
+    return this.requester.sendCommand({ method: 'POST', path: '/prekeys', body });
   }
 
   async fetchKeyBundle(address: string): Promise<KeyBundle> {
@@ -79,15 +78,11 @@ export class ServerApi {
   }
 
   acknowledgeEnvelopes(body: ApiSchemas['AcknowledgeMessagesRequest']): Promise<void> {
-    return this.sendCommand({ method: 'POST', path: '/messages/ack', body });
+    return this.requester.sendCommand({ method: 'POST', path: '/messages/ack', body });
   }
 
   submitReport(body: ApiSchemas['ReportRequest']): Promise<void> {
     const host = getHost(body.reportedAddress);
-    return this.sendCommand({ method: 'POST', host, path: '/reports', body });
-  }
-
-  private async sendCommand(request: ApiRequest): Promise<void> {
-    await this.requester.sendRequest(request, ignoredBodySchema);
+    return this.requester.sendCommand({ method: 'POST', host, path: '/reports', body });
   }
 }

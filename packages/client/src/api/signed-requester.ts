@@ -12,6 +12,7 @@ import { SECOND_MS } from '../durations';
 import { ClientError } from '../errors';
 import type { ClientPlatform, HttpRequest, HttpResponse } from '../platform/interfaces';
 import { readProblem, readResponse, sendHttpRequest } from './http';
+import { ignoredBodySchema } from './schemas';
 
 export interface ApiRequest {
   readonly method: HttpRequest['method'];
@@ -67,6 +68,11 @@ export class SignedRequester {
       response = await this.sendOnce(host, request);
     }
     return readResponse(host, response, schema);
+  }
+
+  /** For a route whose response body is not used. */
+  async sendCommand(request: ApiRequest): Promise<void> {
+    await this.sendRequest(request, ignoredBodySchema);
   }
 
   close(): void {

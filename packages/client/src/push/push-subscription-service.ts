@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ignoredBodySchema, type ApiSchemas, type SchemaFor } from '../api/schemas';
+import type { ApiSchemas, SchemaFor } from '../api/schemas';
 import type { ClientContext } from '../context';
 import { hasErrorCode } from '../errors';
 
@@ -19,14 +19,14 @@ export class PushSubscriptionService {
   /** Replaces any earlier subscription. */
   async saveSubscription(body: ApiSchemas['PushSubscriptionRequest']): Promise<void> {
     const request = { method: 'PUT', path: PATH, body } as const;
-    await this.context.api.requester.sendRequest(request, ignoredBodySchema);
+    await this.context.api.requester.sendCommand(request);
   }
 
   /** Succeeds if the server has no subscription, or no longer knows the account. */
   async deleteSubscription(): Promise<void> {
     const request = { method: 'DELETE', path: PATH } as const;
     try {
-      await this.context.api.requester.sendRequest(request, ignoredBodySchema);
+      await this.context.api.requester.sendCommand(request);
     } catch (error) {
       if (!hasErrorCode(error, 'account_unknown')) throw error;
     }

@@ -19,7 +19,7 @@ export interface TextSegment {
 }
 
 /** A host that mixes ASCII letters with others, or hides a character, can imitate another. */
-function isHonestWebLink({ schema, raw }: Match): boolean {
+function isSafeWebLink({ schema, raw }: Match): boolean {
   const host = HOST.exec(raw)?.[1] ?? '';
   const isMixedHost = /[a-z]/i.test(host) && /\P{ASCII}/u.test(host);
   return WEB_SCHEMAS.includes(schema) && !isMixedHost && !INVISIBLE_CHARACTER.test(raw);
@@ -31,7 +31,7 @@ function isHonestWebLink({ schema, raw }: Match): boolean {
  */
 export function splitLinks(body: string): TextSegment[] {
   const text = body.replace(DIRECTION_CONTROLS, '');
-  const links = (linkify.match(text) ?? []).filter(isHonestWebLink);
+  const links = (linkify.match(text) ?? []).filter(isSafeWebLink);
   if (links.length === 0) return [{ text: body, url: null }];
 
   const segments: TextSegment[] = [];

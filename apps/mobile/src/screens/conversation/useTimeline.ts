@@ -88,9 +88,9 @@ export function useTimeline(
     }
   }
 
-  const catchUp = useEffectEvent(() => moveTo(lastSequence));
+  const moveToLatest = useEffectEvent(() => moveTo(lastSequence));
   useEffect(() => {
-    if (isFollowing && hasNewer) catchUp();
+    if (isFollowing && hasNewer) moveToLatest();
   }, [isFollowing, hasNewer, lastSequence, window]);
 
   useEffect(() => {

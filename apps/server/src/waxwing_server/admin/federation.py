@@ -10,6 +10,7 @@ from waxwing_server.addresses import ACCOUNT_ID_LENGTH
 from waxwing_server.admin.schemas import MAX_DOMAIN_COUNT, FederationTestResult
 from waxwing_server.context import ServerContext
 from waxwing_server.errors import ApiError, ErrorCode
+from waxwing_server.federation.verifier import build_confirmation_url
 from waxwing_server.hosts import InvalidHostError, get_base_url, is_loopback_host, normalize_host
 from waxwing_server.outbound import (
     OutboundError,
@@ -72,7 +73,7 @@ async def _ask_other_server(context: ServerContext, host: str) -> FederationTest
         return FederationTestResult.NOT_WAXWING
 
     account_response = await context.outbound.send_request(
-        "GET", f"{base_url}/federation/accounts/{UNREGISTERED_ACCOUNT_ID}?audience={settings.host}"
+        "GET", build_confirmation_url(settings, host, UNREGISTERED_ACCOUNT_ID)
     )
     match account_response.status_code:
         case HTTPStatus.NOT_FOUND:

@@ -37,6 +37,12 @@ class Verdict(Enum):
     UNREACHABLE = auto()
 
 
+def build_confirmation_url(settings: Settings, host: str, account_id: str) -> str:
+    """Returns the URL at which `host` confirms `account_id` to this server."""
+    base_url = get_base_url(host, allow_insecure_loopback=settings.allow_insecure_loopback)
+    return f"{base_url}/federation/accounts/{account_id}?audience={settings.host}"
+
+
 def _create_cache(ttl_seconds: int) -> TTLCache[str, Verdict]:
     # The lambda looks `time.time` up at each call, which lets tests control the clock.
     return TTLCache(MAX_CACHED_ADDRESS_COUNT, ttl_seconds, timer=lambda: time.time())
@@ -106,10 +112,7 @@ class SenderVerifier:
             self._short_lived_verdicts[address] = verdict
 
     async def _ask_home_server(self, sender: Caller) -> Verdict:
-        base_url = get_base_url(
-            sender.host, allow_insecure_loopback=self._settings.allow_insecure_loopback
-        )
-        url = f"{base_url}/federation/accounts/{sender.account_id}?audience={self._settings.host}"
+        url = build_confirmation_url(self._settings, sender.host, sender.account_id)
         try:
             response = await self._outbound.send_request("GET", url)
         except OutboundError as error:

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 export const ANDROID_SOURCE_DIRECTORY = path.join(APP_DIRECTORY, 'android/app/src/main');
 export const IOS_DIRECTORY = path.join(APP_DIRECTORY, 'ios');
