@@ -77,6 +77,7 @@ test('an empty chat, offline and past the limit', async ({ chat: { alex }, openP
 
   await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
   await sendMessage(page, 'Bringing the good coffee');
+  await page.getByText('1 message will send later').last().waitFor();
   await getComposer(page).fill('A very long story. '.repeat(215));
   await captureScreen(page, 'offline-and-too-long');
 });

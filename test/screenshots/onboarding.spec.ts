@@ -39,3 +39,33 @@ test('links', async ({ createPeer, openPhone, openPhoneWithAccount, servers }) =
   await expect(page.getByRole('button', { name: 'Check server' })).toBeVisible();
   await captureScreen(page, 'connect-invite-link');
 });
+
+test('a slow server that is closed', async ({ openPhone, servers }) => {
+  const page = await openPhone();
+  let sendResponse = () => {};
+  const responseDelay = new Promise<void>((resolve) => (sendResponse = resolve));
+  await page.route('**/server-info', async (route) => {
+    const response = await route.fetch();
+    await responseDelay;
+    const json = { ...(await response.json()), registrationPolicy: 'closed' };
+    await route.fulfill({ response, json });
+  });
+
+  await page.getByRole('button', { name: 'Scan an invite' }).click();
+  await page.getByText(/^Point the camera/).waitFor();
+  await captureScreen(page, 'scanner');
+
+  await page.getByRole('button', { name: 'Type it instead' }).click();
+  await page.getByLabel('Server address').fill(servers.home.host);
+  await page.getByLabel('Your name').fill('Alex');
+  await page.getByText(/^Looking for/).waitFor();
+  await captureScreen(page, 'connect-checking');
+
+  sendResponse();
+  await page.getByText('Closed', { exact: true }).waitFor();
+  await captureScreen(page, 'connect-closed');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Leave without an identity?').waitFor();
+  await captureScreen(page, 'connect-discard');
+});

@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 export interface PagedList<Item> {
@@ -8,6 +13,7 @@ export interface PagedList<Item> {
   readonly hasMore: boolean;
   /** Reads the next page, if there is one. Give it to a list's `onEndReached`. */
   readonly loadMore: () => void;
+  /** Repeats every read that failed: the counts and names beside a list usually fail with it. */
   readonly reload: () => void;
 }
 
@@ -20,7 +26,8 @@ export function usePagedList<Item, Cursor>(
   readPage: (cursor?: Cursor) => Promise<{ items: Item[]; nextCursor: Cursor | null }>,
   { keepsPreviousItems = false } = {},
 ): PagedList<Item> {
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const queryCache = useQueryClient();
+  const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(pageParam as Cursor | undefined),
     initialPageParam: undefined as Cursor | undefined,
@@ -35,6 +42,7 @@ export function usePagedList<Item, Cursor>(
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
-    reload: () => void refetch(),
+    reload: () =>
+      void queryCache.refetchQueries({ predicate: ({ state }) => state.error !== null }),
   };
 }

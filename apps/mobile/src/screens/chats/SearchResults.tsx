@@ -40,16 +40,8 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
 
   const error = chats.error ?? messages.error;
   if (error !== null) {
-    const reloadResults = (): void => {
-      chats.reload();
-      messages.reload();
-    };
     return (
-      <ErrorView
-        title={t('search.failed')}
-        message={describeError(error)}
-        onRetry={reloadResults}
-      />
+      <ErrorView title={t('search.failed')} message={describeError(error)} onRetry={chats.reload} />
     );
   }
   if (chats.items === undefined || messages.items === undefined) return <LoadingView />;

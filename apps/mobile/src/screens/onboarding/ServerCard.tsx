@@ -51,7 +51,7 @@ export function ServerCard({ host, info }: ServerCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingVertical: spacing.md },
-  details: { flex: 1, gap: spacing.sm },
+  details: { flex: 1, minWidth: 0, gap: spacing.sm },
   inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stacked: { alignItems: 'flex-start' },
   names: { flexShrink: 1, maxWidth: '100%' },
