@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import importX from 'eslint-plugin-import-x';
@@ -8,7 +10,39 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'apps/mobile/test/**'];
-const SHIPPED_FILES = ['apps/mobile/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'];
+const APP_FILES = 'apps/mobile/src/**/*.{ts,tsx}';
+const PACKAGE_FILES = 'packages/*/src/**/*.ts';
+const SHIPPED_FILES = ['apps/mobile/index.js', APP_FILES, PACKAGE_FILES];
+const NATIVE_ADAPTER_FILES = 'apps/mobile/src/platform/native/**';
+const SCREENS = './apps/mobile/src/screens';
+
+/** Files in a `target` may not import from `from`: screens → store → client → protocol. */
+const LAYER_ZONES = [
+  { target: ['./apps', './packages'], from: ['./dev', './test', './bench', './apps/mobile/test'] },
+  { target: './packages', from: './apps' },
+  { target: './packages/protocol', from: './packages/client' },
+  { target: './apps', from: './packages/client/src', except: ['./index.ts'] },
+  {
+    target: ['./apps', './packages/client'],
+    from: './packages/protocol/src',
+    except: ['./index.ts'],
+  },
+  {
+    target: './apps/mobile/src/{i18n,notifications,platform,store,theme}/**',
+    from: [SCREENS, './apps/mobile/src/components'],
+  },
+  { target: './apps/mobile/src/components', from: SCREENS },
+  {
+    target: './apps/mobile/src/{*.ts,*.tsx,!(platform)/**}',
+    from: './apps/mobile/src/platform/native',
+  },
+  ...readdirSync(new URL(SCREENS, import.meta.url)).map((feature) => ({
+    target: `${SCREENS}/${feature}`,
+    from: SCREENS,
+    except: [...new Set([`./${feature}`, './shared'])],
+    message: 'Move what several features use to components/ or screens/shared/.',
+  })),
+];
 
 /** Only the adapters in apps/mobile/src/platform/native import these. */
 const NATIVE_MODULES = [
@@ -20,13 +54,19 @@ const NATIVE_MODULES = [
   'react-native-background-fetch',
   'react-native-bootsplash',
   'react-native-keychain',
-  'react-native-quick-crypto',
+  'react-native-nitro-*',
+  'react-native-quick-*',
   'react-native-share',
   'react-native-vision-camera',
 ];
 
 /** Hermes lacks these, or React Native's version of them is wrong for our input. */
 const UNAVAILABLE_GLOBALS = ['Buffer', 'URL', 'URLSearchParams', 'structuredClone', 'process'];
+
+/** The app reaches the network, the databases and the keys only through a `Client`. */
+const CLIENT_ONLY_MODULES = ['@noble/*', 'axios'];
+const CLIENT_ONLY_GLOBALS = ['crypto', 'fetch', 'WebSocket', 'XMLHttpRequest'];
+const CLIENT_ONLY_MEMBERS = '/^(crypto|databaseFiles|http|secureStorage|sockets)$/';
 
 export default defineConfig(
   globalIgnores(['**/.venv', '**/build', '**/dist', '**/*.generated.*', 'test-results']),
@@ -70,18 +110,7 @@ export default defineConfig(
       'import-x/no-nodejs-modules': 'error',
       'import-x/no-restricted-paths': [
         'error',
-        {
-          zones: [
-            { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
-            { target: './packages', from: './apps' },
-            { target: './packages/protocol', from: './packages/client' },
-            {
-              target: './apps/mobile/src/store',
-              from: ['./apps/mobile/src/screens', './apps/mobile/src/components'],
-            },
-            { target: './apps/mobile/src/components', from: './apps/mobile/src/screens' },
-          ],
-        },
+        { basePath: import.meta.dirname, zones: LAYER_ZONES },
       ],
       'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
       'no-restricted-properties': [
@@ -94,14 +123,40 @@ export default defineConfig(
     },
   },
   {
-    files: SHIPPED_FILES,
-    ignores: [...TEST_FILES, 'apps/mobile/src/platform/native/**'],
+    files: [PACKAGE_FILES],
     rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', ...NATIVE_MODULES] }],
+    },
+  },
+  {
+    files: [APP_FILES],
+    ignores: [...TEST_FILES, NATIVE_ADAPTER_FILES],
+    rules: {
+      'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS, ...CLIENT_ONLY_GLOBALS],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=${CLIENT_ONLY_MEMBERS}], ObjectPattern > Property[key.name=${CLIENT_ONLY_MEMBERS}]`,
+          message: 'Only the client uses this member of Platform. Call a method of Client.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ group: [...NATIVE_MODULES, '**/platform/native/*'] }],
+          patterns: [
+            { group: [...NATIVE_MODULES, ...CLIENT_ONLY_MODULES] },
+            {
+              group: ['@waxwing/protocol'],
+              importNamePattern: '^(encrypt|decrypt|derive|sign)|Session$|Crypto',
+              message: 'Only the client performs cryptography. Call a method of Client.',
+            },
+          ],
           paths: [
+            {
+              name: 'react-native',
+              importNames: ['AppState', 'Linking', 'NativeModules', 'Share'],
+              message: 'Use the adapter in Platform.',
+            },
             {
               name: 'lucide-react-native',
               allowTypeImports: true,

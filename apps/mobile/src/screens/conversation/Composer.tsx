@@ -4,11 +4,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Platform, useWindowDimensions, View, type TextInput } from 'react-native';
+// eslint-disable-next-line no-restricted-imports -- for the window's focus event, not the lifecycle
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { CharacterCounter, ErrorText, Icon, IconButton, Input, Touchable } from '../../components';
 import { useBackAction } from '../../navigation/useBackAction';
+import { useServices } from '../../store/useServices';
 import { createUseStyles, radius, sizes, spacing, useLargeText } from '../../theme';
 import { INCOMING_TONE } from './bubble-tones';
 import { QuoteBlock } from './QuoteBlock';
@@ -45,19 +47,20 @@ export function Composer({
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
   const { text, setText, submitText } = useDraft(conversation, isActive);
+  const { lifecycle } = useServices().platform;
   const input = useRef<TextInput>(null);
   useBackAction(original !== null, onCancelReply);
   useEffect(() => {
     if (original === null) return undefined;
     input.current?.focus();
-    if (Platform.OS !== 'android') return undefined;
+
     // Android shows no keyboard until the closing sheet has returned the focus to the app's window.
-    const subscription = AppState.addEventListener('focus', () => {
-      subscription.remove();
+    const unsubscribe = lifecycle.onWindowFocus(() => {
+      unsubscribe();
       if (input.current?.isFocused()) KeyboardController.setFocusTo('current');
     });
-    return () => subscription.remove();
-  }, [original]);
+    return unsubscribe;
+  }, [lifecycle, original]);
 
   const body = text.trim();
   const length = countCharacters(body);

@@ -4,10 +4,10 @@ import { showErrorToast } from '../../../components';
 import { useClient } from '../../../store/useClient';
 
 /** Takes a contact's id. Its block state is `unblock_pending` until the mailbox has been emptied. */
-export function useUnblockContact(): UseMutationResult<void, Error, number> {
+export function useUnblockContact(): UseMutationResult<void, unknown, number> {
   const client = useClient();
-  return useMutation<void, Error, number>({
-    mutationFn: (contactId) => client.blocks.unblockContact(contactId),
+  return useMutation({
+    mutationFn: (contactId: number) => client.blocks.unblockContact(contactId),
     onError: showErrorToast,
   });
 }
