@@ -20,6 +20,11 @@ export class FakeLifecycle implements AppLifecycle {
     return this.isActive;
   }
 
+  /** The stand-in has a single window, which never loses the focus. */
+  onWindowFocus(): Unsubscribe {
+    return () => {};
+  }
+
   async hideSplashScreen(): Promise<void> {
     this.isSplashScreenVisible = false;
   }

@@ -101,6 +101,8 @@ export interface NetworkState {
 export interface AppLifecycle {
   isInForeground(): boolean;
   onChange(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Android only: the app's window has regained the input focus, such as from a modal's window. */
+  onWindowFocus(listener: () => void): Unsubscribe;
   /** Removes the launch screen. */
   hideSplashScreen(): Promise<void>;
 }

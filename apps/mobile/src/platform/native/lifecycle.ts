@@ -1,4 +1,4 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { AppLifecycle } from '../interfaces';
 
@@ -17,6 +17,12 @@ export const lifecycle: AppLifecycle = {
       wasInForeground = !wasInForeground;
       listener(wasInForeground);
     });
+    return () => subscription.remove();
+  },
+
+  onWindowFocus(listener) {
+    if (Platform.OS !== 'android') return () => {};
+    const subscription = AppState.addEventListener('focus', listener);
     return () => subscription.remove();
   },
 
