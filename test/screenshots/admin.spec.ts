@@ -54,7 +54,7 @@ test('registration and invites', async ({ createPeer, openPhone, startServer }) 
   await captureWithText(page, 'Who can join', 'registration');
   await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
   await selectTab(page, 'Users');
-  await captureWithText(page, 'Can’t load the users', 'offline');
+  await captureWithText(page, 'Couldn’t load the users', 'offline');
 });
 
 test('users and reports', async ({ createPeer, openPhone, servers, startServer }) => {

@@ -1,5 +1,5 @@
 export const admin = {
-  loadFailed: 'Can’t open the admin tools',
+  loadFailed: 'Couldn’t load the admin tools',
   accessEnded: 'You no longer have the admin tools on {{host}}.',
   reloadFailed: 'This may be out of date. {{cause}}',
   readOnly: 'Only an admin can change this.',
@@ -12,7 +12,7 @@ export const admin = {
   },
   registration: {
     title: 'Who can join',
-    loadFailed: 'Can’t load who can join',
+    loadFailed: 'Couldn’t load who can join',
     explanations: {
       open: 'Anyone who knows this server’s address can create an account.',
       invite_only: 'Only people with an invite can create an account.',
@@ -26,7 +26,7 @@ export const admin = {
     },
   },
   invites: {
-    loadFailed: 'Can’t load the invites',
+    loadFailed: 'Couldn’t load the invites',
     closed: 'Registration is closed, so invites don’t work for now.',
     empty: {
       title: 'No invites yet',
@@ -69,7 +69,7 @@ export const admin = {
   users: {
     search: 'Alias or address',
     explanation: 'Newest first. Only your contacts have names.',
-    loadFailed: 'Can’t load the users',
+    loadFailed: 'Couldn’t load the users',
     empty: {
       title: 'No user matches',
       message: 'Enter the start of an alias, or paste an address on this server.',
@@ -125,7 +125,7 @@ export const admin = {
   },
   federation: {
     title: 'Other servers',
-    loadFailed: 'Can’t load the federation rules',
+    loadFailed: 'Couldn’t load the federation rules',
     modes: { open: 'Open', allowlist: 'Allowlist', blocklist: 'Blocklist' },
     explanations: {
       open: 'People here can talk to anyone on any server.',
@@ -199,7 +199,7 @@ export const admin = {
   reports: {
     title: 'Reports',
     openWithCount: 'Reports, {{count}} open',
-    loadFailed: 'Can’t load the reports',
+    loadFailed: 'Couldn’t load the reports',
     open: {
       tab: 'Open',
       explanation: 'Reports are about people on this server. They never include messages.',

@@ -61,7 +61,7 @@ test('a list that failed offline loads when the connection returns', async () =>
   const app = await renderAdminTab(alice, 'Invites');
   await app.setOnline(false);
   await pressControl('Users', 'tab');
-  await screen.findByText('Can’t load the users');
+  await screen.findByText('Couldn’t load the users');
 
   await app.setOnline(true);
 

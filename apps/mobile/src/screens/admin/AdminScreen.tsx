@@ -32,7 +32,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
   const { Body, MainAction } = TABS[tabKey];
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={
         <>
           <AppBar

@@ -30,6 +30,7 @@ export function QueryView<Data>({
     <>
       {error && (
         <Banner
+          isAnnounced
           icon={CircleAlert}
           message={t('reloadFailed', { cause: describeError(error) })}
           action={{ label: t('common:tryAgain'), onPress: reload }}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { RadioRow, Section } from '../../components';
+import { RadioRow, Section, useBottomInset } from '../../components';
 import { useRegistrationPolicy } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
 import { spacing, useLargeText } from '../../theme';
@@ -22,6 +22,7 @@ export function RegistrationTab({ viewer }: { readonly viewer: Viewer }): ReactE
   const { t } = useTranslation(['admin', 'onboarding']);
   const client = useClient();
   const isLargeText = useLargeText();
+  const paddingBottom = spacing.lg + useBottomInset();
   const query = useRegistrationPolicy();
   const change = useAdminAction(
     (policy: RegistrationPolicy) => client.admin.policy.setRegistrationPolicy(policy),
@@ -30,7 +31,7 @@ export function RegistrationTab({ viewer }: { readonly viewer: Viewer }): ReactE
   return (
     <QueryView query={query} errorTitle={t('registration.loadFailed')}>
       {(savedPolicy) => (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
           {!viewer.isAdmin && <ReadOnlyNotice />}
           <Section
             role="radiogroup"
@@ -56,5 +57,5 @@ export function RegistrationTab({ viewer }: { readonly viewer: Viewer }): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
 });

@@ -17,7 +17,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
   const tabs = FILTERS.map((key) => ({ key, label: t(`${key}.tab`) }));
   return (
     <Screen
-      layout="fixed"
+      layout="list"
       header={
         <>
           <AppBar title={t('title')} onBack={navigation.goBack} />

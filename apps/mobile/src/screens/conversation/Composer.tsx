@@ -4,7 +4,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-// eslint-disable-next-line no-restricted-imports -- for the window's focus event, not the lifecycle
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 

@@ -60,6 +60,7 @@ export function ServerTest(): ReactElement {
           />
           {data && (
             <Banner
+              isAnnounced
               icon={data.result === 'works' ? CircleCheck : CircleAlert}
               tone={data.result === 'works' ? 'info' : 'warning'}
               message={t(`test.results.${data.result}`, { host: data.host })}
