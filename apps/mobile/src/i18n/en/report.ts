@@ -16,6 +16,7 @@ export const report = {
   sentAndBlocked: 'Blocked, and report sent to {{host}}',
   failed: 'Report not sent. {{cause}}',
   failedButBlocked: 'Blocked, but the report wasn’t sent. {{cause}}',
+  accountInactive: 'This account is already suspended or deleted on {{host}}.',
   discardTitle: 'Discard this report?',
   discardMessage: 'It hasn’t been sent, and your note will be lost.',
 } as const;

@@ -59,6 +59,16 @@ test('a failure keeps the form for another attempt', async () => {
   expect(server.state.reports).toMatchObject([{ reason: 'spam', note: 'Sells watches' }]);
 });
 
+test('says so if the account has been suspended already', async () => {
+  const { server, bob } = await openReport();
+  await pressControl('Spam', 'radio');
+  server.updateAccount(bob.address, { suspended: true });
+
+  await pressControl('Send report');
+
+  expect(screen.getByText(/already suspended or deleted on relay/)).toBeOnTheScreen();
+});
+
 test('Also block works when the report cannot be sent', async () => {
   const { server, alice, contactId } = await openReport();
   await pressControl('Spam', 'radio');

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { Contact, ReportReason } from '@waxwing/client';
+import { hasErrorCode, type Contact, type ReportReason } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ interface Report {
 export function useSendReport(contact: Contact): UseMutationResult<void, Error, Report> {
   const { t } = useTranslation('report');
   const client = useClient();
+  const host = getHost(contact.address);
   return useMutation({
     mutationFn: async ({ reason, note, shouldBlock }: Report) => {
       let hasBlocked = false;
@@ -25,11 +26,13 @@ export function useSendReport(contact: Contact): UseMutationResult<void, Error, 
         hasBlocked = shouldBlock;
         await client.contacts.reportContact(contact.id, reason, note);
       } catch (error) {
-        const cause = describeError(error);
+        const cause = hasErrorCode(error, 'not_found')
+          ? t('accountInactive', { host })
+          : describeError(error);
         showToast(t(hasBlocked ? 'failedButBlocked' : 'failed', { cause }), 'error');
         throw error;
       }
-      showToast(t(hasBlocked ? 'sentAndBlocked' : 'sent', { host: getHost(contact.address) }));
+      showToast(t(hasBlocked ? 'sentAndBlocked' : 'sent', { host }));
     },
   });
 }
