@@ -55,13 +55,20 @@ test('a message that is encrypted again shows once and is confirmed again', asyn
   expect(peer.takeContents()).toMatchObject([{ messageIds: expect.arrayContaining([id]) }]);
 });
 
-test('a receipt gets no receipt and no announcement, and carries the display name', async () => {
+test('a receipt gets no receipt and no announcement', async () => {
+  const { alice, bob } = await createChat();
+  await alice.sendText(bob, 'Hi');
+
+  expect(await listStates(alice, bob)).toEqual(['delivered']);
+  expect(listPostedEnvelopes(alice, 'receipt')).toEqual([]);
+  expect(alice.announcedContactIds).toEqual([]);
+});
+
+test('a receipt carries the display name', async () => {
   const { alice, bob } = await createChat();
   await bob.client.account.setDisplayName('Robert');
   await alice.sendText(bob, 'Hi');
 
-  expect(listPostedEnvelopes(alice, 'receipt')).toEqual([]);
-  expect(alice.announcedContactIds).toEqual([]);
   expect((await getProfile(alice, bob)).name).toBe('Robert');
 });
 

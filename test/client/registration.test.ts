@@ -154,12 +154,19 @@ test('an account that the server no longer knows keeps its data and can register
   expect(env.home.getAccount(alice.address).oneTimePrekeys[0]!.id).toBe(101);
 });
 
-test('a suspension, its end and a new role reach the profile', async () => {
+test('a suspension reaches the profile at once', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   env.home.updateAccount(alice.address, { suspended: true });
   await settle();
   expect((await alice.client.account.getProfile()).status).toBe('suspended');
+});
+
+test('a suspended account finds its restored status and role by polling', async () => {
+  const env = createTestEnvironment();
+  const alice = await env.createPhone('Alice');
+  env.home.updateAccount(alice.address, { suspended: true });
+  await settle();
 
   env.home.updateAccount(alice.address, { suspended: false, role: 'moderator' });
   await env.clock.advance(MINUTE);

@@ -26,7 +26,7 @@ function createRequestFaults({ clock, random }: World): Record<string, Intercept
       await forward(request);
       return forward(request);
     },
-    /** The client gives up, and the request then arrives after later ones. */
+    /** The request fails at the client, and then arrives after later ones. */
     reordered_request(request, forward) {
       const forwardLate = () => void forward(request).catch(() => undefined);
       clock.setTimer(forwardLate, random.drawInteger(MAX_LATE_ARRIVAL_MS));

@@ -117,12 +117,17 @@ async def test_last_line_of_create_invite_is_a_link_that_admits_one_admin(server
     assert (first.json()["role"], second.json()["code"]) == ("admin", "invite_exhausted")
 
 
-async def test_set_role_accepts_a_pasted_address_and_tells_the_app(run_on_server, bob):
+async def test_set_role_accepts_a_pasted_address(run_on_server, bob):
+    await run_on_server("set-role", f" {bob.address.upper()}\n", "moderator")
+
+    assert (await bob.get("/account")).json()["role"] == "moderator"
+
+
+async def test_set_role_reaches_an_open_socket(run_on_server, bob):
     async with bob.open_socket() as socket:
-        await run_on_server("set-role", f" {bob.address.upper()}\n", "moderator")
+        await run_on_server("set-role", bob.address, "moderator")
 
         assert await socket.receive_event() == {"type": "account-changed"}
-    assert (await bob.get("/account")).json()["role"] == "moderator"
 
 
 async def test_set_role_asks_for_the_full_address(run_on_server, bob):
