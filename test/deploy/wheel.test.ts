@@ -21,7 +21,8 @@ async function installServer(directory: string) {
       filter: (path) => !path.endsWith('.egg-info'),
     });
   }
-  const run = execa({ cwd: directory });
+  // With retries, an unreachable index delays every package, even if another index has it.
+  const run = execa({ cwd: directory, env: { PIP_RETRIES: '0' } });
   await run`python3 -m venv venv`;
   await run`venv/bin/pip install --no-compile --requirement source/requirements.lock ./source`;
   rmSync(join(directory, 'source'), { recursive: true });
