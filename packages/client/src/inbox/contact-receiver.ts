@@ -11,6 +11,7 @@ import { setContactName, setContactStatus } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
 import { markDelivered, resendRequestedMessages, resendSkippedMessages } from '../outbox/delivery';
 import { ContactDecryptor } from '../sessions/contact-decryptor';
+import type { SessionCache } from '../sessions/session-cache';
 import type { Transaction } from '../storage/database';
 import type { BatchWriter } from './batch-writer';
 import { repeatReceipt } from './receipts';
@@ -30,9 +31,10 @@ export class ContactReceiver {
     private readonly context: ClientContext,
     private readonly transaction: Transaction,
     private readonly writer: BatchWriter,
+    sessions: SessionCache,
     readonly contact: Contact,
   ) {
-    this.decryptor = new ContactDecryptor(context, transaction, contact);
+    this.decryptor = new ContactDecryptor(context, transaction, sessions, contact);
     this.receivedName = contact.receivedName;
   }
 
@@ -69,7 +71,6 @@ export class ContactReceiver {
   async saveChanges(): Promise<void> {
     const { context, transaction, contact } = this;
     const now = context.platform.clock.getTime();
-    await this.decryptor.saveCurrentSession();
     if (this.receivedName !== contact.receivedName) {
       await setContactName(transaction, contact.id, 'received_name', this.receivedName);
     }

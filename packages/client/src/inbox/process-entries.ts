@@ -9,6 +9,7 @@ import { envelopeSchema, type Envelope, type MailboxEntry } from '../api/schemas
 import { canSendTo } from '../contacts/contact';
 import { findContacts, getOrCreateContact, recordActivity } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
+import { SessionCache } from '../sessions/session-cache';
 import type { Transaction } from '../storage/database';
 import { BatchWriter } from './batch-writer';
 import { ContactReceiver } from './contact-receiver';
@@ -65,6 +66,8 @@ export async function processEntries(
     validEnvelopes.map(({ sender }) => sender),
   );
   const writer = await BatchWriter.open(transaction, validEnvelopes);
+  const contactIds = [...contactBySender.values()].map(({ id }) => id);
+  const sessions = await SessionCache.open(transaction, contactIds);
   // In the order of each sender's last envelope, which becomes the order of the chat list.
   const receiverBySender = new Map<string, ContactReceiver>();
 
@@ -77,7 +80,7 @@ export async function processEntries(
       let contact = contactBySender.get(sender);
       if (canOpenRequest) contact ??= await getOrCreateContact(transaction, sender);
       if (contact === undefined) return null;
-      receiver = new ContactReceiver(context, transaction, writer, contact);
+      receiver = new ContactReceiver(context, transaction, writer, sessions, contact);
     }
     receiverBySender.delete(sender);
     receiverBySender.set(sender, receiver);
@@ -105,6 +108,7 @@ export async function processEntries(
     processedCount += 1;
   }
   await writer.flushWrites();
+  await sessions.saveChanges();
   const receivers = [...receiverBySender.values()];
   await saveReceivers(context, transaction, receivers);
   return { processedEntries: entries.slice(0, processedCount), receivers };

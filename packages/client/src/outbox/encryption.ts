@@ -11,7 +11,7 @@ import type { ClientContext } from '../context';
 import { MINUTE_MS } from '../durations';
 import { takeReceiptIds } from '../inbox/receipts';
 import { startSession } from '../sessions/initiation';
-import { getCurrentSession, hasSession, saveSession } from '../sessions/session-store';
+import { getCurrentSession, hasSession, saveSessions } from '../sessions/session-store';
 import type { Queries, Transaction } from '../storage/database';
 import type { OutboxItem } from './outbox-table';
 
@@ -108,6 +108,6 @@ export async function encryptItems(
     encryptedItems.push({ ...item, ciphertext });
     session = result.session;
   }
-  await saveSession(transaction, contact.id, session);
+  await saveSessions(transaction, [[contact.id, session]]);
   return encryptedItems;
 }

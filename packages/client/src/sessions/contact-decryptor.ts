@@ -18,7 +18,8 @@ import {
   findSignedPrekey,
 } from '../prekeys/prekey-table';
 import type { Transaction } from '../storage/database';
-import { addSession, findSession, saveSession } from './session-store';
+import type { SessionCache } from './session-cache';
+import { addSession } from './session-store';
 
 /**
  * The skipped keys per session allowed to a sender who is blocked or not accepted. Accounts cost
@@ -41,22 +42,18 @@ function exceedsUntrustedLimit(session: Session | null, header: Header): boolean
   return forwardJump > 0 && storedCount + forwardJump > MAX_UNTRUSTED_SKIPPED_KEYS;
 }
 
-/**
- * Decrypts one contact's envelopes inside one transaction. It holds the current session in memory,
- * so call `saveCurrentSession` before the commit.
- */
+/** Decrypts one contact's envelopes inside one transaction. */
 export class ContactDecryptor {
-  private unsavedSession: Session | null = null;
-
   constructor(
     private readonly context: ClientContext,
     private readonly transaction: Transaction,
+    private readonly sessions: SessionCache,
     private readonly contact: Contact,
   ) {}
 
   /** Whether the sender wrote no envelope between the last one decrypted and this one. */
   async isNextEnvelope(header: Header): Promise<boolean> {
-    const session = await this.findExistingSession(header);
+    const session = await this.sessions.findSession(this.contact.id, header.sessionId);
     if (session !== null) return isNextMessage(session.ratchet, header.ratchet);
     return header.prekey !== null && header.ratchet.messageNumber === 0;
   }
@@ -69,34 +66,20 @@ export class ContactDecryptor {
     const { platform, identity } = this.context;
     const { header } = ciphertext;
     try {
-      const existingSession = await this.findExistingSession(header);
+      const existingSession = await this.sessions.findSession(this.contact.id, header.sessionId);
       if (!canSendTo(this.contact) && exceedsUntrustedLimit(existingSession, header)) return null;
       const session = existingSession ?? (await this.createSession(envelope.sender, header));
       if (session === null) return null;
       const metadata = { ...envelope, recipient: identity.address };
       const result = decryptEnvelope(platform.crypto, session, metadata, ciphertext);
 
-      if (session !== this.unsavedSession) await this.saveCurrentSession();
+      await this.sessions.setCurrentSession(this.contact.id, result.session);
       if (existingSession === null) await this.storeNewSession(result.session, header);
-      this.unsavedSession = result.session;
       return result.content;
     } catch (error) {
       if (error instanceof ProtocolError) return null;
       throw error;
     }
-  }
-
-  async saveCurrentSession(): Promise<void> {
-    if (this.unsavedSession === null) return;
-    await saveSession(this.transaction, this.contact.id, this.unsavedSession);
-    this.unsavedSession = null;
-  }
-
-  private async findExistingSession({ sessionId }: Header): Promise<Session | null> {
-    if (this.unsavedSession !== null && equalBytes(this.unsavedSession.id, sessionId)) {
-      return this.unsavedSession;
-    }
-    return findSession(this.transaction, this.contact.id, sessionId);
   }
 
   /** Returns null unless `header` is a prekey header whose prekeys are still stored. */

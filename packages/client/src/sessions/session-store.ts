@@ -15,13 +15,24 @@ export async function hasSession(queries: Queries, contactId: number): Promise<b
   return row !== null;
 }
 
-/** The session to send on: the one most recently created or decrypted with. */
-export async function getCurrentSession(queries: Queries, contactId: number): Promise<Session> {
-  const { state } = await queries.getRow<{ state: string }>(
-    'SELECT state FROM sessions WHERE contact_id = ? ORDER BY use_order DESC LIMIT 1',
-    contactId,
+/** The session to send on, by contact id: the one most recently created or decrypted with. */
+export async function findCurrentSessions(
+  queries: Queries,
+  contactIds: readonly number[],
+): Promise<Map<number, Session>> {
+  const rows = await queries.getRows<{ contactId: number; state: string }>(
+    `SELECT value AS contactId, state FROM json_each(?) CROSS JOIN sessions ON sessions.rowid = (
+       SELECT rowid FROM sessions WHERE contact_id = value ORDER BY use_order DESC LIMIT 1
+     )`,
+    JSON.stringify(contactIds),
   );
-  return deserializeSession(state);
+  return new Map(rows.map(({ contactId, state }) => [contactId, deserializeSession(state)]));
+}
+
+export async function getCurrentSession(queries: Queries, contactId: number): Promise<Session> {
+  const session = (await findCurrentSessions(queries, [contactId])).get(contactId);
+  if (session === undefined) throw new Error(`contact ${contactId} has no session`);
+  return session;
 }
 
 export async function findSession(
@@ -34,19 +45,22 @@ export async function findSession(
   return row === null ? null : deserializeSession(row.state);
 }
 
-/** Stores `session` as the contact's current one. */
-export async function saveSession(
+/** Stores each session as its contact's current one. */
+export function saveSessions(
   transaction: Transaction,
-  contactId: number,
-  session: Session,
+  sessions: readonly [contactId: number, session: Session][],
 ): Promise<void> {
-  await transaction.runStatement(
-    `INSERT INTO sessions (contact_id, id, state, use_order)
-     VALUES (?1, ?2, ?3, (SELECT coalesce(max(use_order), 0) + 1 FROM sessions WHERE contact_id = ?1))
-     ON CONFLICT DO UPDATE SET state = excluded.state, use_order = excluded.use_order`,
+  const rows = sessions.map(([contactId, session]) => [
     contactId,
     encodeHex(session.id),
     serializeSession(session),
+  ]);
+  return transaction.runStatement(
+    `REPLACE INTO sessions (contact_id, id, state, use_order)
+     SELECT value->>0, value->>1, value->>2,
+       (SELECT coalesce(max(use_order), 0) + 1 FROM sessions WHERE contact_id = value->>0)
+     FROM json_each(?)`,
+    JSON.stringify(rows),
   );
 }
 
@@ -56,7 +70,7 @@ export async function addSession(
   contactId: number,
   session: Session,
 ): Promise<void> {
-  await saveSession(transaction, contactId, session);
+  await saveSessions(transaction, [[contactId, session]]);
   await transaction.runStatement(
     `DELETE FROM sessions WHERE contact_id = ?1 AND id NOT IN (
        SELECT id FROM sessions WHERE contact_id = ?1
