@@ -24,14 +24,14 @@ function convertParameters(sql: string, parameters: readonly SqlValue[]): object
     : parameters;
 }
 
-function openConnection(path: string, key: Uint8Array): SqlConnection {
-  const database = new Database(path, { cacheStatements: true });
+function openConnection(path: string, key: Uint8Array, cacheStatements: boolean): SqlConnection {
+  const database = new Database(path, { cacheStatements });
   database.pragma(`key = "x'${Buffer.from(key).toString('hex')}'"`);
   return {
     async execute(sql, parameters = []) {
-      const rows = database
-        .prepare(sql)
-        .all(convertParameters(sql, parameters) as never) as SqlRow[];
+      const statement = database.prepare(sql);
+      const rows = statement.all(convertParameters(sql, parameters) as never) as SqlRow[];
+      if (!cacheStatements) statement.close();
       return rows.map(convertBlobs);
     },
     async close() {
@@ -44,11 +44,14 @@ function openConnection(path: string, key: Uint8Array): SqlConnection {
  * SQLCipher databases as files in `directory`. Every operation completes synchronously, so that
  * callers wait for microtasks only.
  */
-export function createSqlCipherFiles(directory: string): DatabaseFiles {
+export function createSqlCipherFiles(
+  directory: string,
+  { cacheStatements = true } = {},
+): DatabaseFiles {
   mkdirSync(directory, { recursive: true });
   return {
     async openDatabase(name, key) {
-      return openConnection(join(directory, name), key);
+      return openConnection(join(directory, name), key, cacheStatements);
     },
     async deleteDatabase(name) {
       for (const suffix of FILE_SUFFIXES) {

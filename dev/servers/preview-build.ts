@@ -13,18 +13,23 @@ const DEVELOPMENT_OPTIONS = ['--mode', 'development', '--minify', 'false'];
 
 export interface ServedPreview {
   readonly url: string;
+  /** The files that are served. */
+  readonly directory: string;
   dispose(): Promise<void>;
 }
 
 /** Builds the preview into a temporary directory, and serves it on a free port. */
-export async function servePreviewBuild(): Promise<ServedPreview> {
+export async function servePreviewBuild(
+  mode: 'development' | 'production' = 'development',
+): Promise<ServedPreview> {
   const outDir = await mkdtemp(join(tmpdir(), 'waxwing-preview-'));
   const removeOutput = (): Promise<void> => rm(outDir, { recursive: true, force: true });
+  const modeOptions = mode === 'development' ? DEVELOPMENT_OPTIONS : [];
   try {
     await execa(
       resolveProjectPath('node_modules/.bin/vite'),
-      ['build', '--config', PREVIEW_CONFIG_FILE, '--outDir', outDir, ...DEVELOPMENT_OPTIONS],
-      { env: { NODE_ENV: 'development' } },
+      ['build', '--config', PREVIEW_CONFIG_FILE, '--outDir', outDir, ...modeOptions],
+      { env: { NODE_ENV: mode } },
     );
   } catch (error) {
     await removeOutput();
@@ -38,6 +43,7 @@ export async function servePreviewBuild(): Promise<ServedPreview> {
   });
   return {
     url: `http://localhost:${port}`,
+    directory: outDir,
     async dispose() {
       await server.close();
       await removeOutput();
