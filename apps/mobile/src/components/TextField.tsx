@@ -18,6 +18,8 @@ interface TextFieldProps extends Omit<InputProps, 'maxLength' | 'style'> {
   readonly characterLimit?: number;
   /** For addresses and codes. */
   readonly isMono?: boolean;
+  /** For a field in a sheet, where its fill is the same as the surface behind it. */
+  readonly isOutlined?: boolean;
   readonly action?: IconButtonProps;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   hint,
   characterLimit,
   isMono = false,
+  isOutlined = false,
   action,
   onFocus,
   onBlur,
@@ -45,6 +48,7 @@ export function TextField({
           styles.box,
           multiline && styles.multilineBox,
           action && styles.boxWithAction,
+          isOutlined && styles.outlined,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -95,6 +99,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   multilineBox: { flexDirection: 'column', alignItems: 'flex-end', paddingBottom: spacing.sm },
   boxWithAction: { paddingEnd: 0 },
+  outlined: { borderColor: colors.outline },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.danger },
   mono: { fontFamily: fonts.mono, fontSize: 15 },

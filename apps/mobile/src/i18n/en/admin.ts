@@ -143,7 +143,7 @@ export const admin = {
       allowlist:
         'Only the servers that you list here stay connected. Messages from any other stop at once, and messages to it within 5 minutes.',
       blocklist:
-        'Every server is connected except those that you list here. Messages from them stop at once, and messages to them within 5 minutes.',
+        'Only the servers that you list here are blocked. Messages from them stop at once, and messages to them within 5 minutes.',
     },
     switchActions: {
       open: 'Switch to open',

@@ -56,5 +56,5 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingBottom: FAB_CLEARANCE },
 });

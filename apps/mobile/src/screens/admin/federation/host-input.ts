@@ -5,6 +5,7 @@ import { describeError, i18n, isolateText } from '../../../i18n';
 /** The props of a `TextField` that takes server addresses. */
 export const HOST_FIELD_PROPS = {
   isMono: true,
+  isOutlined: true,
   autoCapitalize: 'none',
   autoCorrect: false,
   inputMode: 'url',

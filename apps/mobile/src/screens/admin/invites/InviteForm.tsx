@@ -55,6 +55,7 @@ export function InviteForm({ values, onChange, onCreated }: InviteFormProps): Re
         </Text>
         <TextField
           label={t('maxUses')}
+          isOutlined
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus
