@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { refuseWith } from '../../../../../test/stand-in';
 import { enterText, pressControl } from '../../../test/interactions';
-import { createEnvironment, renderApp } from '../../../test/render-app';
+import { actAndSettle, createEnvironment, renderApp } from '../../../test/render-app';
 
 const FIELD_LABEL = 'Address or alias';
 const KEY_MATCHES = 'Key matches this address';
@@ -43,6 +43,22 @@ test('an alias shows the full address, with a note that it is only a shortcut', 
 test('Open chat replaces the screen with the conversation', async () => {
   const { mara } = await openNewChat();
   await findPeer(`Write to me at ${mara.address.toUpperCase()}, thanks`);
+
+  await pressControl('Open chat');
+  await screen.findByLabelText('Message');
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('Open chat returns to a conversation that is open already, not to a second copy', async () => {
+  const { alice, bob } = await createEnvironment().createChat();
+  const contactId = await alice.getContactId(bob);
+  const { platform } = await renderApp(alice, {
+    route: { name: 'Conversation', params: { contactId } },
+  });
+  await actAndSettle(() => platform.links.openAppLink(`waxwing://contact/${bob.address}`));
+  await pressControl('Find');
 
   await pressControl('Open chat');
   await screen.findByLabelText('Message');

@@ -55,7 +55,8 @@ export function usePeerLookup(
   const openChat = (): void => {
     if (isPending || lookup.data === undefined) return;
     opening.mutate(lookup.data.address, {
-      onSuccess: (contactId) => navigation.replace('Conversation', { contactId }),
+      // Replaces this screen, or returns to the chat if a link was opened over it.
+      onSuccess: (contactId) => navigation.popTo('Conversation', { contactId }),
       onError: showKeyMismatch,
     });
   };
