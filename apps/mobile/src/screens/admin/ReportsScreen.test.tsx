@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TestPhone } from '../../../../../test/support/test-phone';
 import { createStaffChat } from '../../../test/admin';
@@ -42,6 +42,20 @@ test('Dismiss moves the report to the handled list and clears the count', async 
 
   expect(await screen.findByText('Dismissed')).toBeOnTheScreen();
   expect(await alice.client.account.getProfile()).toMatchObject({ openReportCount: 0 });
+});
+
+test('a double tap on Dismiss leaves the report that moves up under it open', async () => {
+  const { server, alice, bob, priya } = await createReporter();
+  await sendReport(priya, bob);
+  await sendReport(alice, bob);
+  await renderApp(alice, { route });
+
+  const [firstButton] = await screen.findAllByRole('button', { name: /^Dismiss/ });
+  await actAndSettle(() => fireEvent.press(firstButton));
+  await screen.findByText('Report dismissed');
+  await pressControl(/^Dismiss/);
+
+  expect(server.state.reports.map(({ status }) => status)).toEqual(['dismissed', 'open']);
 });
 
 test('a moderator is not offered Suspend for a report about an admin', async () => {

@@ -1,13 +1,14 @@
 import type { Report, ReportFilter, ServerUser } from '@waxwing/client';
 import Archive from 'lucide-react-native/icons/archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, StateView } from '../../../components';
 import { useReports } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { useCurrentDay } from '../../../store/useCurrentDay';
+import { useServices } from '../../../store/useServices';
 import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
@@ -16,6 +17,7 @@ import { UserSheet } from '../users/UserSheet';
 import { ReportCard } from './ReportCard';
 
 const EMPTY_ICONS = { open: ShieldCheck, handled: Archive };
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface ReportListProps {
   readonly filter: ReportFilter;
@@ -25,6 +27,7 @@ interface ReportListProps {
 export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
   const { t } = useTranslation('admin');
   const { moderation } = useClient().admin;
+  const { clock } = useServices().platform;
   const reports = useReports(filter);
   const today = useCurrentDay();
   const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
@@ -32,6 +35,17 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
   const dismiss = useAdminAction(
     ({ id }: Report) => moderation.dismissReport(id),
     () => t('reports.dismissed'),
+  );
+  const { mutate } = dismiss;
+  const lastDismissalTime = useRef(0);
+  const dismissReport = useCallback(
+    (report: Report) => {
+      // The second tap of a double tap could land on the report that moved up in the list.
+      if (Math.abs(clock.getTime() - lastDismissalTime.current) < DOUBLE_TAP_INTERVAL_MS) return;
+      lastDismissalTime.current = clock.getTime();
+      mutate(report);
+    },
+    [clock, mutate],
   );
   return (
     <>
@@ -54,7 +68,7 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
             today={today}
             isDismissing={dismiss.isPending && dismiss.variables.id === item.id}
             onShowUser={setSelectedUser}
-            onDismiss={dismiss.mutate}
+            onDismiss={dismissReport}
             onSuspend={setReportToSuspend}
           />
         )}
