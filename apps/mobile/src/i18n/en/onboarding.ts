@@ -39,5 +39,10 @@ export const onboarding = {
     'Your identity lives only on this phone. If you lose the phone, nobody can recover it.',
   create: 'Create my identity',
   discard: { title: 'Leave without an identity?', message: 'What you typed here won’t be kept.' },
+  discardWhileCreating: {
+    title: 'Discard this form?',
+    message:
+      'Your identity is already being created, and leaving doesn’t stop that. If it fails, what you typed won’t be kept.',
+  },
   invalidLink: 'That Waxwing link is incomplete or damaged. Ask for it again.',
 } as const;

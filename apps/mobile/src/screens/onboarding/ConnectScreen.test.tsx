@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ClientError } from '@waxwing/client';
 
-import { dropRequest, refuseWith, respondWith } from '../../../../../test/stand-in';
+import { createHold, dropRequest, refuseWith, respondWith } from '../../../../../test/stand-in';
 import { enterText, pressControl } from '../../../test/interactions';
 import { actAndSettle, createEnvironment, renderApp } from '../../../test/render-app';
 
@@ -163,6 +163,14 @@ describe('registration', () => {
     await enterText('Your name', 'Alex');
     await pressControl('Back');
     expect(screen.getByText('Leave without an identity?')).toBeOnTheScreen();
+  });
+
+  it('says that leaving does not cancel a registration in progress', async () => {
+    const { phone } = await renderForm();
+    phone.connection.intercept('POST /register', createHold('response').interceptor);
+    await submitForm();
+    await pressControl('Back');
+    expect(screen.getByText(/^Your identity is already being created/)).toBeOnTheScreen();
   });
 });
 

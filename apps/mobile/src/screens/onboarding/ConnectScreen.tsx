@@ -28,6 +28,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
   const state = useConnectForm();
   const { form, invite, serverInfo, isSubmitting } = state;
   const { errors, dirtyFields } = form.formState;
+  const discardKey = isSubmitting ? 'discardWhileCreating' : 'discard';
 
   const link = route.params?.link;
   const consumeLink = useEffectEvent((text: string) => {
@@ -110,8 +111,8 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
       </View>
       <DiscardGuard
         hasUnsavedText={dirtyFields.displayName === true}
-        title={t('discard.title')}
-        message={t('discard.message')}
+        title={t(`${discardKey}.title`)}
+        message={t(`${discardKey}.message`)}
       />
     </Screen>
   );
