@@ -65,9 +65,14 @@ export function createFaultyInterceptor(world: World, phone: SimulatedPhone): In
     }
 
     traffic.checkRequest(phone, request);
-    if (!random.drawBoolean(rates.requestFault)) return deliverRequest(request);
-    const [name, interceptor] = random.pickItem(faults)!;
-    journal.recordEvent(`fault.${name}`, `${phone.name} ${request.method} ${request.url}`);
-    return interceptor(request, deliverRequest);
+    traffic.pendingRequestCount += 1;
+    try {
+      if (!random.drawBoolean(rates.requestFault)) return await deliverRequest(request);
+      const [name, interceptor] = random.pickItem(faults)!;
+      journal.recordEvent(`fault.${name}`, `${phone.name} ${request.method} ${request.url}`);
+      return await interceptor(request, deliverRequest);
+    } finally {
+      traffic.pendingRequestCount -= 1;
+    }
   };
 }

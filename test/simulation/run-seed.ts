@@ -64,7 +64,7 @@ async function isIdle(world: World, phone: SimulatedPhone) {
 async function waitForRecovery(world: World) {
   for (const waitMs of RECOVERY_WAITS_MS) {
     const idleFlags = await Promise.all(world.phones.map((phone) => isIdle(world, phone)));
-    if (idleFlags.every(Boolean)) return;
+    if (idleFlags.every(Boolean) && world.traffic.pendingRequestCount === 0) return;
     await world.clock.jump(waitMs);
   }
   world.journal.checkInvariant(false, 'recovery does not end');

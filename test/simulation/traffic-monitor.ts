@@ -23,6 +23,7 @@ function describeRequest(phone: SimulatedPhone, { url, body }: HttpRequest) {
 /** Checks what the phones send, and counts the recovery paths that are visible on the wire. */
 export class TrafficMonitor {
   submissionCount = 0;
+  pendingRequestCount = 0;
   /** An entry for each running `openChat`, whose key fetch the user asked for. */
   readonly openingChats: { phone: SimulatedPhone; peer: SimulatedPhone }[] = [];
   private readonly ciphertextById = new Map<string, string>();
