@@ -1,5 +1,6 @@
 """Connections to PostgreSQL."""
 
+import asyncio
 from collections.abc import Mapping, Sequence
 from functools import partial
 from typing import Any
@@ -7,7 +8,7 @@ from typing import Any
 import asyncpg
 from sqlalchemy import Executable, Row
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -69,6 +70,8 @@ class Database:
     def __init__(self, database_url: str, pool_size: int) -> None:
         self._engine = create_engine(database_url, pool_size)
         self._transactional_engine = enable_transactions(self._engine)
+        # Kept between statements, because a checkout costs as much CPU time as a statement.
+        self._spare_connection: AsyncConnection | None = None
 
     def open_session(self) -> AsyncSession:
         """Returns an ORM session for `async with`. What is not committed is rolled back."""
@@ -78,10 +81,21 @@ class Database:
         self, statement: Executable, parameters: Mapping[str, Any] | None = None
     ) -> Sequence[Row[Any]]:
         """Runs and commits `statement` in a single round trip, and returns its rows."""
-        async with self._engine.connect() as connection:
+        connection = self._take_spare_connection() or await self._engine.connect()
+        try:
             result = await connection.execute(statement, parameters)
+            self._spare_connection = self._spare_connection or connection
             return result.all() if result.returns_rows else []
+        finally:
+            if connection is not self._spare_connection:
+                await asyncio.shield(connection.close())
 
     async def close_connections(self) -> None:
         """Closes the pooled connections. A later statement opens a new one."""
+        if connection := self._take_spare_connection():
+            await connection.close()
         await self._engine.dispose()
+
+    def _take_spare_connection(self) -> AsyncConnection | None:
+        connection, self._spare_connection = self._spare_connection, None
+        return connection
