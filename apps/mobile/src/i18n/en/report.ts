@@ -10,7 +10,7 @@ export const report = {
   alsoBlockHint: 'Works even if the report can’t be sent.',
   alreadyBlocked: 'This person is blocked',
   recipients:
-    'This goes to the admins of {{host}}, this person’s server, and they may be one of them. The admins see your address, the reason and your note. None of your messages are sent.',
+    'This goes to the admins of {{host}}, this person’s server. The person may be an admin there. The admins see your address, the reason and your note. None of your messages are sent.',
   send: 'Send report',
   sent: 'Report sent to {{host}}',
   sentAndBlocked: 'Blocked, and report sent to {{host}}',

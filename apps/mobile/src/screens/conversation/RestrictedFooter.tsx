@@ -122,7 +122,7 @@ function KeyMismatchFooter({ contact }: FooterProps): ReactElement {
 const useStyles = createUseStyles((colors) => ({
   footer: {
     flexShrink: 1,
-    maxHeight: '65%',
+    maxHeight: '75%',
     gap: spacing.md,
     marginTop: 10,
     paddingHorizontal: spacing.gutter,
