@@ -1,8 +1,5 @@
 import { randomInt } from 'node:crypto';
 
-import { createWebSocketTransport } from '@waxwing/client';
-import { WebSocket } from 'ws';
-
 import { waitUntil } from '../../dev/node/wait-until';
 import type { ServerProcess } from '../../dev/servers/server-process';
 import type { PostgresCluster } from './postgres-cluster';
@@ -24,26 +21,13 @@ type Fault = (typeof FAULTS)[number];
 /** Causes faults in the processes and sockets that this run has started, in a fixed cycle. */
 export class FaultInjector {
   readonly counts: Partial<Record<Fault, number>> = {};
-  /** The transport for the phones, whose sockets can be cut. */
-  readonly sockets;
-  private readonly openSockets = new Set<WebSocket>();
   private faultCount = 0;
 
   constructor(
     private readonly cluster: PostgresCluster,
     private readonly servers: ServerProcess[],
-  ) {
-    const { openSockets } = this;
-    this.sockets = createWebSocketTransport(
-      class extends WebSocket {
-        constructor(url: string) {
-          super(url);
-          this.once('open', () => openSockets.add(this));
-          this.once('close', () => openSockets.delete(this));
-        }
-      },
-    );
-  }
+    private readonly cutSockets: () => Promise<void>,
+  ) {}
 
   async injectNextFault() {
     const fault = FAULTS[this.faultCount++ % FAULTS.length]!;
@@ -54,7 +38,7 @@ export class FaultInjector {
         await this.killWorker(this.servers[count % this.servers.length]!);
         break;
       case 'sockets cut':
-        for (const socket of this.openSockets) socket.terminate();
+        await this.cutSockets();
         break;
       case 'PostgreSQL restarted':
         await this.cluster.restart('fast');

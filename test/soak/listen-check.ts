@@ -28,8 +28,10 @@ async function sendEnvelope(sender: RawAccount, recipient: RawAccount) {
 
 /** Proves that each worker listens: its socket gets an envelope that the other worker accepted. */
 export async function checkDeliveryBetweenWorkers(server: ServerProcess) {
-  const workerIds = await listWorkerIds(server);
-  assert.equal(workerIds.length, WORKER_COUNT);
+  const workerIds = await waitUntil(`${server.host} has all its workers`, async () => {
+    const ids = await listWorkerIds(server);
+    return ids.length === WORKER_COUNT && ids;
+  });
   const sender = new RawAccount(realTransports, server.host);
   const recipient = new RawAccount(realTransports, server.host);
   for (const account of [sender, recipient]) assert.equal((await account.register()).status, 200);

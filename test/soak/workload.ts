@@ -59,6 +59,17 @@ export class Workload {
     return count;
   }
 
+  /** Whether every phone has sent its last receipt, and has then emptied its mailbox. */
+  async finishExchange() {
+    for (const phone of this.phones) {
+      if ((await phone.queryDatabase('SELECT 1 FROM outbox LIMIT 1')).length > 0) return false;
+    }
+    const results = await Promise.allSettled(
+      this.phones.map(({ client }) => client.synchronizeOnce()),
+    );
+    return results.every(({ status }) => status === 'fulfilled');
+  }
+
   /** Every message must be shown once and in order, and be marked as delivered. */
   async checkConversations() {
     for (const { sender, recipient, messageCount } of this.channels) {
