@@ -12,7 +12,7 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 /** Presses a button of the open dialog or sheet, and waits until its action has run. */
 export async function pressInModal(name: string | RegExp) {
   const modal = await screen.findByTestId('modal');
-  fireEvent.press(within(modal).getByRole('button', { name }));
+  fireEvent.press(await within(modal).findByRole('button', { name, disabled: false }));
   await waitFor(() => expect(modal).not.toBeOnTheScreen());
   await actAndSettle(() => undefined);
 }

@@ -8,6 +8,7 @@ import { createUseStyles, radius, spacing, useDuration, useTheme } from '../them
 import { Button } from './Button';
 import { Text } from './Text';
 import { useCloseOnBlur } from './useCloseOnBlur';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useModalDismissal, type ModalProps } from './useModalDismissal';
 
 interface ConfirmDialogProps extends ModalProps {
@@ -42,6 +43,7 @@ export function ConfirmDialog({
   const duration = Math.max(useDuration('fade'), 1);
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
   const [isBusy, setIsBusy] = useState(false);
+  const isGuarded = useDoubleTapGuard(isOpen && isDestructive);
 
   function cancelDialog(): void {
     if (!isBusy) closeModal();
@@ -93,6 +95,7 @@ export function ConfirmDialog({
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
+            isDisabled={isGuarded}
             isLoading={isBusy}
             onPress={() => void confirmDialog()}
           />

@@ -28,7 +28,7 @@ function DeleteFlow({ onDelete = () => {}, onPin = () => {} }) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function waitUntilClosed() {
@@ -72,6 +72,20 @@ describe('Sheet', () => {
 });
 
 describe('ConfirmDialog', () => {
+  it('disables a destructive action as it opens, so that a double tap cannot confirm', () => {
+    renderUi(
+      <ConfirmDialog
+        isVisible
+        isDestructive
+        title="Remove?"
+        message=""
+        confirmLabel="Remove"
+        onClose={() => {}}
+      />,
+    );
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  });
+
   it.each([
     ['Delete', 1],
     ['Cancel', 0],

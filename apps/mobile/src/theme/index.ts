@@ -1,6 +1,6 @@
 export { palettes, type ColorName } from './colors';
 export { createUseStyles } from './create-use-styles';
-export { radius, sizes, spacing } from './metrics';
+export { DOUBLE_TAP_INTERVAL_MS, radius, sizes, spacing } from './metrics';
 export { BrandScope, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export {
   fonts,

@@ -8,3 +8,6 @@ export const sizes = { touchTarget: 48, control: 52, appBar: 56, fab: 58 } as co
 
 /** Animation durations in milliseconds. */
 export const durations = { press: 100, fade: 150, sheet: 240 } as const;
+
+/** Two taps closer together than this are one double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 500;

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildHistory } from '../../../../../test/support/seed-messages';
 import { findBubble, renderConversation, runMessageAction } from '../../../test/conversation';
-import { pressControl } from '../../../test/interactions';
+import { pressControl, pressInModal } from '../../../test/interactions';
 import { actAndSettle } from '../../../test/render-app';
 
 describe('message actions', () => {
@@ -60,7 +60,7 @@ describe('message actions', () => {
     ]);
     await runMessageAction('Secret', 'Reply');
     await runMessageAction('Secret', 'Delete for me');
-    await pressControl('Delete');
+    await pressInModal('Delete');
     await screen.findByText('Message deleted.');
     await waitFor(() => expect(screen.queryAllByText(/Secret/)).toHaveLength(0));
   });

@@ -9,6 +9,7 @@ import { useReports } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { useCurrentDay } from '../../../store/useCurrentDay';
 import { useServices } from '../../../store/useServices';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../theme';
 import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
@@ -17,7 +18,6 @@ import { UserSheet } from '../users/UserSheet';
 import { ReportCard } from './ReportCard';
 
 const EMPTY_ICONS = { open: ShieldCheck, handled: Archive };
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface ReportListProps {
   readonly filter: ReportFilter;

@@ -44,8 +44,9 @@ describe('removing an account', () => {
     const { alice } = await openDialog();
     alice.connection.intercept('DELETE /account', createHold('response').interceptor);
 
-    const button = within(screen.getByTestId('modal')).getByRole('button', {
+    const button = await within(screen.getByTestId('modal')).findByRole('button', {
       name: 'Remove account',
+      disabled: false,
     });
     await actAndSettle(() => fireEvent.press(button));
     await actAndSettle(() => fireEvent.press(button));
