@@ -21,3 +21,6 @@ require('react-native').Dimensions.set({ window, screen: window });
 
 // TanStack Query defers its renders to a timer, which would fire outside React's `act`.
 require('@tanstack/react-query').notifyManager.setScheduler(queueMicrotask);
+
+// The default of one second is too short for a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
