@@ -1,7 +1,12 @@
 """uvicorn's protocols, with the limits that an ASGI application cannot enforce itself."""
 
+import asyncio
+from typing import cast
+
 from uvicorn.protocols.http.httptools_impl import HttpToolsProtocol
 from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
+
+from waxwing_server.coalescing import CoalescingTransport
 
 MAX_HEADER_BYTES = 64 * 1024
 MAX_FRAGMENT_COUNT = 64
@@ -13,6 +18,10 @@ class BoundedHttpProtocol(HttpToolsProtocol):
 
     # Bytes received since the parser last produced body data or completed a request.
     _unparsed_byte_count = 0
+
+    def connection_made(self, transport: asyncio.Transport) -> None:  # type: ignore[override]
+        # An upgrade hands this transport on to the WebSocket protocol.
+        super().connection_made(cast(asyncio.Transport, CoalescingTransport(transport)))
 
     def data_received(self, data: bytes) -> None:
         self._unparsed_byte_count += len(data)
