@@ -17,6 +17,7 @@ const STEP_POLLING = { intervals: [50], timeout: 5000 };
 interface LongChat {
   page: Page;
   receiveMessage(text: string): Promise<unknown>;
+  waitUntilSent(text: string): Promise<unknown>;
 }
 
 const test = base.extend<{
@@ -31,7 +32,11 @@ const test = base.extend<{
       await seedMessages(alex, mara, history);
       const page = await openPhone({ from: alex });
       await openChat(page, 'Mara');
-      return { page, receiveMessage: (text) => mara.sendText(alex, text) };
+      return {
+        page,
+        receiveMessage: (text) => mara.sendText(alex, text),
+        waitUntilSent: (text) => mara.waitForMessage(alex, text, 'sent'),
+      };
     }),
 });
 
@@ -149,6 +154,18 @@ test('the list stays at the end through a burst larger than the window', async (
   for (let number = 1; number <= 150; number += 1) await receiveMessage(`Burst ${number}`);
 
   await expect(getBubble(page, 'Burst 150')).toBeInViewport({ ratio: 1 });
+});
+
+test('the list stays at the end while several mailbox pages arrive', async ({ openLongChat }) => {
+  const { page, receiveMessage, waitUntilSent } = await openLongChat();
+  await expect(getBubble(page, 'Message 5000')).toBeInViewport();
+  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  for (let number = 1; number <= 1000; number += 1) await receiveMessage(`Waiting ${number}`);
+  await waitUntilSent('Waiting 1000');
+
+  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
+
+  await expect(getBubble(page, 'Waiting 1000')).toBeInViewport({ ratio: 1, timeout: 60_000 });
 });
 
 test('the last message stays visible when the composer grows and the window shrinks', async ({
