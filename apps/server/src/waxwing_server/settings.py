@@ -75,6 +75,9 @@ class Settings(BaseSettings):
     metrics_bind: str = "127.0.0.1"
     """The IP address that the metrics port listens on."""
 
+    max_open_accounts: PositiveInt = 200_000
+    """From about this many accounts, joining needs an invite even if registration is open."""
+
     envelope_retention_days: PositiveInt = 90
     """Days after which an unacknowledged envelope is deleted."""
 

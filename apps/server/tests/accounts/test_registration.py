@@ -129,3 +129,27 @@ async def test_address_at_another_host_is_refused(server):
     response = await server.create_client("example.org").register()
 
     assert get_error(response) == (422, "invalid_request")
+
+
+@pytest.fixture
+async def full_server(start_server):
+    server = await start_server(max_open_accounts=1)
+    # The database is reused, and keeps the estimate of an earlier test.
+    await server.execute_sql("ANALYZE account")
+    await server.register_account()
+    await server.execute_sql("ANALYZE account")
+    return server
+
+
+async def test_open_server_at_its_account_limit_requires_an_invite(full_server):
+    response = await full_server.create_client().register()
+
+    assert get_error(response) == (403, "invite_required")
+
+
+async def test_open_server_at_its_account_limit_admits_an_invite(full_server):
+    await add_invite(full_server, policy="open")
+
+    response = await full_server.create_client().register(invite_code=CODE)
+
+    assert response.status_code == 200

@@ -26,7 +26,9 @@ async def register_account(
     context.rate_limiter.enforce_limit(RateLimit.REGISTRATIONS, get_ip_key(request.scope))
     service.validate_registration(signer, body)
     await context.nonces.record_nonce(signer.nonce)
-    account = await service.register_account(session, signer, body)
+    account = await service.register_account(
+        session, signer, body, context.settings.max_open_accounts
+    )
     account_info = await service.describe_account(session, account, context.settings.host)
     await session.commit()
     return account_info

@@ -35,7 +35,7 @@ def validate_registration(signer: Caller, registration: RegisterRequest) -> None
 
 
 async def register_account(
-    session: AsyncSession, signer: Caller, registration: RegisterRequest
+    session: AsyncSession, signer: Caller, registration: RegisterRequest, max_open_accounts: int
 ) -> Account:
     """Creates the signer's account, or returns it unchanged if it exists."""
     # The insert comes first: a concurrent retry waits for it here, and consumes no second invite.
@@ -43,7 +43,9 @@ async def register_account(
     result = await session.exec(insert(Account).values(values).on_conflict_do_nothing())
     account = await session.get_one(Account, signer.account_id)
     if result.rowcount:
-        account.role = await admit_registration(session, registration.invite_code)
+        account.role = await admit_registration(
+            session, registration.invite_code, max_open_accounts
+        )
         session.add(Mailbox(account_id=account.id))
         await store_initial_prekeys(
             session, account.id, registration.signed_prekey, registration.one_time_prekeys

@@ -1,5 +1,6 @@
 """Decides whether a new account is admitted, and revokes the invites of former staff."""
 
+from sqlalchemy import text
 from sqlmodel import col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,11 +11,17 @@ from waxwing_server.invites.models import Invite
 from waxwing_server.policy.models import RegistrationPolicy
 from waxwing_server.policy.service import load_policy
 
+# Autovacuum's estimate, which lags by about a tenth. An exact count would scan the table.
+_ESTIMATE_ACCOUNT_COUNT = text("SELECT reltuples FROM pg_class WHERE oid = 'account'::regclass")
 
-async def admit_registration(session: AsyncSession, typed_code: str | None) -> Role:
+
+async def admit_registration(
+    session: AsyncSession, typed_code: str | None, max_open_accounts: int
+) -> Role:
     """Applies the registration policy, consumes the invite if there is one, and returns the role.
 
     A code is checked on an open server too: a mistyped admin invite must not yield a member.
+    From about `max_open_accounts` accounts, an open server needs an invite as well.
     """
     policy = (await load_policy(session)).registration_policy
     code = normalize_code(typed_code or "")
@@ -26,7 +33,10 @@ async def admit_registration(session: AsyncSession, typed_code: str | None) -> R
         return invite.role
     if code:
         raise ApiError(ErrorCode.INVITE_INVALID)
-    if policy is RegistrationPolicy.INVITE_ONLY:
+    if (
+        policy is RegistrationPolicy.INVITE_ONLY
+        or await session.scalar(_ESTIMATE_ACCOUNT_COUNT) >= max_open_accounts
+    ):
         raise ApiError(ErrorCode.INVITE_REQUIRED)
     return Role.MEMBER
 
