@@ -39,8 +39,8 @@ const LAYER_ZONES = [
   ...readdirSync(new URL(SCREENS, import.meta.url)).map((feature) => ({
     target: `${SCREENS}/${feature}`,
     from: SCREENS,
-    except: [...new Set([`./${feature}`, './shared'])],
-    message: 'Move what several features use to components/ or screens/shared/.',
+    except: [...new Set([`./${feature}`, './common'])],
+    message: 'Move what several features use to components/ or screens/common/.',
   })),
 ];
 

@@ -16,8 +16,8 @@ import {
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useClient } from '../../store/useClient';
-import { findJoinLink, isInviteError } from '../shared/accounts/account-form';
-import { InviteCodeField } from '../shared/accounts/InviteCodeField';
+import { findJoinLink, isInviteError } from '../common/accounts/account-form';
+import { InviteCodeField } from '../common/accounts/InviteCodeField';
 
 /** Registers the same key with a server that no longer has the account. */
 export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>): ReactElement {

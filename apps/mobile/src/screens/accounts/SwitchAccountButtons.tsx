@@ -5,7 +5,7 @@ import { Button } from '../../components';
 import { isolateText } from '../../i18n';
 import { useAccountSummaries } from '../../store/useAccountSummaries';
 import { useServices } from '../../store/useServices';
-import { getAccountName } from '../shared/accounts/describe-account';
+import { getAccountName } from '../common/accounts/describe-account';
 
 /** A way out of an account that fails: one button for each other account that is open. */
 export function SwitchAccountButtons({

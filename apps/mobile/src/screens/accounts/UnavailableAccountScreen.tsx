@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen, showToast, StateView } from '../../components';
 import { getActiveAccount } from '../../store/accounts-store';
 import { useServices } from '../../store/useServices';
-import { HomeHeader } from '../shared/accounts/HomeHeader';
-import { RemoveAccountDialog } from '../shared/accounts/RemoveAccountDialog';
+import { HomeHeader } from '../common/accounts/HomeHeader';
+import { RemoveAccountDialog } from '../common/accounts/RemoveAccountDialog';
 import { SwitchAccountButtons } from './SwitchAccountButtons';
 
 const REASONS = {

@@ -7,7 +7,7 @@ import { showToast } from '../../components';
 import { useAccountProfile } from '../../store/account-queries';
 import { useAutomaticAdminReload } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
-import { isStaff } from '../shared/accounts/is-staff';
+import { isStaff } from '../common/accounts/is-staff';
 import type { Viewer } from './permissions';
 import { QueryView } from './QueryView';
 

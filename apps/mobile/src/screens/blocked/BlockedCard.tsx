@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, ListRow } from '../../components';
 import { isolateText } from '../../i18n';
 import { spacing, useLargeText } from '../../theme';
-import { ContactSummary } from '../shared/contacts/ContactSummary';
-import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
+import { ContactSummary } from '../common/contacts/ContactSummary';
+import { UnblockPendingBanner } from '../common/contacts/UnblockPendingBanner';
 
 interface BlockedCardProps {
   readonly contact: Contact;

@@ -7,7 +7,7 @@ import { AppBar, CardList, ConfirmDialog, Screen, StateView } from '../../compon
 import { isolateText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBlockedContacts } from '../../store/contact-queries';
-import { useUnblockContact } from '../shared/contacts/useUnblockContact';
+import { useUnblockContact } from '../common/contacts/useUnblockContact';
 import { BlockedCard } from './BlockedCard';
 
 export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElement {

@@ -11,9 +11,9 @@ import { useAccountCounts, useConnectionState } from '../../store/account-querie
 import { useChatList } from '../../store/chat-queries';
 import { useClient } from '../../store/useClient';
 import { spacing, useLargeText } from '../../theme';
-import { HomeHeader } from '../shared/accounts/HomeHeader';
-import { NoticeBanner } from '../shared/accounts/NoticeBanner';
-import { useAccountNotice } from '../shared/accounts/useAccountNotice';
+import { HomeHeader } from '../common/accounts/HomeHeader';
+import { NoticeBanner } from '../common/accounts/NoticeBanner';
+import { useAccountNotice } from '../common/accounts/useAccountNotice';
 import { ChatList } from './ChatList';
 import { RequestsRow } from './RequestsRow';
 import { SearchResults } from './SearchResults';

@@ -12,7 +12,7 @@ import { usePinnedMessages } from '../../store/conversation-queries';
 import { useIsInForeground } from '../../store/useIsInForeground';
 import { usePendingMessages } from '../../store/usePendingMessages';
 import { spacing } from '../../theme';
-import { NoticeBanner } from '../shared/accounts/NoticeBanner';
+import { NoticeBanner } from '../common/accounts/NoticeBanner';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageProvider } from './MessageProvider';

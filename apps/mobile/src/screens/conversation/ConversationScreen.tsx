@@ -10,8 +10,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useConversation } from '../../store/conversation-queries';
 import { radius } from '../../theme';
-import { hasClaimedName } from '../shared/contacts/ContactSummary';
-import { PeerTitle } from '../shared/contacts/PeerTitle';
+import { hasClaimedName } from '../common/contacts/ContactSummary';
+import { PeerTitle } from '../common/contacts/PeerTitle';
 import { ConversationBody } from './ConversationBody';
 
 export function ConversationScreen({

@@ -1,8 +1,8 @@
 import type { Contact } from '@waxwing/client';
 import type { ReactElement } from 'react';
 
-import { RequestButtons } from '../shared/contacts/RequestButtons';
-import { useRequestActions, type RequestOutcome } from '../shared/contacts/useRequestActions';
+import { RequestButtons } from '../common/contacts/RequestButtons';
+import { useRequestActions, type RequestOutcome } from '../common/contacts/useRequestActions';
 
 interface RequestActionsProps {
   readonly contact: Contact;

@@ -10,10 +10,10 @@ import { Banner, Button, Text } from '../../components';
 import { isolateText } from '../../i18n';
 import { useContactProfile } from '../../store/contact-queries';
 import { createUseStyles, spacing } from '../../theme';
-import { LookAlikeWarning } from '../shared/contacts/LookAlikeWarning';
-import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
-import { useKeyCheck } from '../shared/contacts/useKeyCheck';
-import { useUnblockContact } from '../shared/contacts/useUnblockContact';
+import { LookAlikeWarning } from '../common/contacts/LookAlikeWarning';
+import { UnblockPendingBanner } from '../common/contacts/UnblockPendingBanner';
+import { useKeyCheck } from '../common/contacts/useKeyCheck';
+import { useUnblockContact } from '../common/contacts/useUnblockContact';
 import { RequestActions } from './RequestActions';
 
 interface FooterProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { useContactProfile } from '../../store/contact-queries';
-import { UnblockPendingBanner } from '../shared/contacts/UnblockPendingBanner';
-import { useUnblockContact } from '../shared/contacts/useUnblockContact';
+import { UnblockPendingBanner } from '../common/contacts/UnblockPendingBanner';
+import { useUnblockContact } from '../common/contacts/useUnblockContact';
 
 interface BlockedNoticeProps {
   readonly contactId: number;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar, Button, Screen, StateView } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { PeerTitle } from '../shared/contacts/PeerTitle';
-import { useKeyCheck } from '../shared/contacts/useKeyCheck';
+import { PeerTitle } from '../common/contacts/PeerTitle';
+import { useKeyCheck } from '../common/contacts/useKeyCheck';
 
 /** Takes the place of a chat whose key does not hash to its address. No contact is stored. */
 export function KeyMismatchScreen({ navigation, route }: ScreenProps<'KeyMismatch'>): ReactElement {

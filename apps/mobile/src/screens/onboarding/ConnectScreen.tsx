@@ -17,8 +17,8 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { validateDisplayName, validateInviteCode } from '../shared/accounts/account-form';
-import { InviteCodeField } from '../shared/accounts/InviteCodeField';
+import { validateDisplayName, validateInviteCode } from '../common/accounts/account-form';
+import { InviteCodeField } from '../common/accounts/InviteCodeField';
 import { ServerFields } from './ServerFields';
 import { useConnectForm } from './useConnectForm';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, TextField } from '../../components';
-import { validateServer } from '../shared/accounts/account-form';
+import { validateServer } from '../common/accounts/account-form';
 import { ExistingAccountNotice } from './ExistingAccountNotice';
 import { ServerCard } from './ServerCard';
 import type { ConnectForm } from './useConnectForm';

@@ -7,7 +7,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { describeTypedHostError } from '../../i18n';
 import { createAccount } from '../../store/create-account';
 import { useServices } from '../../store/useServices';
-import { findJoinLink, getErrorField, type ConnectValues } from '../shared/accounts/account-form';
+import { findJoinLink, getErrorField, type ConnectValues } from '../common/accounts/account-form';
 
 export interface ConnectForm {
   readonly form: UseFormReturn<ConnectValues>;

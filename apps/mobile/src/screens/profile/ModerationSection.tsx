@@ -17,9 +17,9 @@ import {
 } from '../../components';
 import { isolateText } from '../../i18n';
 import { useClient } from '../../store/useClient';
-import { BlockDialog } from '../shared/contacts/BlockDialog';
-import { useLeaveContact } from '../shared/contacts/useLeaveContact';
-import { useUnblockContact } from '../shared/contacts/useUnblockContact';
+import { BlockDialog } from '../common/contacts/BlockDialog';
+import { useLeaveContact } from '../common/contacts/useLeaveContact';
+import { useUnblockContact } from '../common/contacts/useUnblockContact';
 
 /** Block, Report and Delete chat. */
 export function ModerationSection({ contact }: { readonly contact: Contact }): ReactElement {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppBar, Banner, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { LookAlikeWarning } from '../shared/contacts/LookAlikeWarning';
-import { ProfileLoader } from '../shared/contacts/ProfileLoader';
+import { LookAlikeWarning } from '../common/contacts/LookAlikeWarning';
+import { ProfileLoader } from '../common/contacts/ProfileLoader';
 import { IdentitySection } from './IdentitySection';
 import { ModerationSection } from './ModerationSection';
 import { ProfileHeader } from './ProfileHeader';

@@ -21,8 +21,8 @@ import {
   TextField,
 } from '../../components';
 import { spacing } from '../../theme';
-import { ContactSummary } from '../shared/contacts/ContactSummary';
-import { useLeaveContact } from '../shared/contacts/useLeaveContact';
+import { ContactSummary } from '../common/contacts/ContactSummary';
+import { useLeaveContact } from '../common/contacts/useLeaveContact';
 import { useSendReport } from './useSendReport';
 
 const REASONS: readonly ReportReason[] = ['spam', 'harassment', 'other'];

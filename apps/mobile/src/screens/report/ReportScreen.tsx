@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { ProfileLoader } from '../shared/contacts/ProfileLoader';
+import { ProfileLoader } from '../common/contacts/ProfileLoader';
 import { ReportForm } from './ReportForm';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Card, memoizeRow, Text, Touchable } from '../../components';
 import { formatListTime, isolateText } from '../../i18n';
 import { sizes, spacing, useLargeText } from '../../theme';
-import { ContactSummary, hasClaimedName } from '../shared/contacts/ContactSummary';
-import { LookAlikeWarning } from '../shared/contacts/LookAlikeWarning';
-import { RequestButtons } from '../shared/contacts/RequestButtons';
-import type { StartRequestAction } from '../shared/contacts/useRequestActions';
+import { ContactSummary, hasClaimedName } from '../common/contacts/ContactSummary';
+import { LookAlikeWarning } from '../common/contacts/LookAlikeWarning';
+import { RequestButtons } from '../common/contacts/RequestButtons';
+import type { StartRequestAction } from '../common/contacts/useRequestActions';
 
 const AVATAR_SIZE = sizes.touchTarget;
 

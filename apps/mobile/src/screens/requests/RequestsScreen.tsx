@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useRequests } from '../../store/contact-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
-import { useRequestActions } from '../shared/contacts/useRequestActions';
+import { useRequestActions } from '../common/contacts/useRequestActions';
 import { RequestCard } from './RequestCard';
 import { RequestsMenu } from './RequestsMenu';
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ContactName, Icon, ListRow, Section } from '../../components';
 import { useAccountSummaries, type AccountSummary } from '../../store/useAccountSummaries';
 import { useServices } from '../../store/useServices';
-import { AccountAvatar } from '../shared/accounts/AccountAvatar';
-import { AccountRow } from '../shared/accounts/AccountRow';
-import { describeAccount, getAccountName } from '../shared/accounts/describe-account';
+import { AccountAvatar } from '../common/accounts/AccountAvatar';
+import { AccountRow } from '../common/accounts/AccountRow';
+import { describeAccount, getAccountName } from '../common/accounts/describe-account';
 
 /** The active account, whose name can be edited, and then the accounts to switch to. */
 export function AccountsSection(): ReactElement {

@@ -17,7 +17,7 @@ import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountProfile } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
-import { validateDisplayName } from '../shared/accounts/account-form';
+import { validateDisplayName } from '../common/accounts/account-form';
 
 interface DisplayNameFormProps {
   readonly savedName: string;

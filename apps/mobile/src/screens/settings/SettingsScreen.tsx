@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAccountCounts } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 import { useServices } from '../../store/useServices';
-import { RemoveAccountDialog } from '../shared/accounts/RemoveAccountDialog';
+import { RemoveAccountDialog } from '../common/accounts/RemoveAccountDialog';
 import { AccountsSection } from './AccountsSection';
 import { AppearanceSheet } from './AppearanceSheet';
 import { NotificationsSection } from './NotificationsSection';
