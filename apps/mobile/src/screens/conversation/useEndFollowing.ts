@@ -26,24 +26,33 @@ export function useEndFollowing(
   list: RefObject<FlashListRef<Row> | null>,
   window: OpenWindow | undefined,
 ): EndFollowing {
-  const [isFollowing, setIsFollowing] = useState(false);
+  const generation = window?.generation;
+  // A choice holds for one generation only, so an update that React renders late cannot undo a jump.
+  const [choice, setChoice] = useState<{ generation?: number; isFollowing: boolean }>({
+    isFollowing: false,
+  });
+  const isFollowing =
+    choice.generation === generation ? choice.isFollowing : window?.target.kind === 'latest';
   // The list's events come faster than renders, so they read this copy.
   const position = useRef({ isFollowing: false, offset: 0, contentHeight: 0, height: 0 });
 
   const hasNewer = window?.hasNewer ?? false;
 
-  const [generation, setGeneration] = useState<number | undefined>();
-  if (window && window.generation !== generation) {
-    setGeneration(window.generation);
-    setIsFollowing(window.target.kind === 'latest');
-  }
+  const mountedGeneration = useRef(generation);
   useLayoutEffect(() => {
     position.current.isFollowing = isFollowing;
+    mountedGeneration.current = generation;
   }, [isFollowing, generation]);
 
+  /** A list that a jump replaced can still call its handlers, with its own measurements. */
+  function isListReplaced(): boolean {
+    return mountedGeneration.current !== generation;
+  }
+
   function setFollowing(value: boolean): void {
+    if (position.current.isFollowing === value) return;
     position.current.isFollowing = value;
-    setIsFollowing(value);
+    setChoice({ generation: mountedGeneration.current, isFollowing: value });
   }
 
   function keepEndVisible(): void {
@@ -55,7 +64,7 @@ export function useEndFollowing(
     isFollowing,
     setFollowing,
     followIfAtEnd: () => {
-      if (list.current === null || hasNewer) return;
+      if (list.current === null || hasNewer || isListReplaced()) return;
       const bottom =
         list.current.getAbsoluteLastScrollOffset() + list.current.getWindowSize().height;
       const { height } = list.current.getChildContainerDimensions();
@@ -65,6 +74,7 @@ export function useEndFollowing(
       onContentSizeChange: keepEndVisible,
       onLayout: keepEndVisible,
       onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        if (isListReplaced()) return;
         const previous = position.current;
         const next = {
           offset: contentOffset.y,
