@@ -7,7 +7,7 @@ export type { FederationMode, FederationRules, RegistrationPolicy } from './admi
 export type { Role, ServerInfo } from './api/schemas';
 export { fetchServerInfo } from './api/server-info';
 export type { AccountCounts } from './chats/chat-service';
-export type { Conversation } from './chats/conversation-queries';
+export type { Conversation, DraftOriginal } from './chats/conversation-queries';
 export type { Client } from './client';
 export { isBlocked, type BlockState, type Contact, type ContactStatus } from './contacts/contact';
 export type { ContactProfile, ReportReason } from './contacts/contact-service';

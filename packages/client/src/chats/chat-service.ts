@@ -57,11 +57,14 @@ export class ChatService {
     });
   }
 
-  saveDraft(contactId: number, text: string): Promise<void> {
+  /** Replaces the draft: its text, and the message that it replies to, if any. */
+  saveDraft(contactId: number, text: string, replyToSequence?: number): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       const changedRow = await transaction.findRow(
-        'UPDATE contacts SET draft = ?1 WHERE id = ?2 AND draft != ?1 RETURNING id',
+        `UPDATE contacts SET draft = ?1, draft_reply_to_sequence = ?2
+         WHERE id = ?3 AND (draft, draft_reply_to_sequence) IS NOT (?1, ?2) RETURNING id`,
         replaceInvalidCharacters(text),
+        replyToSequence ?? null,
         contactId,
       );
       if (changedRow !== null) transaction.markContactChanged(contactId);

@@ -4,7 +4,7 @@ import {
   type Contact,
   type ContactRow,
 } from '../contacts/contact';
-import type { Direction, MessageState, MessageType } from '../messages/message';
+import type { Direction, Message, MessageState, MessageType } from '../messages/message';
 import { buildPage, PAGE_SIZE, type Page } from '../page';
 import type { SqlValue } from '../platform/interfaces';
 import type { Queries } from '../storage/database';
@@ -20,6 +20,9 @@ interface LastMessage {
   readonly preview: string;
 }
 
+/** The message that a draft replies to. */
+export type DraftOriginal = Pick<Message, 'sequence' | 'direction' | 'body'>;
+
 /** A row of the chat list or of the list of requests. */
 export interface Conversation {
   readonly contact: Contact;
@@ -31,6 +34,8 @@ export interface Conversation {
   readonly firstUnreadSequence: number | null;
   readonly hasPinnedMessage: boolean;
   readonly draft: string;
+  /** Null if the draft is not a reply, or if its original has been deleted. */
+  readonly draftOriginal: DraftOriginal | null;
 }
 
 interface ConversationRow extends ContactRow, Omit<LastMessage, 'direction'> {
@@ -42,6 +47,8 @@ interface ConversationRow extends ContactRow, Omit<LastMessage, 'direction'> {
   readonly firstUnreadSequence: number | null;
   readonly hasPinnedMessage: number;
   readonly draft: string;
+  /** A `DraftOriginal` as JSON. */
+  readonly draftOriginal: string | null;
 }
 
 const SELECT_CONVERSATIONS = `
@@ -51,12 +58,15 @@ const SELECT_CONVERSATIONS = `
     unread_count AS unreadCount,
     (SELECT min(sequence) FROM messages WHERE contact_id = contacts.id AND is_unread)
       AS firstUnreadSequence,
-    EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_pinned) AS hasPinnedMessage
+    EXISTS (SELECT 1 FROM messages WHERE contact_id = contacts.id AND is_pinned) AS hasPinnedMessage,
+    (SELECT json_object('sequence', sequence, 'direction', direction, 'body', body) FROM messages
+     WHERE sequence = draft_reply_to_sequence AND contact_id = contacts.id AND type = 'text')
+      AS draftOriginal
   FROM contacts LEFT JOIN messages AS latest
     ON latest.sequence = (SELECT max(sequence) FROM messages WHERE contact_id = contacts.id)`;
 
 function convertConversationRow(row: ConversationRow): Conversation {
-  const { direction, type, state, preview } = row;
+  const { direction, type, state, preview, draftOriginal } = row;
   return {
     contact: convertContactRow(row),
     lastMessage: direction === null ? null : { direction, type, state, preview },
@@ -66,6 +76,7 @@ function convertConversationRow(row: ConversationRow): Conversation {
     firstUnreadSequence: row.firstUnreadSequence,
     hasPinnedMessage: row.hasPinnedMessage === 1,
     draft: row.draft,
+    draftOriginal: draftOriginal === null ? null : (JSON.parse(draftOriginal) as DraftOriginal),
   };
 }
 

@@ -53,7 +53,8 @@ export async function deleteConversations(
 ): Promise<void> {
   await deleteMessages(transaction, contactIds, 'TRUE');
   await transaction.runStatement(
-    `UPDATE contacts SET activity_order = NULL, draft = '' WHERE id IN (SELECT value FROM json_each(?))`,
+    `UPDATE contacts SET activity_order = NULL, draft = '', draft_reply_to_sequence = NULL
+     WHERE id IN (SELECT value FROM json_each(?))`,
     JSON.stringify(contactIds),
   );
 }

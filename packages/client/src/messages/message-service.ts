@@ -56,7 +56,10 @@ export class MessageService {
       ]);
       await queueMessages(transaction, sequences, time);
       await recordActivity(transaction, [contactId], time);
-      await transaction.runStatement(`UPDATE contacts SET draft = '' WHERE id = ?`, contactId);
+      await transaction.runStatement(
+        `UPDATE contacts SET draft = '', draft_reply_to_sequence = NULL WHERE id = ?`,
+        contactId,
+      );
       return Math.max(...sequences);
     });
     this.outbox.startSending(contactId);

@@ -31,7 +31,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ) STRICT`,
 
     // A contact has exactly one conversation, so one row holds both. The `folded_` columns are
-    // for search and for finding look-alike names.
+    // for search and for finding look-alike names. `draft_reply_to_sequence` can outlive its
+    // message, because no sequence is reused.
     `CREATE TABLE contacts (
       id INTEGER PRIMARY KEY,
       address TEXT NOT NULL UNIQUE,
@@ -49,7 +50,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       activity_order INTEGER,
       activity_at INTEGER NOT NULL DEFAULT 0,
       unread_count INTEGER NOT NULL DEFAULT 0,
-      draft TEXT NOT NULL DEFAULT ''
+      draft TEXT NOT NULL DEFAULT '',
+      draft_reply_to_sequence INTEGER
     ) STRICT`,
     'CREATE INDEX contacts_by_account_id ON contacts (account_id)',
     'CREATE INDEX contacts_by_activity ON contacts (activity_order)',
