@@ -12,6 +12,7 @@ it.each([
   `  ${ADDRESS}\n`,
   `${ACCOUNT_ID}\n@chat.example`,
   'jy55z hpg7q y22nw ncwak g5rkfi @ chat.example',
+  'jy55z hpg7q y22nw ncwak g5rkfi@chat.example thanks',
   `${ADDRESS}:443`,
   `Write to me at ${ADDRESS}. See you!`,
   `(${ADDRESS})`,
@@ -23,7 +24,7 @@ it.each([
   expect(parsePeerInput(text)).toEqual({ kind: 'address', address: ADDRESS });
 });
 
-it.each(['jy55z', ' JY55Z ', '#jy55z', '@jy55z'])(
+it.each(['jy55z', ' JY55Z ', '#jy55z', '@jy55z', 'Jy55z. '])(
   'reads %j as an alias on the own server',
   (text) => {
     expect(parsePeerInput(text)).toEqual({ kind: 'alias', alias: 'jy55z', host: null });
@@ -37,6 +38,10 @@ it.each(['jy55z@chat.example', 'JY55Z @ Chat.Example', 'jy55z@https://chat.examp
   },
 );
 
+it('reads the digits 0 and 1 in an alias as the letters o and l', () => {
+  expect(parsePeerInput('jy01z')).toEqual({ kind: 'alias', alias: 'jyolz', host: null });
+});
+
 it('refuses text that holds two different addresses', () => {
   expect(parsePeerInput(`${ADDRESS} or ${ACCOUNT_ID}@other.example`)).toBeNull();
 });
@@ -44,7 +49,7 @@ it('refuses text that holds two different addresses', () => {
 it.each([
   '',
   'jy55',
-  'jy01z',
+  'jy89z',
   ACCOUNT_ID,
   `a${ADDRESS}`,
   ADDRESS.slice(1),

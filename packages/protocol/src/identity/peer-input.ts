@@ -7,7 +7,8 @@ export type PeerInput =
   | { readonly kind: 'alias'; readonly alias: string; readonly host: string | null };
 
 const ADDRESS_IN_TEXT = /(?<![a-z0-9])([a-z2-7]{26})\s*@\s*([\p{L}\p{M}\p{N}.-]+(?::\d+)?)/gu;
-const ALIAS = /^[@#]?([a-z2-7]{5})(?:@(.+))?$/;
+/** Base32 has no 0 or 1, so they are accepted as the letters that they resemble. */
+const TYPED_ALIAS = /^[@#]?([a-z0-7]{5})(?:@(.+)|\.)?$/;
 
 function findAddresses(text: string): string[] {
   const addresses = new Set<string>();
@@ -31,7 +32,8 @@ export function parsePeerInput(text: string): PeerInput | null {
   }
 
   const foldedText = foldTypedText(text);
-  const compactText = foldedText.replace(/\s/g, '');
+  // White space after the `@` stays, or a following word would become part of the host.
+  const compactText = foldedText.replace(/^[^@]*/, (prefix) => prefix.replace(/\s/g, ''));
   const addressesInText = findAddresses(foldedText);
   const [address, otherAddress] =
     addressesInText.length > 0 ? addressesInText : findAddresses(compactText);
@@ -39,8 +41,9 @@ export function parsePeerInput(text: string): PeerInput | null {
     return otherAddress === undefined ? { kind: 'address', address } : null;
   }
 
-  const [, alias, typedHost] = ALIAS.exec(foldedText.replace(/\s?@\s*/, '@')) ?? [];
-  if (alias === undefined) return null;
+  const [, typedAlias, typedHost] = TYPED_ALIAS.exec(foldedText.replace(/\s?@\s*/, '@')) ?? [];
+  if (typedAlias === undefined) return null;
+  const alias = typedAlias.replace(/0/g, 'o').replace(/1/g, 'l');
   if (typedHost === undefined) return { kind: 'alias', alias, host: null };
   const host = normalizeHost(typedHost);
   return host === null ? null : { kind: 'alias', alias, host };
