@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { execaNode } from 'execa';
 
+import { parseCount } from '../support/parse-count';
 import { createWorldTemplate } from './account-templates';
 import { addCounts, type EventCounts } from './journal';
 import { runSeed } from './run-seed';
@@ -49,7 +50,11 @@ async function runWorkers(firstSeed: number, seedCount: number, workerCount: num
 
 const failures =
   options.seed === undefined
-    ? await runWorkers(Number(options.first), Number(options.count), Number(options.workers))
-    : await replaySeed(Number(options.seed));
+    ? await runWorkers(
+        parseCount('first', options.first, 0),
+        parseCount('count', options.count),
+        parseCount('workers', options.workers),
+      )
+    : await replaySeed(parseCount('seed', options.seed, 0));
 console.log([...failures, `${failures.length} failures.`].join('\n'));
 process.exitCode = failures.length > 0 ? 1 : 0;

@@ -8,6 +8,7 @@ import { waitUntil } from '../../dev/node/wait-until';
 import type { ServerProcess } from '../../dev/servers/server-process';
 import { addCounts, type EventCounts } from '../simulation/journal';
 import { MINUTE } from '../support/fake-clock';
+import { parseCount } from '../support/parse-count';
 import { FaultInjector } from './fault-injector';
 import { checkDeliveryBetweenWorkers } from './listen-check';
 import type { GroupCommand, GroupOptions, GroupReport } from './phone-group';
@@ -16,6 +17,8 @@ import { countStoredEnvelopes, createServer } from './servers';
 
 /** One process could not keep the servers busy. */
 const GROUP_COUNT = 4;
+/** Each account writes to four others in its group. */
+const MIN_GROUP_SIZE = 5;
 const STAGE_TIMEOUT_MS = 10 * MINUTE;
 
 const { values: options } = parseArgs({
@@ -25,8 +28,9 @@ const { values: options } = parseArgs({
     faults: { type: 'string', default: '24' },
   },
 });
-const messageCount = Number(options.messages);
-const faultCount = Number(options.faults);
+const messageCount = parseCount('messages', options.messages);
+const accountCount = parseCount('accounts', options.accounts, GROUP_COUNT * MIN_GROUP_SIZE);
+const faultCount = parseCount('faults', options.faults, 0);
 
 const cluster = await startPostgresCluster();
 const servers: ServerProcess[] = [];
@@ -42,7 +46,7 @@ function startGroup(index: number) {
     stderr: 'inherit',
     ipcInput: {
       hosts: servers.map(({ host }) => host),
-      accountCount: Math.ceil(Number(options.accounts) / GROUP_COUNT),
+      accountCount: Math.ceil(accountCount / GROUP_COUNT),
       messageCount: Math.ceil(messageCount / GROUP_COUNT),
     } satisfies GroupOptions,
   });
