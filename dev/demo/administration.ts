@@ -5,15 +5,15 @@ const WEEK_SECONDS = 7 * 24 * 60 * 60;
 /** Creates an invite in each state, and returns the codes that demo accounts register with. */
 export async function createDemoInvites({
   admin: { invites },
-}: Client): Promise<{ neighbours: string; personal: string }> {
+}: Client): Promise<{ multiUse: string; singleUse: string }> {
   const revoked = await invites.createInvite({ kind: 'server', maxUses: 5 });
   await invites.revokeInvite(revoked.id);
-  const personal = await invites.createInvite({ kind: 'server', maxUses: 1 });
+  const singleUse = await invites.createInvite({ kind: 'server', maxUses: 1 });
   await invites.createInvite({ kind: 'contact', maxUses: 1 });
-  const neighbours = await invites.createInvite({
+  const multiUse = await invites.createInvite({
     kind: 'server',
     maxUses: 10,
     expiresInSeconds: WEEK_SECONDS,
   });
-  return { neighbours: neighbours.code, personal: personal.code };
+  return { multiUse: multiUse.code, singleUse: singleUse.code };
 }

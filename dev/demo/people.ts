@@ -4,7 +4,7 @@ interface DemoAccount {
   /** The value of `?demo=` that opens the account. Accounts that share it share a phone. */
   readonly phone: string;
   /** The invite that the account registers with. The others use open registration. */
-  readonly invite?: 'admin' | 'neighbours' | 'personal';
+  readonly invite?: 'admin' | 'multiUse' | 'singleUse';
 }
 
 /** In order of registration. The admin comes first, because the other invites are theirs. */
@@ -12,10 +12,10 @@ const DEMO_ACCOUNTS = {
   alex: { displayName: 'Alex', server: 'home', phone: 'alex', invite: 'admin' },
   alexAtWork: { displayName: 'Alex (work)', server: 'remote', phone: 'alex' },
   mara: { displayName: 'mara', server: 'remote', phone: 'mara' },
-  noor: { displayName: 'Noor', server: 'home', phone: 'noor', invite: 'neighbours' },
-  idris: { displayName: 'Idris', server: 'home', phone: 'idris', invite: 'neighbours' },
-  priya: { displayName: 'Priya', server: 'home', phone: 'priya', invite: 'neighbours' },
-  grandad: { displayName: 'Walter', server: 'home', phone: 'grandad', invite: 'personal' },
+  noor: { displayName: 'Noor', server: 'home', phone: 'noor', invite: 'multiUse' },
+  idris: { displayName: 'Idris', server: 'home', phone: 'idris', invite: 'multiUse' },
+  priya: { displayName: 'Priya', server: 'home', phone: 'priya', invite: 'multiUse' },
+  grandad: { displayName: 'Walter', server: 'home', phone: 'grandad', invite: 'singleUse' },
   teo: { displayName: 'Teo', server: 'remote', phone: 'teo' },
   jun: { displayName: 'Jun Park', server: 'home', phone: 'jun' },
   sam: { displayName: 'Sam Okafor', server: 'remote', phone: 'sam' },

@@ -47,7 +47,7 @@ class DemoSeeder {
     const now = Date.now();
     for (const exchange of DEMO_EXCHANGES) {
       this.time = getStartTime(exchange, now);
-      await this.playExchange(exchange);
+      await this.runExchange(exchange);
     }
     this.time = now;
   }
@@ -75,7 +75,7 @@ class DemoSeeder {
     return phone;
   }
 
-  private async playExchange(exchange: DemoExchange): Promise<void> {
+  private async runExchange(exchange: DemoExchange): Promise<void> {
     const [first, second] = exchange.between;
     for (const message of exchange.messages) {
       const sender = this.clients[message.from];
@@ -96,7 +96,7 @@ class DemoSeeder {
 }
 
 /**
- * Registers the demo accounts and plays their conversations, with the shipping client and through
+ * Registers the demo accounts and sends their messages, with the shipping client and through
  * the servers' API. Returns each phone's storage by the name that `?demo=` takes.
  */
 export async function seedDemo(servers: DemoServers): Promise<Map<string, PhoneImage>> {

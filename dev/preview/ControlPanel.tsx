@@ -31,7 +31,7 @@ interface ControlPanelProps {
   readonly onChange: () => void;
 }
 
-/** Plays the part of the phone's system: radios, permissions, push, links and notifications. */
+/** Simulates the phone's system: radios, permissions, push, links and notifications. */
 export function ControlPanel({ phone, onChange }: ControlPanelProps): ReactElement {
   const [link, setLink] = useState('');
   const { settings, lifecycle, notifications } = phone;

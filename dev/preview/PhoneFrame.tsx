@@ -22,7 +22,7 @@ export function PhoneFrame({ profile }: { readonly profile: string }): ReactElem
   const parameters = new URLSearchParams(location.search);
   parameters.set('insets', '1');
   return (
-    <main className="desk">
+    <main className="frame-layout">
       <iframe ref={frame} title="Phone" src={`?${parameters}`} allow="clipboard-write" />
       <aside className="panel">
         <h1>Phone “{profile}”</h1>

@@ -69,7 +69,7 @@ textarea {
   text-align: center;
 }
 
-.desk {
+.frame-layout {
   display: flex;
   flex: 1;
   align-items: safe center;
@@ -80,7 +80,7 @@ textarea {
   background: #dfdbcc;
 }
 
-.desk iframe {
+.frame-layout iframe {
   flex: none;
   width: 390px;
   height: min(844px, 100% - 16px);

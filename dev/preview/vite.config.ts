@@ -23,8 +23,6 @@ const output = { assetFileNames: 'assets/[name][extname]' };
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  // Servers that run at the same time need separate dependency caches.
-  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   plugins: [react(), workletsPlugin],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: {

@@ -15,7 +15,7 @@ import {
 
 export { DEFAULT_SETTINGS, PUSH_PRESETS, type DeviceSettings } from './settings';
 
-/** A `Platform` whose members also have the methods that play the user's and the system's part. */
+/** A `Platform` whose members also have methods that simulate the user and the system. */
 export interface StandInPlatform extends ClientPlatform {
   readonly push: FakePushService;
   readonly notifications: FakeNotifications;

@@ -56,7 +56,7 @@ export function createDeviceAndNetworkSteps(world: World): WeightedSteps {
     const socket = findSocket(phone);
     return socket !== undefined && socket.emitClose();
   };
-  const silenceSocket: Step = (phone) => {
+  const makeSocketHalfOpen: Step = (phone) => {
     const socket = findSocket(phone);
     return socket !== undefined && (socket.isHalfOpen = true);
   };
@@ -75,7 +75,7 @@ export function createDeviceAndNetworkSteps(world: World): WeightedSteps {
     'fault.offline': [3, goOffline],
     'fault.server_down': [1, stopServer],
     'fault.socket_cut': [4, cutSocket],
-    'fault.socket_half_open': [2, silenceSocket],
+    'fault.socket_half_open': [2, makeSocketHalfOpen],
     'fault.suspension': [1, () => clock.jump(random.drawInteger(MAX_SUSPENSION_MS))],
   };
 }

@@ -7,7 +7,7 @@ import {
   type Interceptor,
   refuseWith,
 } from '../stand-in';
-import { delay, SECOND } from '../support/fake-clock';
+import { waitForDuration, SECOND } from '../support/fake-clock';
 import type { SimulatedPhone } from './simulated-phone';
 import type { World } from './world';
 
@@ -34,7 +34,7 @@ function createRequestFaults({ clock, random }: World): Record<string, Intercept
     },
     async slow_response(request, forward) {
       const response = await forward(request);
-      await delay(clock, random.drawInteger(MAX_RESPONSE_DELAY_MS));
+      await waitForDuration(clock, random.drawInteger(MAX_RESPONSE_DELAY_MS));
       return response;
     },
     async truncated_response(request, forward) {
@@ -52,7 +52,7 @@ export function createFaultyInterceptor(world: World, phone: SimulatedPhone): In
 
   async function waitForTransit() {
     const latencyMs = world.drawLatency();
-    if (latencyMs > 0) await delay(clock, latencyMs);
+    if (latencyMs > 0) await waitForDuration(clock, latencyMs);
   }
 
   return async (request, forward) => {

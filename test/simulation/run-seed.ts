@@ -39,14 +39,14 @@ async function performSteps(world: World) {
   const pairs = world.listPairs();
   // One conversation gets most of the steps, so that its faults overlap.
   const { phone: first, peer: second } = random.pickItem(pairs)!;
-  const busyPairs = [
+  const primaryPairs = [
     { phone: first, peer: second },
     { phone: second, peer: first },
   ];
 
   for (let stepCount = 0; stepCount < STEP_COUNT && journal.violations.length === 0;) {
     const { name, step } = random.pickItem(steps)!;
-    const { phone, peer } = random.pickItem(random.drawBoolean(0.85) ? busyPairs : pairs)!;
+    const { phone, peer } = random.pickItem(random.drawBoolean(0.85) ? primaryPairs : pairs)!;
     if ((await step(phone, peer)) === false) continue;
     stepCount += 1;
     journal.recordEvent(name, `${phone.name}, ${peer.name}`);

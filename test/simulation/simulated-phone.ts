@@ -7,7 +7,7 @@ import {
   type SqlConnection,
 } from '@waxwing/client';
 
-import { delay } from '../support/fake-clock';
+import { waitForDuration } from '../support/fake-clock';
 import { TestPhone } from '../support/test-phone';
 import type { AccountTemplate } from './account-templates';
 import { createSeededCrypto } from './random';
@@ -107,7 +107,7 @@ export class SimulatedPhone extends TestPhone {
     let queue = Promise.resolve();
     const enqueue = (handle: () => void) => {
       const latencyMs = this.world.drawLatency();
-      const arrival = latencyMs > 0 ? delay(clock, latencyMs) : undefined;
+      const arrival = latencyMs > 0 ? waitForDuration(clock, latencyMs) : undefined;
       queue = queue.then(() => arrival).then(handle);
     };
     return {
@@ -124,7 +124,7 @@ export class SimulatedPhone extends TestPhone {
       execute: async (sql, parameters) => {
         // A phone's driver is asynchronous, so events and taps can arrive inside a transaction.
         if (random.drawBoolean(rates.slowStatement)) {
-          await delay(clock, random.drawInteger(MAX_STATEMENT_DELAY_MS));
+          await waitForDuration(clock, random.drawInteger(MAX_STATEMENT_DELAY_MS));
         }
         const canFail = this.isDiskFull && WRITE_STATEMENT.test(sql);
         if (canFail && random.drawBoolean(WRITE_FAILURE_PROBABILITY)) {

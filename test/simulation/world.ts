@@ -11,14 +11,14 @@ import { SeededRandom } from './random';
 import { SimulatedPhone } from './simulated-phone';
 import { TrafficMonitor } from './traffic-monitor';
 
-/** The servers, phones and sources of chance of one seed. */
+/** The servers, phones and random source of one seed. */
 export class World {
   readonly clock = new FakeClock();
   readonly network = new InMemoryNetwork(this.clock);
   readonly journal = new Journal(this.clock);
   readonly profile: Profile;
   readonly random: SeededRandom;
-  /** They differ by seed, so that some runs are calm enough to reach deep states. */
+  /** They differ by seed, so that runs with few faults reach deep states. */
   readonly rates: { requestFault: number; slowStatement: number; maxLatencyMs: number };
   readonly servers: StandInServer[];
   readonly phones: SimulatedPhone[];

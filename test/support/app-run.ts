@@ -8,7 +8,7 @@ export interface Operation {
 
 /**
  * One run of the app's process. After `kill`, the code that runs on `platform` never continues:
- * its pending and later operations do not settle, and its timers and sockets are gone.
+ * its pending and later operations do not settle, and its timers and sockets deliver no event.
  */
 export class AppRun {
   readonly platform: ClientPlatform;
@@ -100,7 +100,7 @@ export class AppRun {
     return {
       execute: (sql, parameters) =>
         this.runOperation('sql', sql, () =>
-          // No test cuts the power, and fsync would dominate the run time.
+          // No test simulates a power loss, and fsync would dominate the run time.
           connection.execute(sql.replace(/^(PRAGMA synchronous).*/, '$1 = OFF'), parameters),
         ),
       close: () =>

@@ -19,11 +19,11 @@ export async function settle() {
 }
 
 /** Resolves when `clock` has moved on by `durationMs`. */
-export function delay(clock: Clock, durationMs: number) {
+export function waitForDuration(clock: Clock, durationMs: number) {
   return new Promise<void>((resolve) => clock.setTimer(resolve, durationMs));
 }
 
-/** The time of a test. It moves only when told to, and replaces no global timer. */
+/** The time of a test. Only its methods advance it, and it replaces no global timer. */
 export class FakeClock implements Clock {
   private readonly timers;
 

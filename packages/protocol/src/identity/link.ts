@@ -10,7 +10,7 @@ export interface JoinLink {
   readonly kind: 'join';
   readonly host: string;
   readonly inviteCode: string | null;
-  /** The address of the person with whom the newcomer starts a chat. */
+  /** The address of the contact with whom the new account starts a chat. */
   readonly contactAddress: string | null;
 }
 

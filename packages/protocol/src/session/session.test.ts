@@ -181,7 +181,7 @@ describe('the ratchet', () => {
   it('uses a skipped key only once', () => {
     const { alice, bob } = createEstablishedParties();
     const delayed = alice.encryptText('delayed');
-    bob.decryptText(alice.encryptText('overtaking'));
+    bob.decryptText(alice.encryptText('out of order'));
     bob.decryptText(delayed);
     expect(() => bob.decryptText(delayed)).toThrow(withCode('decryption_failed'));
   });
@@ -212,7 +212,7 @@ describe('the ratchet', () => {
   it('keeps a skipped key for its lifetime in ratchet steps', () => {
     const { alice, bob } = createEstablishedParties();
     const delayed = alice.encryptText('delayed');
-    bob.decryptText(alice.encryptText('overtaking'));
+    bob.decryptText(alice.encryptText('out of order'));
     exchangeMessages(alice, bob, SKIPPED_KEY_LIFETIME_STEPS);
     expect(bob.decryptText(delayed)).toBe('delayed');
   });
@@ -220,12 +220,12 @@ describe('the ratchet', () => {
   it('deletes a skipped key after its lifetime', () => {
     const { alice, bob } = createEstablishedParties();
     const delayed = alice.encryptText('delayed');
-    bob.decryptText(alice.encryptText('overtaking'));
+    bob.decryptText(alice.encryptText('out of order'));
     exchangeMessages(alice, bob, SKIPPED_KEY_LIFETIME_STEPS + 1);
     expect(() => bob.decryptText(delayed)).toThrow(withCode('decryption_failed'));
   });
 
-  it('tells the next message from one that overtook it', () => {
+  it('distinguishes the next message from a later one that arrives first', () => {
     const { alice, bob } = createEstablishedParties();
     const headers = [alice.encryptText('1'), alice.encryptText('2')].map(readHeader);
     expect(headers.map(({ ratchet }) => isNextMessage(bob.session.ratchet, ratchet))).toEqual([
@@ -237,7 +237,7 @@ describe('the ratchet', () => {
   it('keeps its skipped keys through serialization', () => {
     const { alice, bob } = createEstablishedParties();
     const delayed = alice.encryptText('delayed');
-    bob.decryptText(alice.encryptText('overtaking'));
+    bob.decryptText(alice.encryptText('out of order'));
     bob.session = deserializeSession(serializeSession(bob.session));
     expect(bob.decryptText(delayed)).toBe('delayed');
   });
