@@ -1,5 +1,5 @@
 import { hex, utf8 } from '@scure/base';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export { concatBytes, equalBytes } from '@noble/curves/utils.js';
 
@@ -34,14 +34,18 @@ export function encodeUint32(value: number): Uint8Array {
 }
 
 /** A schema that turns base64 text into exactly `length` bytes. */
-export function createBytesSchema(length: number): z.ZodType<Uint8Array, string> {
+export function createBytesSchema(length: number): z.ZodType<Uint8Array, z.ZodTypeDef, string> {
   return z
     .string()
     .transform((text, context) => {
       try {
         return decodeBase64(text);
       } catch {
-        context.addIssue('expected padded standard base64');
+        context.addIssue({
+          code: 'custom',
+          message: 'expected padded standard base64',
+          fatal: true,
+        });
         return z.NEVER;
       }
     })

@@ -1,5 +1,5 @@
 // The plaintext of an envelope. A peer wrote it, so it is validated like any outside input.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { decodeUtf8, encodeUtf8 } from './bytes';
 import { MAX_BODY_LENGTH, MAX_IDS_PER_LIST, MAX_NAME_LENGTH } from './limits';
 import { cleanName, countCharacters, replaceInvalidCharacters } from './text';
@@ -25,7 +25,7 @@ const textSchema = z.object({
     .min(1)
     .refine((body) => countCharacters(body) <= MAX_BODY_LENGTH)
     .transform(replaceInvalidCharacters),
-  sentAt: z.iso.datetime({ offset: true }),
+  sentAt: z.string().datetime({ offset: true }),
   displayName: displayNameSchema,
   replyToId: envelopeIdSchema.nullish(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../platform/interfaces';
 
 const STORAGE_KEY = 'accounts';
@@ -6,7 +6,7 @@ const STORAGE_KEY = 'accounts';
 const recordSchema = z.discriminatedUnion('phase', [
   // The server may hold this key, but has not confirmed it. The next attempt on `host` reuses it.
   z.object({ id: z.string(), phase: z.literal('registering'), host: z.string() }),
-  z.object({ id: z.string(), phase: z.literal(['active', 'removing']) }),
+  z.object({ id: z.string(), phase: z.enum(['active', 'removing']) }),
 ]);
 
 export type AccountRecord = z.infer<typeof recordSchema>;

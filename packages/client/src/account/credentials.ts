@@ -1,5 +1,5 @@
 import { createBytesSchema, deriveIdentity, encodeBase64, type Identity } from '@waxwing/protocol';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ClientPlatform } from '../platform/interfaces';
 
 const KEY_LENGTH = 32;

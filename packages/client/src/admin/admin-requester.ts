@@ -1,6 +1,5 @@
-import type { z } from 'zod';
 import type { AccountService } from '../account/account-service';
-import { ignoredBodySchema } from '../api/schemas';
+import { ignoredBodySchema, type Schema } from '../api/schemas';
 import type { ApiRequest, SignedRequester } from '../api/signed-requester';
 import { ClientError, hasErrorCode } from '../errors';
 
@@ -12,7 +11,7 @@ export class AdminRequester {
   ) {}
 
   /** `request.path` is relative to `/admin`. */
-  async sendRequest<Body>(request: ApiRequest, schema: z.ZodType<Body>): Promise<Body> {
+  async sendRequest<Body>(request: ApiRequest, schema: Schema<Body>): Promise<Body> {
     try {
       return await this.requester.sendRequest(
         { ...request, path: `/admin${request.path}` },

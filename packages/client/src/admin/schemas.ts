@@ -1,19 +1,22 @@
 // The responses of the admin routes. Each schema is checked against its generated type.
 import { isValidHost, normalizeInviteCode } from '@waxwing/protocol';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   addressSchema,
+  integerSchema,
   registrationPolicySchema,
   roleSchema,
+  uint32Schema,
+  type Schema,
   type SchemaFor,
 } from '../api/schemas';
 import type { Page } from '../page';
 
 const hostSchema = z.string().refine(isValidHost);
 /** Gives milliseconds since the Unix epoch. */
-const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
+const timeSchema = z.string().datetime({ offset: true }).transform(Date.parse).pipe(integerSchema);
 
-function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item, string>> {
+function createPageSchema<Item>(itemSchema: Schema<Item>): Schema<Page<Item, string>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
@@ -39,12 +42,12 @@ export const federationTestSchema = z.object({
 }) satisfies SchemaFor<'FederationTestOutcome'>;
 
 export const inviteSchema = z.object({
-  id: z.int(),
+  id: integerSchema,
   code: z.string().refine((code) => normalizeInviteCode(code) === code),
   kind: z.enum(['server', 'contact']),
   state: z.enum(['active', 'revoked', 'exhausted', 'expired']),
-  maxUses: z.uint32().positive(),
-  uses: z.uint32(),
+  maxUses: uint32Schema.positive(),
+  uses: uint32Schema,
   expiresAt: timeSchema.nullable(),
   createdBy: addressSchema.nullable(),
 }) satisfies SchemaFor<'AdminInvite'>;
@@ -61,7 +64,7 @@ const userSchema = z.object({
 export const userPageSchema = createPageSchema(userSchema);
 
 const reportFieldsSchema = z.object({
-  id: z.int(),
+  id: integerSchema,
   reporterAddress: addressSchema,
   reason: z.enum(['spam', 'harassment', 'other']),
   note: z.string().nullable(),

@@ -1,9 +1,8 @@
 import { buildServerUrl, isLoopbackHost } from '@waxwing/protocol';
-import type { z } from 'zod';
 import { SECOND_MS } from '../durations';
 import { ClientError } from '../errors';
 import type { ClientPlatform, HttpRequest, HttpResponse } from '../platform/interfaces';
-import { problemSchema } from './schemas';
+import { problemSchema, type Problem, type Schema } from './schemas';
 
 /** Returns undefined if `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -32,7 +31,7 @@ export async function sendHttpRequest(
   }
 }
 
-export function readProblem(response: HttpResponse): z.infer<typeof problemSchema> | undefined {
+export function readProblem(response: HttpResponse): Problem | undefined {
   return response.status < 400 ? undefined : problemSchema.safeParse(parseJson(response.body)).data;
 }
 
@@ -40,7 +39,7 @@ export function readProblem(response: HttpResponse): z.infer<typeof problemSchem
 export function readResponse<Body>(
   host: string,
   response: HttpResponse,
-  schema: z.ZodType<Body>,
+  schema: Schema<Body>,
 ): Body {
   const { status } = response;
   if (status >= 200 && status < 300) {

@@ -7,27 +7,34 @@ import {
   isValidAddress,
   isValidHost,
 } from '@waxwing/protocol';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { components } from './schema.generated';
 
 export type ApiSchemas = components['schemas'];
 
+/** A schema that turns any JSON value into an `Output`. */
+export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
 /** A schema that accepts the JSON form of the API type `Name`. */
 export type SchemaFor<Name extends keyof ApiSchemas> = z.ZodType<
   unknown,
+  z.ZodTypeDef,
   Partial<ApiSchemas[Name]>
 >;
 
 export const MAILBOX_PAGE_SIZE = 100;
 
+export const integerSchema = z.number().int().safe();
+export const uint32Schema = integerSchema.min(0).max(2 ** 32 - 1);
+
 const keySchema = createBytesSchema(32);
-const prekeyIdSchema = z.uint32().positive();
+const prekeyIdSchema = uint32Schema.positive();
 
 export const addressSchema = z.string().refine(isValidAddress);
 export const roleSchema = z.enum(['member', 'moderator', 'admin']);
 export const registrationPolicySchema = z.enum(['open', 'invite_only', 'closed']);
 
-const errorCodeSchema = z.enum({
+const errorCodeSchema = z.nativeEnum({
   invalid_signature: 'invalid_signature',
   clock_skew: 'clock_skew',
   nonce_reused: 'nonce_reused',
@@ -50,11 +57,11 @@ const errorCodeSchema = z.enum({
   mailbox_full: 'mailbox_full',
   sender_server_unreachable: 'sender_server_unreachable',
   unavailable: 'unavailable',
-} satisfies { [Code in ApiSchemas['ErrorCode']]: Code });
+} as const satisfies { [Code in ApiSchemas['ErrorCode']]: Code });
 
 export const problemSchema = z.object({
   code: errorCodeSchema,
-  serverTime: z.int().nullish(),
+  serverTime: integerSchema.nullish(),
   refusedBy: z.enum(['recipient', 'sender']).nullish(),
   invalidEntry: z.string().nullish(),
 }) satisfies SchemaFor<'Problem'>;
@@ -70,10 +77,10 @@ export const serverInfoSchema = z.object({
 export const accountInfoSchema = z.object({
   role: roleSchema,
   suspended: z.boolean(),
-  signedPrekeyId: z.uint32(),
-  oneTimePrekeyCount: z.uint32(),
-  highestOneTimePrekeyId: z.uint32(),
-  openReportCount: z.uint32().nullish(),
+  signedPrekeyId: uint32Schema,
+  oneTimePrekeyCount: uint32Schema,
+  highestOneTimePrekeyId: uint32Schema,
+  openReportCount: uint32Schema.nullish(),
 }) satisfies SchemaFor<'AccountInfo'>;
 
 export const keyBundleSchema = z.object({
@@ -104,7 +111,7 @@ export const envelopeSchema = z.object({
 }) satisfies SchemaFor<'Envelope'>;
 
 /** Only the id is required here, so that a malformed envelope can still be acknowledged. */
-const mailboxEntrySchema = z.looseObject({ serverMsgId: z.string() });
+const mailboxEntrySchema = z.object({ serverMsgId: z.string() }).passthrough();
 
 export const mailboxPageSchema = z.object({
   envelopes: z.array(mailboxEntrySchema).max(MAILBOX_PAGE_SIZE),
@@ -112,14 +119,15 @@ export const mailboxPageSchema = z.object({
 });
 
 export const socketEventSchema = z.discriminatedUnion('type', [
-  mailboxEntrySchema.extend({ type: z.literal(['message', 'delivered']) }),
+  mailboxEntrySchema.extend({ type: z.enum(['message', 'delivered']) }),
   problemSchema.extend({ type: z.literal('error') }),
-  z.object({ type: z.literal(['ready', 'pong', 'prekeys-low', 'account-changed']) }),
+  z.object({ type: z.enum(['ready', 'pong', 'prekeys-low', 'account-changed']) }),
 ]) satisfies z.ZodType<{ type: ApiSchemas['SocketEvent']['type'] }>;
 
 /** For a route whose response body is not used. */
 export const ignoredBodySchema = z.unknown();
 
+export type Problem = z.infer<typeof problemSchema>;
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 export type AccountInfo = z.infer<typeof accountInfoSchema>;
 export type Envelope = z.infer<typeof envelopeSchema>;

@@ -7,12 +7,11 @@ import {
   type RequestSignature,
   type UnsignedRequest,
 } from '@waxwing/protocol';
-import type { z } from 'zod';
 import { SECOND_MS } from '../durations';
 import { ClientError } from '../errors';
 import type { ClientPlatform, HttpRequest, HttpResponse } from '../platform/interfaces';
 import { readProblem, readResponse, sendHttpRequest } from './http';
-import { ignoredBodySchema } from './schemas';
+import { ignoredBodySchema, type Schema } from './schemas';
 
 export interface ApiRequest {
   readonly method: HttpRequest['method'];
@@ -59,7 +58,7 @@ export class SignedRequester {
   }
 
   /** Returns the response's body, validated by `schema`. Rejects with a `ClientError`. */
-  async sendRequest<Body>(request: ApiRequest, schema: z.ZodType<Body>): Promise<Body> {
+  async sendRequest<Body>(request: ApiRequest, schema: Schema<Body>): Promise<Body> {
     const host = request.host ?? this.ownHost;
     let response = await this.sendOnce(host, request);
     const problem = readProblem(response);

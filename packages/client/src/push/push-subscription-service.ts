@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ApiSchemas, SchemaFor } from '../api/schemas';
 import type { ClientContext } from '../context';
 import { hasErrorCode } from '../errors';
