@@ -14,8 +14,9 @@ export async function getContactId(client: Client, peer: Client): Promise<number
 
 async function getMessage(client: Client, peer: Client, text: string): Promise<Message> {
   const contactId = await getContactId(client, peer);
-  const messages = await client.messages.listMessagesFrom(contactId, 0, MAX_CONVERSATION_LENGTH);
-  const message = messages.find(({ body }) => body === text);
+  const range = { anchorSequence: 0, olderCount: 0, newerCount: MAX_CONVERSATION_LENGTH };
+  const { entries } = await client.messages.readWindow(contactId, range);
+  const message = entries.find(({ body }) => body === text);
   if (message === undefined) throw new Error(`${client.address} has no message "${text}".`);
   return message;
 }

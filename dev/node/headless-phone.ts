@@ -117,12 +117,16 @@ export class HeadlessPhone {
     await this.client.requests.acceptRequest(await this.getContactId(peer));
   }
 
-  /** The whole conversation, oldest first. Empty if `peer` is not a contact. */
+  /**
+   * The whole conversation, oldest first. Empty if `peer` is not a contact. The first of a run of
+   * unreadable messages stands for each of them.
+   */
   async listMessages(peer: Addressee): Promise<Message[]> {
     const contactId = await this.findContactId(peer);
-    return contactId === null
-      ? []
-      : this.client.messages.listMessagesFrom(contactId, 0, Number.MAX_SAFE_INTEGER);
+    if (contactId === null) return [];
+    const range = { anchorSequence: 0, olderCount: 0, newerCount: Number.MAX_SAFE_INTEGER };
+    const { entries } = await this.client.messages.readWindow(contactId, range);
+    return entries.flatMap((entry) => Array<Message>(entry.runLength).fill(entry));
   }
 
   async listBodies(peer: Addressee): Promise<string[]> {

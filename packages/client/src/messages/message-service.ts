@@ -119,27 +119,12 @@ export class MessageService {
     );
   }
 
-  /** The first `limit` messages at or after `sequence`. */
-  listMessagesFrom(contactId: number, sequence: number, limit: number): Promise<Message[]> {
-    const clauses = 'messages.sequence >= ? ORDER BY messages.sequence LIMIT ?';
-    return this.listMessages(contactId, clauses, sequence, limit);
-  }
-
   listPinnedMessages(contactId: number): Promise<Message[]> {
-    return this.listMessages(contactId, 'messages.is_pinned ORDER BY messages.sequence');
-  }
-
-  private listMessages(
-    contactId: number,
-    clauses: string,
-    ...parameters: number[]
-  ): Promise<Message[]> {
     return this.context.database.runQueries((queries) =>
       selectMessages(
         queries,
-        `WHERE messages.contact_id = ? AND ${clauses}`,
+        'WHERE messages.contact_id = ? AND messages.is_pinned ORDER BY messages.sequence',
         contactId,
-        ...parameters,
       ),
     );
   }
