@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createUseStyles, radius, spacing, useDuration, useTheme } from '../theme';
+import { createUseStyles, radius, spacing, useDuration } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 import { useCloseOnBlur } from './useCloseOnBlur';
@@ -37,7 +37,6 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The library replaces a duration of 0 with one second.
   const duration = Math.max(useDuration('fade'), 1);
@@ -71,11 +70,13 @@ export function ConfirmDialog({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.scrim}
+      // The library's own backdrop is a control without a label. Screen readers use the buttons.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={cancelDialog} style={styles.scrim} />
+      }
       backdropOpacity={1}
       statusBarTranslucent
       onBackButtonPress={cancelDialog}
-      onBackdropPress={cancelDialog}
       onModalHide={onHide}
       onDismiss={onDismiss}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -112,6 +113,7 @@ export function ConfirmDialog({
 }
 
 const useStyles = createUseStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   dialog: {
     flexShrink: 1,
     overflow: 'hidden',

@@ -8,7 +8,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +28,7 @@ import { useModalDismissal, type CloseModal, type ModalProps } from './useModalD
 
 const HANDLE_HEIGHT = 4;
 const HANDLE_MARGIN = 10;
+const HANDLE_AREA_HEIGHT = HANDLE_HEIGHT + 2 * HANDLE_MARGIN;
 
 const CloseSheetContext = createContext<CloseModal | null>(null);
 
@@ -32,6 +40,10 @@ interface SheetProps extends ModalProps {
   readonly children: ReactNode;
 }
 
+function isOwnTouch({ target, currentTarget }: GestureResponderEvent): boolean {
+  return target === currentTarget;
+}
+
 /** A bottom sheet as tall as its content. Keep it mounted, and toggle `isVisible`. */
 export function Sheet({
   label,
@@ -39,6 +51,7 @@ export function Sheet({
   children,
   ...modalProps
 }: SheetProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const duration = useDuration('sheet');
@@ -53,10 +66,7 @@ export function Sheet({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const topMargin = insets.top + spacing.xxl;
   const maxHeight = useWindowDimensions().height - topMargin;
-  const height = Math.min(
-    contentHeight + keyboardHeight + HANDLE_HEIGHT + 2 * HANDLE_MARGIN,
-    maxHeight,
-  );
+  const height = Math.min(contentHeight + keyboardHeight + HANDLE_AREA_HEIGHT, maxHeight);
 
   // The library needs a fixed height. Calling `open` again animates to the newly measured one.
   useEffect(() => {
@@ -67,7 +77,7 @@ export function Sheet({
 
   const handleHide = useCallback(() => {
     wasOpen.current = false;
-    // After a drag or a press on the scrim, a new height must not open the sheet again.
+    // After a drag or the back button, a new height must not open the sheet again.
     closeModal();
     onHide?.();
   }, [closeModal, onHide]);
@@ -80,6 +90,7 @@ export function Sheet({
       closeDuration={duration}
       draggable
       closeOnPressBack
+      closeOnPressMask={false}
       onClose={handleHide}
       customModalProps={{
         'aria-label': label,
@@ -87,13 +98,25 @@ export function Sheet({
         navigationBarTranslucent: true,
         onDismiss,
       }}
-      customAvoidingViewProps={{ enabled: false, behavior: undefined }}
+      customAvoidingViewProps={{
+        enabled: false,
+        behavior: undefined,
+        onStartShouldSetResponder: isOwnTouch,
+        onResponderRelease: () => closeModal(),
+      }}
       customStyles={{
         wrapper: [styles.scrim, { paddingTop: topMargin }],
         container: styles.sheet,
         draggableIcon: styles.handle,
       }}
     >
+      <Pressable
+        role="button"
+        aria-label={t('close')}
+        onPress={() => closeModal()}
+        onAccessibilityTap={() => closeModal()}
+        style={styles.closeButton}
+      />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={() => closeModal()}
@@ -132,7 +155,9 @@ export function SheetContent({ children }: { readonly children: ReactNode }): Re
 }
 
 const useStyles = createUseStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
+  // The library's mask is a control that cannot be labelled. Centring leaves it no width, so screen
+  // readers skip it, and the scrim behind it takes the taps.
+  scrim: { alignItems: 'center', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
@@ -140,6 +165,13 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   handle: { height: HANDLE_HEIGHT, margin: HANDLE_MARGIN, backgroundColor: colors.border },
+  // Makes the handle a button for screen readers. Touches pass through it and drag the sheet.
+  closeButton: {
+    position: 'absolute',
+    width: '100%',
+    height: HANDLE_AREA_HEIGHT,
+    pointerEvents: 'none',
+  },
   label: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   action: { paddingHorizontal: spacing.gutter },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

@@ -29,6 +29,10 @@ export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** A tap dismisses it, because it may cover a control. */
 function ToastCard({
   tone,
@@ -39,7 +43,7 @@ function ToastCard({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.toast}>
+    <Pressable role="alert" onPress={hideToast} style={styles.toast}>
       <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />
       <Text variant="preview" font="medium" style={styles.message}>
         {message}

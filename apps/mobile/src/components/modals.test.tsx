@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { renderUi } from '../../test/render-ui';
-import { Button, ConfirmDialog, Sheet, SheetAction } from '.';
+import { Button, ConfirmDialog, Sheet, SheetAction, showToast } from '.';
 
 function DeleteFlow({ onDelete = () => {}, onPin = () => {} }) {
   const [openModal, setOpenModal] = useState<'sheet' | 'dialog' | null>(null);
@@ -59,6 +59,21 @@ describe('Sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Delete for me' }));
     await waitUntilClosed();
     expect(onPin).toHaveBeenCalledTimes(1);
+  });
+
+  it('has a labelled button that closes it for a screen reader', async () => {
+    renderUi(<DeleteFlow />);
+    await pressButton('Actions');
+    fireEvent(screen.getByRole('button', { name: 'Close' }), 'accessibilityTap');
+    await waitUntilClosed();
+    expect(screen.queryByRole('button', { name: 'Pin' })).not.toBeOnTheScreen();
+  });
+
+  it('hides a toast that its scrim would dim', async () => {
+    renderUi(<DeleteFlow />);
+    act(() => showToast('Message copied'));
+    await pressButton('Actions');
+    expect(screen.queryByText('Message copied')).not.toBeOnTheScreen();
   });
 
   it('opens again after the back button has closed it', async () => {

@@ -1,5 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { hideToast } from './Toast';
 
 export interface ModalProps {
   readonly isVisible: boolean;
@@ -20,19 +23,18 @@ interface ModalDismissal {
 }
 
 /**
- * Defers a modal's action until the modal is gone. iOS refuses to present a second modal or a share
+ * Defers a modal's action until the modal has closed. iOS refuses to present a second modal or a share
  * sheet before the first is dismissed, and only `onDismiss`, which Android lacks, reports that.
  */
 export function useModalDismissal({ isVisible, onClose }: ModalProps): ModalDismissal {
   const [isClosing, setIsClosing] = useState(false);
   const closeRequest = useRef<{ action?: () => void } | null>(null);
-  const latestOnClose = useRef(onClose);
-  useEffect(() => {
-    latestOnClose.current = onClose;
-  }, [onClose]);
 
   useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
+    if (!isVisible) return;
+    Keyboard.dismiss();
+    // A modal has its own window, whose scrim would dim a toast about an earlier action.
+    hideToast();
   }, [isVisible]);
 
   const closeModal = useCallback<CloseModal>((action) => {
@@ -42,13 +44,13 @@ export function useModalDismissal({ isVisible, onClose }: ModalProps): ModalDism
   }, []);
 
   // Stable, because the sheet's drag handler keeps the callback from its first render.
-  const finishClosing = useCallback(() => {
+  const finishClosing = useLatestCallback(() => {
     const action = closeRequest.current?.action;
     closeRequest.current = null;
     setIsClosing(false);
-    latestOnClose.current();
+    onClose();
     action?.();
-  }, []);
+  });
 
   return {
     isOpen: isVisible && !isClosing,

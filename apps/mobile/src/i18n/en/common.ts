@@ -2,6 +2,7 @@ export const common = {
   appName: 'Waxwing',
   back: 'Back',
   cancel: 'Cancel',
+  close: 'Close',
   save: 'Save',
   discard: 'Discard',
   keepEditing: 'Keep editing',
