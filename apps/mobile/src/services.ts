@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
+import { persistPendingContact } from './navigation/pending-contact';
 import { RouteRequests } from './navigation/route-requests';
 import { handleWake } from './notifications/handle-wake';
 import { Notifier } from './notifications/notifier';
@@ -28,12 +29,13 @@ export function createServices(platform: Platform): Services {
   const accounts = new AccountsStore(platform);
   const queryCache = createQueryCache();
   const network = createNetworkStore(platform, accounts);
-  const routes = new RouteRequests(accounts);
+  const routes = new RouteRequests();
   const appearance = new AppearanceStore(platform);
   const notifier = new Notifier(platform, accounts);
   const push = new PushCoordinator(platform, accounts);
   platform.push.onWake((wake) => handleWake({ platform, accounts, notifier, push }, wake));
   accounts.watchClients((client) => watchChanges(queryCache, client));
+  persistPendingContact(platform, accounts, routes);
   void accounts.loadAccounts();
   return { platform, accounts, appearance, network, notifier, push, queryCache, routes };
 }

@@ -31,6 +31,7 @@ import { useServices } from '../store/useServices';
 import { AccountNavigationContainer } from './AccountNavigationContainer';
 import { HomeScreen } from './HomeScreen';
 import type { RouteParameters } from './routes';
+import { SwitchAccountScreen } from './SwitchAccountScreen';
 import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -82,6 +83,11 @@ function AccountNavigator(): ReactElement | null {
             <Stack.Group>
               <Stack.Screen name="Connect" component={ConnectScreen} />
               <Stack.Screen name="Scanner" component={ScannerScreen} />
+              <Stack.Screen
+                name="SwitchAccount"
+                component={SwitchAccountScreen}
+                options={{ animation: 'none' }}
+              />
             </Stack.Group>
           )}
         </Stack.Navigator>

@@ -35,14 +35,55 @@ describe.each([
   });
 });
 
-it('opens a contact link after the first account has been created', async () => {
-  await launchWithLink(await createEnvironment().createEmptyPhone(), CONTACT_LINK);
-  expect(screen.getByText(/^Create your identity first/)).toBeOnTheScreen();
-  await pressControl('Connect to a server');
-  await enterText('Server address', 'chat.example.org');
-  await enterText('Your name', 'Alex');
-  await pressControl('Create my identity');
-  expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+describe('a contact link before any account exists', () => {
+  async function launchEmptyPhone() {
+    const phone = await createEnvironment().createEmptyPhone();
+    await launchWithLink(phone, CONTACT_LINK);
+    return phone;
+  }
+
+  async function createFirstAccount() {
+    await pressControl('Connect to a server');
+    await enterText('Server address', 'chat.example.org');
+    await enterText('Your name', 'Alex');
+    await pressControl('Create my identity');
+  }
+
+  it('is announced on the welcome screen', async () => {
+    await launchEmptyPhone();
+    expect(screen.getByText(/^Create your identity first/)).toBeOnTheScreen();
+  });
+
+  it('opens after the first account has been created', async () => {
+    await launchEmptyPhone();
+    await createFirstAccount();
+    expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+  });
+
+  it('survives a killed process', async () => {
+    await renderApp(await launchEmptyPhone());
+    await createFirstAccount();
+    expect(screen.getByDisplayValue(CONTACT_ADDRESS)).toBeOnTheScreen();
+  });
+
+  it('is replaced by a newer link after a killed process', async () => {
+    const newerAddress = `${'b'.repeat(26)}@other.example`;
+    await launchWithLink(await launchEmptyPhone(), `waxwing://contact/${newerAddress}`);
+    await createFirstAccount();
+    expect(screen.getByDisplayValue(newerAddress)).toBeOnTheScreen();
+  });
+
+  it('is stored in the keychain, and not in the settings', async () => {
+    const { secureStorage, settingsStorage } = (await launchEmptyPhone()).platform;
+    expect([...secureStorage.items.values()]).toEqual([CONTACT_ADDRESS]);
+    expect([...settingsStorage.items.values()].join()).not.toContain(CONTACT_ADDRESS);
+  });
+
+  it('is deleted once it has opened', async () => {
+    const phone = await launchEmptyPhone();
+    await createFirstAccount();
+    expect([...phone.platform.secureStorage.items.values()]).not.toContain(CONTACT_ADDRESS);
+  });
 });
 
 it('opens a contact link once the keychain is unlocked', async () => {
@@ -71,7 +112,7 @@ it('switches to the account that a route is requested for', async () => {
   expect(screen.getByText('@relay.example.net')).toBeOnTheScreen();
 });
 
-it('drops a route that is requested for an account that is gone', async () => {
+it('drops a route that is requested for an account that has been removed', async () => {
   const app = await renderApp(await createEnvironment().createPhone('Alex'));
   await app.openRoute({ name: 'Identity' }, 'removed');
   expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();

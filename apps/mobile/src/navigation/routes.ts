@@ -33,6 +33,8 @@ export type RouteParameters = {
   Licence: { index: number };
   Admin: undefined;
   Reports: undefined;
+  /** Replaces the whole stack, so that each screen with unsaved text can ask first. */
+  SwitchAccount: { accountId: string; route?: Route };
 };
 
 /** A route's name with its parameters. */

@@ -14,7 +14,7 @@ function getFlagKey(accountId: string, flag: AccountFlag): string {
   return `push.${accountId}.${flag}`;
 }
 
-/** What push remembers between runs. It needs no key, so it can be deleted for any account. */
+/** What push stores between runs. It needs no key, so it can be deleted for any account. */
 export class PushSettings {
   constructor(private readonly storage: KeyValueStorage) {}
 

@@ -20,7 +20,7 @@ async function openNotification({ accounts, routes }: Services, id: string): Pro
   }
 }
 
-/** Opens the account and the chat of a pressed notification, or the chat list if they are gone. */
+/** Opens the account and the chat of a pressed notification, or the chat list after their removal. */
 export function useNotificationPresses(): void {
   const services = useServices();
   useEffect(

@@ -8,7 +8,7 @@ import { useServices } from '../store/useServices';
 
 const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
 
-/** Android reports `denied` before the first prompt too, so the app remembers having asked. */
+/** Android reports `denied` before the first prompt too, so the app stores that it has asked. */
 async function promptOnce({ platform }: Services): Promise<void> {
   if ((await platform.settingsStorage.getItem(HAS_PROMPTED_KEY)) !== null) return;
   await platform.settingsStorage.setItem(HAS_PROMPTED_KEY, 'true');

@@ -12,7 +12,7 @@ export interface AccountsState {
   readonly selectedId: string | null;
 }
 
-/** The selected account, or the first one if that is gone. */
+/** The selected account, or the first one if that has been removed. */
 export function getActiveAccount({ accounts, selectedId }: AccountsState): LocalAccount | null {
   return accounts.find(({ id }) => id === selectedId) ?? accounts[0] ?? null;
 }
@@ -22,7 +22,7 @@ export function listClients({ accounts }: AccountsState): Client[] {
 }
 
 /** Whether opening the accounts again may succeed once the phone has been unlocked. */
-function isStorageLocked({ phase, accounts }: AccountsState): boolean {
+export function isStorageLocked({ phase, accounts }: AccountsState): boolean {
   return phase === 'failed' || accounts.some(({ status }) => status === 'keychain_locked');
 }
 
@@ -57,6 +57,7 @@ export class AccountsStore {
     }
   }
 
+  /** Switches at once. If a screen may hold unsaved text, use `RouteRequests.switchAccount`. */
   selectAccount(id: string): void {
     this.state.setState({ selectedId: id });
     this.platform.settingsStorage.setItem(ACTIVE_ACCOUNT_KEY, id).catch(this.platform.reportError);

@@ -10,6 +10,7 @@ import { parseDisplayName, parseOptionalInviteCode } from '../text-input';
 import { AccountRegistry } from './account-registry';
 import { createCredentials, loadCredentials } from './credentials';
 import { openAccount, type LocalAccount } from './open-account';
+import { PENDING_CONTACT_KEY, PendingContactStore } from './pending-contact';
 
 const LOCAL_ID_LENGTH = 8;
 
@@ -31,6 +32,7 @@ export interface NewAccount {
 
 /** Owns the one `Client` of each account on this phone. The screens and a wake share them. */
 export class AccountManager {
+  readonly pendingContact: PendingContactStore;
   private readonly registry: AccountRegistry;
   /** Guards the registry and `accounts`. It is never held during a request. */
   private readonly mutex = new Mutex();
@@ -43,6 +45,7 @@ export class AccountManager {
     private readonly platform: ClientPlatform,
     private readonly onChange: (accounts: readonly LocalAccount[]) => void = () => undefined,
   ) {
+    this.pendingContact = new PendingContactStore(platform.secureStorage);
     this.registry = new AccountRegistry(platform.settingsStorage);
   }
 
@@ -141,7 +144,8 @@ export class AccountManager {
     const records = await this.registry.listRecords();
     const activeIds = records.filter(({ phase }) => phase === 'active').map(({ id }) => id);
     try {
-      const keychainIds = await this.platform.secureStorage.listKeys();
+      const keychainKeys = await this.platform.secureStorage.listKeys();
+      const keychainIds = keychainKeys.filter((key) => key !== PENDING_CONTACT_KEY);
       for (const { id, phase } of records) {
         if (phase === 'removing') await this.wipeAccount(id);
       }

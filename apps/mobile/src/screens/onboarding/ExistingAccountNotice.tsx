@@ -28,7 +28,7 @@ export function ExistingAccountNotice({
 
   const openAccount = (): void => {
     onLeave();
-    if (contactAddress === null) accounts.selectAccount(client.id);
+    if (contactAddress === null) routes.switchAccount(client.id);
     else routes.openRoute({ name: 'NewChat', params: { input: contactAddress } }, client.id);
   };
   return (

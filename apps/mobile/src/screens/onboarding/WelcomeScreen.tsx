@@ -6,15 +6,14 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner, Button, Logo, Screen, Text } from '../../components';
+import { findPendingContact } from '../../navigation/route-requests';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/useServices';
 import { fonts, spacing } from '../../theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('onboarding');
-  const hasPendingContact = useStore(useServices().routes.queue, (requests) =>
-    requests.some(({ route }) => route.name === 'NewChat'),
-  );
+  const hasPendingContact = useStore(useServices().routes.queue, findPendingContact) !== null;
   return (
     <Screen
       isBrand

@@ -77,7 +77,9 @@ export function useConnectForm(): ConnectForm {
       // The server's policy then stays on screen to explain a refusal.
       if (!currentLookup?.isSuccess) await lookup.mutateAsync(host);
       const contactAddress = invite?.contactAddress ?? null;
-      await createAccount(services, { host, inviteCode, displayName }, contactAddress);
+      await createAccount(services, { host, inviteCode, displayName }, contactAddress, () =>
+        form.resetField('displayName', { defaultValue: displayName }),
+      );
     } catch (error) {
       form.setError(
         getErrorField(error),

@@ -15,13 +15,13 @@ import { describeAccount, getAccountName } from '../common/accounts/describe-acc
 export function AccountsSection(): ReactElement {
   const { t } = useTranslation(['settings', 'accounts']);
   const navigation = useNavigation();
-  const { accounts, routes } = useServices();
+  const { routes } = useServices();
   const summaries = useAccountSummaries();
   const active = summaries.find(({ isActive }) => isActive);
 
   function switchAccount({ account }: AccountSummary): void {
     if (account.status === 'ready') routes.openRoute({ name: 'Settings' }, account.id);
-    else accounts.selectAccount(account.id);
+    else routes.switchAccount(account.id);
   }
 
   return (
