@@ -3,7 +3,14 @@ export const newChat = {
   fieldLabel: 'Address or alias',
   fieldHint: 'A full address, a link, a 5-character alias, or alias@server.',
   hostHint: 'Waxwing will look for this person on {{host}}.',
-  inviteLink: 'That’s an invite to a server, not a person. To use it, choose Add account.',
+  mistakes: {
+    inviteLink: 'That’s an invite to a server, not a person. To use it, choose Add account.',
+    invalidAlias: 'An alias never has an 8 or a 9. Check it and try again.',
+    missingHost: 'The server is missing. Add the @ and everything after it.',
+    invalidHost: 'The part after the @ should be a server, like chat.example.org.',
+    invalidAccountId:
+      'The part before the @ is cut off or mistyped. An alias has 5 characters, and a full address 26.',
+  },
   scan: 'Scan a code',
   inPerson: 'Together in person?',
   scanTheirCode: 'Scan their code',

@@ -108,12 +108,20 @@ test('refuses the own address', async () => {
   expect(screen.getByText(/That’s your own address/)).toBeOnTheScreen();
 });
 
-test('says that a pasted invite is not a person', async () => {
+test.each([
+  ['waxwing://join/relay.example.net', /an invite to a server, not a person/],
+  ['waxwing://contact/p3vnd6ty', /link is incomplete or damaged/],
+  ['k7m9q', /never has an 8 or a 9/],
+  ['p3vnd6ty2hkqa7wm4xe5zbc3rs', /server is missing/],
+  ['p3vnd@relay example', /after the @ should be a server/],
+  ['p3vnd6ty2hkqa@relay.example.net', /before the @ is cut off/],
+  ['Mara Lindqvist', /^Enter one full address/],
+])('names the mistake in "%s"', async (text, expected) => {
   await openNewChat();
 
-  await findPeer('waxwing://join/relay.example.net');
+  await findPeer(text);
 
-  expect(screen.getByText(/an invite to a server, not a person/)).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('offers Unblock for a blocked address, and then finds it', async () => {

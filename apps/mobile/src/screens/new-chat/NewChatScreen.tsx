@@ -51,8 +51,8 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        keyboardType="email-address"
-        returnKeyType="search"
+        inputMode="email"
+        enterKeyHint="search"
         onChangeText={changeText}
         onSubmitEditing={findPeer}
       />
