@@ -67,7 +67,7 @@ export const admin = {
     },
   },
   users: {
-    search: 'Alias or address',
+    search: 'Search by alias',
     explanation: 'Newest first. Only your contacts have names.',
     loadFailed: 'Couldn’t load the users',
     empty: {
@@ -128,9 +128,9 @@ export const admin = {
     loadFailed: 'Couldn’t load the federation rules',
     modes: { open: 'Open', allowlist: 'Allowlist', blocklist: 'Blocklist' },
     explanations: {
-      open: 'People here can talk to anyone on any server.',
-      allowlist: 'People here can talk only to the servers on the list.',
-      blocklist: 'People here can talk to any server that isn’t on the list.',
+      open: 'Talk to every server.',
+      allowlist: 'Talk only to the listed servers.',
+      blocklist: 'Talk to all but the listed servers.',
     },
     saved: 'Federation rules saved',
     switchTitles: {
@@ -171,7 +171,7 @@ export const admin = {
       removeMessage: 'Messages to and from this server are no longer blocked by this entry.',
     },
     placeholder: 'chat.example.org',
-    hint: 'Paste one or several. Links and people’s addresses work too.',
+    hint: 'One or several. Links and addresses work too.',
     addToList: 'Add to the list',
     invalidEntry: '“{{entry}}” isn’t a server address. It should look like chat.example.org.',
     tooMany: 'That’s more than the list can hold. It takes up to 2,000 servers.',

@@ -13,6 +13,8 @@ export const blocked = {
     title: 'Block {{name}}?',
     message:
       'Their new messages are discarded, and your queued ones aren’t sent. They aren’t told.',
+    requestMessage:
+      'Their request is hidden, and their new messages are discarded. They aren’t told.',
     confirm: 'Block',
     done: '{{name}} is blocked',
   },

@@ -3,19 +3,24 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components';
 import { useAdminAction } from './useAdminAction';
 
-export interface Question {
+export interface Confirmation {
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;
   readonly isDestructive: boolean;
 }
 
-const NO_QUESTION: Question = { title: '', message: '', confirmLabel: '', isDestructive: false };
+const NO_CONFIRMATION: Confirmation = {
+  title: '',
+  message: '',
+  confirmLabel: '',
+  isDestructive: false,
+};
 
 interface ActionDialogProps<Input> {
   /** The dialog is visible while this is not null. */
   readonly input: Input | null;
-  readonly buildQuestion: (input: Input) => Question;
+  readonly buildConfirmation: (input: Input) => Confirmation;
   readonly runChange: (input: Input) => Promise<void>;
   readonly successMessage: string;
   readonly onClose: () => void;
@@ -24,7 +29,7 @@ interface ActionDialogProps<Input> {
 /** Asks before a change on the server, and stays open with a spinner until the server answers. */
 export function ActionDialog<Input>({
   input,
-  buildQuestion,
+  buildConfirmation,
   runChange,
   successMessage,
   onClose,
@@ -38,7 +43,7 @@ export function ActionDialog<Input>({
 
   return (
     <ConfirmDialog
-      {...(input === null ? NO_QUESTION : buildQuestion(input))}
+      {...(input === null ? NO_CONFIRMATION : buildConfirmation(input))}
       isVisible={input !== null}
       beforeConfirm={runAction}
       onClose={onClose}

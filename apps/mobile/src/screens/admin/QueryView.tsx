@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, ErrorView, LoadingView } from '../../components';
+import { Banner } from '../../components';
 import { describeError } from '../../i18n';
 import { spacing } from '../../theme';
+import { QueryFallback } from '../common/QueryFallback';
 
 interface QueryViewProps<Data> {
   readonly query: UseQueryResult<Data>;
@@ -16,16 +17,13 @@ interface QueryViewProps<Data> {
 
 /** Draws `children` once the query has data. A failed reload keeps them, under a warning. */
 export function QueryView<Data>({
-  query: { data, error, refetch },
+  query,
   errorTitle,
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
-  const reload = (): void => void refetch();
-  if (data === undefined) {
-    if (error === null) return <LoadingView />;
-    return <ErrorView title={errorTitle} message={describeError(error)} onRetry={reload} />;
-  }
+  const { data, error, refetch } = query;
+  if (data === undefined) return <QueryFallback query={query} errorTitle={errorTitle} />;
   return (
     <>
       {error && (
@@ -33,7 +31,7 @@ export function QueryView<Data>({
           isAnnounced
           icon={CircleAlert}
           message={t('reloadFailed', { cause: describeError(error) })}
-          action={{ label: t('common:tryAgain'), onPress: reload }}
+          action={{ label: t('common:tryAgain'), onPress: () => void refetch() }}
           style={styles.banner}
         />
       )}

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar, CardList, ConfirmDialog, Screen, StateView } from '../../components';
-import { isolateText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBlockedContacts } from '../../store/contact-queries';
+import { formatContactName } from '../common/contacts/describe-contact';
 import { useUnblockContact } from '../common/contacts/useUnblockContact';
 import { BlockedCard } from './BlockedCard';
 
@@ -28,7 +28,9 @@ export function BlockedScreen({ navigation }: ScreenProps<'Blocked'>): ReactElem
       />
       <ConfirmDialog
         isVisible={selectedContact !== null}
-        title={t('unblockDialog.title', { name: isolateText(selectedContact?.name ?? '') })}
+        title={t('unblockDialog.title', {
+          name: selectedContact ? formatContactName(selectedContact) : '',
+        })}
         message={t('unblockDialog.message')}
         confirmLabel={t('unblock')}
         onClose={() => setSelectedContact(null)}

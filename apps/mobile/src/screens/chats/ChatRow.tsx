@@ -32,6 +32,12 @@ export const ChatRow = memoizeRow(function ChatRow({
       time={formatListTime(time, currentDay)}
       isUnread={unreadCount > 0}
       onPress={() => navigation.navigate('Conversation', { contactId: contact.id })}
+      markers={
+        <>
+          {hasPinnedMessage && <Icon icon={Pin} size={16} label={t('row.pinned')} />}
+          <Badge count={unreadCount} label={t('row.unreadCount', { count: unreadCount })} />
+        </>
+      }
     >
       {kind === 'blocked' && <Icon icon={Ban} size={15} />}
       {state !== null && (
@@ -53,8 +59,6 @@ export const ChatRow = memoizeRow(function ChatRow({
         )}
         {text}
       </Text>
-      {hasPinnedMessage && <Icon icon={Pin} size={16} label={t('row.pinned')} />}
-      <Badge count={unreadCount} label={t('row.unreadCount', { count: unreadCount })} />
     </RowFrame>
   );
 });

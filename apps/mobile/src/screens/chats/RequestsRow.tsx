@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
-import { createUseStyles, radius } from '../../theme';
+import { createUseStyles, radius, useLargeText } from '../../theme';
 import { rowStyles } from './RowFrame';
 
 export function RequestsRow({ count }: { readonly count: number }): ReactElement {
   const { t } = useTranslation('chats');
   const navigation = useNavigation();
   const styles = useStyles();
+  const isLargeText = useLargeText();
   return (
     <Touchable onPress={() => navigation.navigate('Requests')} style={rowStyles.row}>
       <View style={styles.tile}>
@@ -21,7 +22,7 @@ export function RequestsRow({ count }: { readonly count: number }): ReactElement
       <Text variant="name" style={rowStyles.fill}>
         {t('requests', { count })}
       </Text>
-      <Icon icon={ChevronRight} size={20} />
+      {!isLargeText && <Icon icon={ChevronRight} size={20} />}
     </Touchable>
   );
 }

@@ -11,6 +11,8 @@ interface RowFrameProps {
   readonly time: string;
   readonly isUnread?: boolean;
   readonly onPress: () => void;
+  /** Icons and badges. They follow `children`, or the time with large text. */
+  readonly markers?: ReactNode;
   /** The line under the name. */
   readonly children: ReactNode;
 }
@@ -21,24 +23,38 @@ export function RowFrame({
   time,
   isUnread = false,
   onPress,
+  markers,
   children,
 }: RowFrameProps): ReactElement {
   const isLargeText = useLargeText();
+  const timeText = (
+    <Text
+      variant="caption"
+      font={isUnread ? 'semibold' : 'regular'}
+      color={isUnread ? 'accentText' : 'textSecondary'}
+      style={isLargeText && rowStyles.fill}
+    >
+      {time}
+    </Text>
+  );
   return (
-    <Touchable onPress={onPress} style={rowStyles.row}>
+    <Touchable onPress={onPress} style={[rowStyles.row, isLargeText && styles.topAligned]}>
       <Avatar accountId={getAccountId(contact.address)} />
       <View style={styles.texts}>
-        <View style={!isLargeText && styles.heading}>
+        <View style={styles.heading}>
           <ContactName name={contact.name} isVerified={contact.isVerified} />
-          <Text
-            variant="caption"
-            font={isUnread ? 'semibold' : 'regular'}
-            color={isUnread ? 'accentText' : 'textSecondary'}
-          >
-            {time}
-          </Text>
+          {!isLargeText && timeText}
         </View>
-        <View style={styles.secondLine}>{children}</View>
+        <View style={styles.line}>
+          {children}
+          {!isLargeText && markers}
+        </View>
+        {isLargeText && (
+          <View style={styles.line}>
+            {timeText}
+            {markers}
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -57,6 +73,7 @@ export const rowStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  topAligned: { alignItems: 'flex-start' },
   texts: { flex: 1, gap: 3 },
   heading: {
     flexDirection: 'row',
@@ -64,5 +81,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  secondLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21 },
 });

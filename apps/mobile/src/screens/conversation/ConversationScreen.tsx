@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useConversation } from '../../store/conversation-queries';
 import { radius } from '../../theme';
-import { hasClaimedName } from '../common/contacts/ContactSummary';
+import { hasClaimedName } from '../common/contacts/describe-contact';
 import { PeerTitle } from '../common/contacts/PeerTitle';
 import { ConversationBody } from './ConversationBody';
 

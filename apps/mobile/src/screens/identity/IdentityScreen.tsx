@@ -6,25 +6,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AddressText,
-  AppBar,
-  Avatar,
-  Button,
-  ContactName,
-  QrCode,
-  Screen,
-  showToast,
-  Text,
-} from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
+import { AddressText, Avatar, Button, QrCode, showToast, Text } from '../../components';
+import { isolateText } from '../../i18n';
 import { useAccountProfile } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 import { useServices } from '../../store/useServices';
 import { spacing, useLargeText } from '../../theme';
+import { BrandScreen } from '../common/BrandScreen';
 
 /** The active account's address, in the forms that another person can use. */
-export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactElement {
+export function IdentityScreen(): ReactElement {
   const { t } = useTranslation('identity');
   const { clipboard, sharing } = useServices().platform;
   const isLargeText = useLargeText();
@@ -43,33 +34,22 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactEl
     showToast(t('copied'));
   }
 
+  const actions = (
+    <View style={styles.actions}>
+      <Button variant="secondary" icon={Copy} label={t('copyAddress')} onPress={copyAddress} />
+      <Button icon={Share} label={t('share')} isLoading={share.isPending} onPress={share.mutate} />
+    </View>
+  );
+
+  // With large text, a footer would cover part of the QR code, so the actions scroll instead.
   return (
-    <Screen
-      isBrand
-      header={<AppBar onBack={navigation.goBack} />}
-      contentStyle={styles.content}
-      footer={
-        <>
-          <Button variant="secondary" icon={Copy} label={t('copyAddress')} onPress={copyAddress} />
-          <Button
-            icon={Share}
-            label={t('share')}
-            isLoading={share.isPending}
-            onPress={share.mutate}
-          />
-        </>
-      }
-    >
+    <BrandScreen footer={!isLargeText && actions}>
       <View style={styles.heading}>
         {!isLargeText && <Avatar accountId={getAccountId(address)} size={72} />}
         <View style={styles.names}>
-          <ContactName
-            role="heading"
-            variant="title"
-            align="center"
-            numberOfLines={3}
-            name={profile?.displayName ?? t('title')}
-          />
+          <Text role="heading" variant="title" align="center">
+            {profile ? isolateText(profile.displayName) : t('title')}
+          </Text>
           <Text variant="preview" color="textSecondary" align="center">
             {t('alias')}{' '}
             <Text variant="preview" font="medium" color="accentText">
@@ -80,12 +60,13 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>): ReactEl
       </View>
       <QrCode value={link} label={t('qrCode')} />
       <AddressText address={address} align="center" />
-    </Screen>
+      {isLargeText && actions}
+    </BrandScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gutter, paddingTop: 0 },
+  actions: { gap: spacing.sm },
   heading: { alignItems: 'center', gap: spacing.md },
   names: { alignSelf: 'stretch', gap: 2 },
 });

@@ -214,7 +214,7 @@ describe('an invite link', () => {
     return { phone, contactAddress };
   }
 
-  it('starts the newcomer in the chat with its contact', async () => {
+  it('opens the chat with its contact after registration', async () => {
     const { phone, contactAddress } = await joinWithContact(
       async (environment) => (await environment.createPhone('Mara')).address,
     );

@@ -5,20 +5,12 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppBar,
-  Button,
-  DiscardGuard,
-  ErrorText,
-  Icon,
-  Screen,
-  Text,
-  TextField,
-} from '../../components';
+import { Button, DiscardGuard, ErrorText, Icon, Text, TextField } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { validateDisplayName, validateInviteCode } from '../common/accounts/account-form';
 import { InviteCodeField } from '../common/accounts/InviteCodeField';
+import { BrandScreen } from '../common/BrandScreen';
 import { ServerFields } from './ServerFields';
 import { useConnectForm } from './useConnectForm';
 
@@ -49,10 +41,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
   }
 
   return (
-    <Screen
-      isBrand
-      header={<AppBar onBack={navigation.goBack} />}
-      contentStyle={styles.content}
+    <BrandScreen
       footer={
         <>
           {errors.root?.message !== undefined && <ErrorText message={errors.root.message} />}
@@ -114,12 +103,11 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
         title={t(`${discardKey}.title`)}
         message={t(`${discardKey}.message`)}
       />
-    </Screen>
+    </BrandScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gutter, paddingTop: 0 },
   warning: { flexDirection: 'row', gap: spacing.md },
   warningText: { flex: 1 },
 });

@@ -60,7 +60,7 @@ export function NicknameRow({ contact }: { readonly contact: Contact }): ReactEl
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
-            returnKeyType="done"
+            enterKeyHint="done"
             onChangeText={changeText}
             onSubmitEditing={() => changeText(text)}
             onFocus={() => setIsEditing(true)}

@@ -45,7 +45,7 @@ export function RequestsMenu(): ReactElement {
           value={blockedCount > 0 ? String(blockedCount) : undefined}
           onPress={() => navigation.navigate('Blocked')}
         />
-        {requestCount > 0 && (
+        {requestCount > 1 && (
           <SheetAction
             icon={Trash}
             tone="danger"

@@ -59,6 +59,14 @@ test('Block moves the sender to the blocked list', async () => {
   expect(await screen.findByRole('button', { name: /^Unblock .Priya/ })).toBeOnTheScreen();
 });
 
+test('the confirmation quotes the name, which a contact may also have', async () => {
+  await renderApp((await createRequest()).alex, { route });
+
+  await pressControl(/^Block/);
+
+  expect(await screen.findByText(/^Block “.Priya.”\?$/)).toBeOnTheScreen();
+});
+
 test('Decline all names the number of requests, then declines them', async () => {
   const { environment, alex } = await createRequest();
   await (await environment.createPhone('Prize Desk')).sendText(alex, 'You have won');
@@ -75,10 +83,10 @@ test('Decline all names the number of requests, then declines them', async () =>
 test('warns about a request that claims the name of a contact', async () => {
   const environment = createEnvironment();
   const { alice } = await environment.createChat();
-  const impostor = await environment.createPhone('bob');
+  const unknownSender = await environment.createPhone('bob');
   await renderApp(alice, { route });
 
-  await actAndSettle(() => impostor.sendText(alice, 'This is my new phone'));
+  await actAndSettle(() => unknownSender.sendText(alice, 'This is my new phone'));
 
   expect(await screen.findByText(/Same name as your contact .Bob/)).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ export function CodeScanner({ purpose, onCode, onFallback }: CodeScannerProps): 
   const fallback = { label: t(`${purpose}.fallback`), onPress: onFallback };
 
   if (camera.state === 'denied' || camera.state === 'unavailable') {
-    const remedy =
+    const recoveryAction =
       camera.state === 'denied'
         ? { label: t('denied.openSettings'), onPress: camera.openSettings }
         : { label: t('common:tryAgain'), onPress: camera.retry };
@@ -58,7 +58,7 @@ export function CodeScanner({ purpose, onCode, onFallback }: CodeScannerProps): 
           message={t(`${camera.state}.message`)}
         >
           <Button {...fallback} />
-          <Button variant="secondary" {...remedy} />
+          <Button variant="secondary" {...recoveryAction} />
         </StateView>
       </Screen>
     );

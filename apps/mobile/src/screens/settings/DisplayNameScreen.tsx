@@ -3,21 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppBar,
-  Button,
-  DiscardGuard,
-  ErrorView,
-  LoadingView,
-  Screen,
-  showToast,
-  TextField,
-} from '../../components';
+import { AppBar, Button, DiscardGuard, Screen, showToast, TextField } from '../../components';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountProfile } from '../../store/account-queries';
 import { useClient } from '../../store/useClient';
 import { validateDisplayName } from '../common/accounts/account-form';
+import { QueryFallback } from '../common/QueryFallback';
 
 interface DisplayNameFormProps {
   readonly savedName: string;
@@ -71,7 +63,7 @@ function DisplayNameForm({ savedName, header, onSaved }: DisplayNameFormProps): 
         characterLimit={MAX_NAME_LENGTH}
         autoFocus
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={field.onChange}
         onSubmitEditing={() => void submitForm()}
       />
@@ -86,12 +78,12 @@ function DisplayNameForm({ savedName, header, onSaved }: DisplayNameFormProps): 
 
 export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { data: profile, error, refetch } = useAccountProfile(useClient());
+  const profile = useAccountProfile(useClient());
   const header = <AppBar title={t('displayName.title')} onBack={navigation.goBack} />;
-  if (profile) {
+  if (profile.data) {
     return (
       <DisplayNameForm
-        savedName={profile.displayName}
+        savedName={profile.data.displayName}
         header={header}
         onSaved={navigation.goBack}
       />
@@ -99,15 +91,7 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
   }
   return (
     <Screen header={header} layout="list">
-      {error ? (
-        <ErrorView
-          title={t('displayName.loadFailed')}
-          message={describeError(error)}
-          onRetry={() => void refetch()}
-        />
-      ) : (
-        <LoadingView />
-      )}
+      <QueryFallback query={profile} errorTitle={t('displayName.loadFailed')} />
     </Screen>
   );
 }

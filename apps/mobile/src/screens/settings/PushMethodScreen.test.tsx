@@ -9,10 +9,10 @@ import { renderNotifyingApp } from '../../../test/render-notifying-app';
 const route = { name: 'PushMethod' } as const;
 
 async function openPushMethod(settings?) {
-  const env = createEnvironment();
-  const alice = await env.createPhone('Alice');
+  const environment = createEnvironment();
+  const alice = await environment.createPhone('Alice');
   const app = await renderNotifyingApp(alice, { route, settings });
-  return { alice, app, serverAccount: env.home.getAccount(alice.address) };
+  return { alice, app, serverAccount: environment.home.getAccount(alice.address) };
 }
 
 describe('the choice of a method', () => {

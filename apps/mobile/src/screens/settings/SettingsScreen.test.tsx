@@ -14,9 +14,9 @@ const route = { name: 'Settings' } as const;
 const HINT = 'Messages arrive only while Waxwing is open.';
 
 async function openSettings(settings?) {
-  const env = createEnvironment();
-  const { alice, bob } = await env.createChat();
-  return { env, alice, bob, app: await renderNotifyingApp(alice, { route, settings }) };
+  const environment = createEnvironment();
+  const { alice, bob } = await environment.createChat();
+  return { environment, alice, bob, app: await renderNotifyingApp(alice, { route, settings }) };
 }
 
 async function expectRowValue(title, value) {
@@ -26,9 +26,9 @@ async function expectRowValue(title, value) {
 
 describe('accounts', () => {
   it('switches to another account and stays in its settings', async () => {
-    const env = createEnvironment();
-    const alice = await env.createPhone('Alice');
-    await alice.createAccount({ host: env.remote.host, displayName: 'Work' });
+    const environment = createEnvironment();
+    const alice = await environment.createPhone('Alice');
+    await alice.createAccount({ host: environment.remote.host, displayName: 'Work' });
     await renderNotifyingApp(alice, { route });
 
     await pressControl(/Work/);
@@ -88,7 +88,7 @@ describe('the display name', () => {
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Liddell');
   });
 
-  it('is discarded only after a question', async () => {
+  it('is discarded only after a confirmation', async () => {
     await enterName('Liddell');
 
     await pressControl('Back');
@@ -109,12 +109,12 @@ describe('notifications', () => {
   });
 
   it('shows the hint and polls when the registration fails', async () => {
-    const { env, alice, bob } = await openSettings({ pushEndpoint: null });
-    env.home.faults.refusesUpgrade = true;
-    await actAndSettle(() => env.home.sockets.closeSockets());
+    const { environment, alice, bob } = await openSettings({ pushEndpoint: null });
+    environment.home.faults.refusesUpgrade = true;
+    await actAndSettle(() => environment.home.sockets.closeSockets());
 
     await actAndSettle(() => bob.sendText(alice, 'Hi'));
-    await actAndSettle(() => env.clock.advance(MINUTE));
+    await actAndSettle(() => environment.clock.advance(MINUTE));
 
     expect(screen.getByText(`Push isn’t working. ${HINT}`)).toBeOnTheScreen();
     expect(await alice.listBodies(bob)).toEqual(['Hi']);

@@ -20,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation('settings');
   const client = useClient();
   const appearance = useStore(useServices().appearance.state) ?? 'system';
-  const blockedCount = useAccountCounts(client).data?.blockedCount;
+  const blockedCount = useAccountCounts(client).data?.blockedCount ?? 0;
   const [openModal, setOpenModal] = useState<'appearance' | 'removal' | null>(null);
 
   return (
@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           icon={Ban}
           title={t('blocked')}
-          value={blockedCount?.toString()}
+          value={blockedCount > 0 ? String(blockedCount) : undefined}
           onPress={() => navigation.navigate('Blocked')}
         />
         <ListRow

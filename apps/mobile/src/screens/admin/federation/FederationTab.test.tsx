@@ -61,7 +61,7 @@ test.each([
   ['unreachable', /can’t reach relay.example.net/],
   ['private_address', /on a private network/],
   ['not_waxwing', /isn’t a Waxwing server/],
-])('the test result %s is put in words', async (result, expected) => {
+])('explains the test result %s', async (result, expected) => {
   const { alice } = await renderBlocklist([]);
   const body = JSON.stringify({ host: 'relay.example.net', result });
   alice.connection.intercept('POST /admin/federation/test', respondWith({ status: 200, body }));

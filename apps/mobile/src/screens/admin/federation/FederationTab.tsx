@@ -64,7 +64,7 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
       <RulesSheet edit={edit} onClose={() => setEdit(null)} />
       <ActionDialog
         input={removal}
-        buildQuestion={(entry) => ({
+        buildConfirmation={(entry) => ({
           title: t('removeTitle', { domain: entry.domain }),
           message: t(`${entry.mode}.removeMessage`),
           confirmLabel: t('remove'),

@@ -6,7 +6,7 @@ import { Sheet, showToast } from '../../../components';
 import { RulesForm } from './RulesForm';
 
 export interface RulesEdit {
-  /** The rules that the user saw. They stay fixed, so that a reload cannot change the question. */
+  /** The rules that the user saw. They stay fixed, so that a reload cannot change what the user confirms. */
   readonly rules: FederationRules;
   readonly mode: FederationMode;
 }

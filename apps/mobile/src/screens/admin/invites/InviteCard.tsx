@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, ProgressBar, Tag, Text, memoizeRow } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing, useLargeText } from '../../../theme';
 
 interface InviteCardProps {
   readonly invite: Invite;
@@ -23,7 +23,25 @@ export const InviteCard = memoizeRow(function InviteCard({
 }: InviteCardProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites' });
   const { code, state, uses, maxUses } = invite;
+  const isLargeText = useLargeText();
   const isActive = state === 'active';
+  const actionsOrState = isActive ? (
+    <View style={styles.actions}>
+      <IconButton
+        icon={QrCode}
+        color="accentText"
+        label={t('actionLabel', { action: t('showQrCode'), code })}
+        onPress={() => onShowQrCode(invite)}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actionLabel', { action: t('moreOptions'), code })}
+        onPress={() => onShowMenu(invite)}
+      />
+    </View>
+  ) : (
+    <Tag label={t(`states.${state}`)} />
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -35,23 +53,7 @@ export const InviteCard = memoizeRow(function InviteCard({
         >
           {code}
         </Text>
-        {isActive ? (
-          <View style={styles.actions}>
-            <IconButton
-              icon={QrCode}
-              color="accentText"
-              label={t('actionLabel', { action: t('showQrCode'), code })}
-              onPress={() => onShowQrCode(invite)}
-            />
-            <IconButton
-              icon={Ellipsis}
-              label={t('actionLabel', { action: t('moreOptions'), code })}
-              onPress={() => onShowMenu(invite)}
-            />
-          </View>
-        ) : (
-          <Tag label={t(`states.${state}`)} />
-        )}
+        {!isLargeText && actionsOrState}
       </View>
       <Text variant="caption" color="textSecondary" style={styles.description}>
         {description}
@@ -62,6 +64,7 @@ export const InviteCard = memoizeRow(function InviteCard({
         label={t('uses', { uses, maxUses })}
         color={isActive ? 'accentText' : 'textSecondary'}
       />
+      {isLargeText && <View style={styles.footer}>{actionsOrState}</View>}
     </Card>
   );
 });
@@ -79,5 +82,6 @@ const styles = StyleSheet.create({
   },
   // The icons line up with the card's padding, and their touch targets extend into it.
   actions: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  footer: { alignItems: 'flex-end', marginTop: spacing.sm, marginBottom: -spacing.sm },
   description: { marginTop: -spacing.xs, marginBottom: spacing.md },
 });

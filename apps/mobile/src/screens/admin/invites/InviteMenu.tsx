@@ -16,7 +16,7 @@ interface InviteMenuProps {
   readonly onClose: () => void;
 }
 
-/** Share, copy and revoke, with the question before revoking. */
+/** Share, copy and revoke, with the confirmation before revoking. */
 export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites' });
   const client = useClient();
@@ -40,7 +40,7 @@ export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
       </Sheet>
       <ActionDialog
         input={inviteToRevoke}
-        buildQuestion={({ code }) => ({
+        buildConfirmation={({ code }) => ({
           title: t('revoke.title'),
           message: t('revoke.message', { code }),
           confirmLabel: t('revoke.action'),

@@ -48,7 +48,13 @@ export function InviteQrSheet({ invite, onClose }: InviteQrSheetProps): ReactEle
         <SheetContent>
           <QrCode value={invite.link} label={t('qrCode')} />
           <View style={styles.group}>
-            <Text selectable variant="code" font="monoMedium" align="center">
+            <Text
+              selectable
+              variant="code"
+              font="monoMedium"
+              align="center"
+              maxFontSizeMultiplier={1.6}
+            >
               {invite.code}
             </Text>
             <Text variant="note" color="textSecondary" align="center">

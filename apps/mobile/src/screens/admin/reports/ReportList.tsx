@@ -13,7 +13,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../../theme';
 import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
-import { buildSuspensionQuestion } from '../users/describe-user';
+import { buildSuspensionConfirmation } from '../users/describe-user';
 import { UserSheet } from '../users/UserSheet';
 import { ReportCard } from './ReportCard';
 
@@ -76,8 +76,8 @@ export function ReportList({ filter, viewer }: ReportListProps): ReactElement {
       <UserSheet user={selectedUser} viewer={viewer} onClose={() => setSelectedUser(null)} />
       <ActionDialog
         input={reportToSuspend}
-        buildQuestion={({ reportedUser }) =>
-          buildSuspensionQuestion(reportedUser, { closesReports: true })
+        buildConfirmation={({ reportedUser }) =>
+          buildSuspensionConfirmation(reportedUser, { closesReports: true })
         }
         runChange={({ id }) => moderation.suspendReportedUser(id)}
         successMessage={t('users.suspend.done')}

@@ -7,7 +7,11 @@ import { useClient } from '../../../store/useClient';
 import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { useAdminAction } from '../useAdminAction';
-import { buildRoleQuestion, buildSuspensionQuestion, formatUserName } from './describe-user';
+import {
+  buildRoleConfirmation,
+  buildSuspensionConfirmation,
+  formatUserName,
+} from './describe-user';
 import { UserDetails } from './UserDetails';
 
 interface UserSheetProps {
@@ -22,7 +26,7 @@ interface RoleChange {
   readonly role: Role;
 }
 
-/** A user's details, with the questions before a change of role or a suspension. */
+/** A user's details, with the confirmations before a change of role or a suspension. */
 export function UserSheet({ user, viewer, onClose }: UserSheetProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'users' });
   const { moderation } = useClient().admin;
@@ -48,14 +52,14 @@ export function UserSheet({ user, viewer, onClose }: UserSheetProps): ReactEleme
       </Sheet>
       <ActionDialog
         input={roleChange}
-        buildQuestion={(change) => buildRoleQuestion(viewer, change.user, change.role)}
+        buildConfirmation={(change) => buildRoleConfirmation(viewer, change.user, change.role)}
         runChange={(change) => moderation.setUserRole(change.user.address, change.role)}
         successMessage={t('changeRole.done')}
         onClose={() => setRoleChange(null)}
       />
       <ActionDialog
         input={userToSuspend}
-        buildQuestion={buildSuspensionQuestion}
+        buildConfirmation={buildSuspensionConfirmation}
         runChange={({ address }) => moderation.setUserSuspension(address, true)}
         successMessage={t('suspend.done')}
         onClose={() => setUserToSuspend(null)}

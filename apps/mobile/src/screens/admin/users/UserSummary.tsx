@@ -21,7 +21,7 @@ export function UserSummary({ user, viewer }: UserSummaryProps): ReactElement {
   const name = user.address === viewer.address ? t('you') : user.contactName;
   const suspensionTag = user.suspended && <Tag label={t('suspended')} color="danger" />;
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isLargeText && styles.topAligned]}>
       <Avatar accountId={getAccountId(user.address)} size={sizes.touchTarget} />
       <View style={styles.texts}>
         <View style={[styles.names, isLargeText && styles.wrapping]}>
@@ -43,7 +43,8 @@ export function UserSummary({ user, viewer }: UserSummaryProps): ReactElement {
           >
             {t(`roles.${user.role}`)}
           </Text>
-          {` · ${t('joined', { date: formatDate(user.registeredAt) })}`}
+          {isLargeText ? '\n' : ' · '}
+          {t('joined', { date: formatDate(user.registeredAt) })}
         </Text>
         {isLargeText && suspensionTag}
       </View>
@@ -54,6 +55,7 @@ export function UserSummary({ user, viewer }: UserSummaryProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAligned: { alignItems: 'flex-start' },
   texts: { flex: 1, minWidth: 0, alignItems: 'flex-start', gap: 2 },
   names: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm, maxWidth: '100%' },
   wrapping: { flexWrap: 'wrap' },

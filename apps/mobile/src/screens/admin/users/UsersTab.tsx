@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardList, SearchField, Section, StateView } from '../../../components';
+import { useBackAction } from '../../../navigation/useBackAction';
 import { useServerUsers } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
 import type { Viewer } from '../permissions';
@@ -16,6 +17,7 @@ export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement 
   const [query, setQuery] = useState('');
   const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
   const users = useServerUsers(query);
+  useBackAction(query !== '', () => setQuery(''));
   return (
     <>
       <View style={styles.search}>

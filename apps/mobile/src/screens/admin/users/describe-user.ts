@@ -2,7 +2,7 @@ import type { Role, ServerUser } from '@waxwing/client';
 import { getAlias } from '@waxwing/protocol';
 
 import { i18n, isolateText } from '../../../i18n';
-import type { Question } from '../ActionDialog';
+import type { Confirmation } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 
 /** The name for use in a sentence: the contact's name with the alias, or the alias alone. */
@@ -12,7 +12,7 @@ export function formatUserName({ address, contactName }: ServerUser): string {
   return i18n.t('admin:nameWithAddress', { name: isolateText(contactName), address: alias });
 }
 
-export function buildRoleQuestion(viewer: Viewer, user: ServerUser, role: Role): Question {
+export function buildRoleConfirmation(viewer: Viewer, user: ServerUser, role: Role): Confirmation {
   if (user.address === viewer.address && role !== 'admin') {
     return {
       title: i18n.t('admin:users.stepDown.title'),
@@ -29,10 +29,10 @@ export function buildRoleQuestion(viewer: Viewer, user: ServerUser, role: Role):
   };
 }
 
-export function buildSuspensionQuestion(
+export function buildSuspensionConfirmation(
   user: ServerUser,
   { closesReports = false } = {},
-): Question {
+): Confirmation {
   return {
     title: i18n.t('admin:users.suspend.title', { name: formatUserName(user) }),
     message: i18n.t(`admin:users.suspend.${closesReports ? 'messageWithReports' : 'message'}`),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
-import { spacing, useTheme, type ColorName } from '../../../theme';
+import { spacing, useLargeText, useTheme, type ColorName } from '../../../theme';
 import { AccountSwitcher } from './AccountSwitcher';
 
 interface HomeHeaderProps {
@@ -17,7 +17,9 @@ interface HomeHeaderProps {
 export function HomeHeader({ host, status, statusColor }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation('chats');
   const { colors } = useTheme();
-  const subtitle = [status, host].filter((part) => part !== null).join(' · ');
+  const parts = [status, host].filter((part) => part !== null);
+  // With large text, only one part fits the line.
+  const subtitle = useLargeText() ? parts[0] : parts.join(' · ');
   return (
     <View style={styles.header}>
       <View style={styles.texts}>

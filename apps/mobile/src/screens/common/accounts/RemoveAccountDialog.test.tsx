@@ -9,15 +9,21 @@ import { actAndSettle, createEnvironment } from '../../../../test/render-app';
 import { renderNotifyingApp } from '../../../../test/render-notifying-app';
 
 async function openDialog() {
-  const env = createEnvironment();
-  const { alice, bob } = await env.createChat();
+  const environment = createEnvironment();
+  const { alice, bob } = await environment.createChat();
   // The last account on a server may leave it, even as its admin.
-  await env.createPhone('Carol');
+  await environment.createPhone('Carol');
   const { id } = alice.client;
   const app = await renderNotifyingApp(alice, { route: { name: 'Settings' } });
   await actAndSettle(() => bob.sendText(alice, 'Hi'));
   await pressControl('Remove account');
-  return { env, alice, app, id, getServerAccount: () => env.home.state.accounts[alice.address] };
+  return {
+    environment,
+    alice,
+    app,
+    id,
+    getServerAccount: () => environment.home.state.accounts[alice.address],
+  };
 }
 
 function expectNoLocalData({ alice, app, id }) {
@@ -71,7 +77,9 @@ describe('removing an account', () => {
     ['a suspended account', { suspended: true }, /is suspended[^]*cannot be undone/],
   ])('explains the refusal for %s, and still revokes push', async (_name, changes, reason) => {
     const context = await openDialog();
-    await actAndSettle(() => context.env.home.updateAccount(context.alice.address, changes));
+    await actAndSettle(() =>
+      context.environment.home.updateAccount(context.alice.address, changes),
+    );
     await pressInModal('Remove account');
     expect(screen.getByText(reason)).toBeOnTheScreen();
 
@@ -82,8 +90,8 @@ describe('removing an account', () => {
   });
 
   it('keeps the account and its push when cancelled after a refusal', async () => {
-    const { env, alice, app, id, getServerAccount } = await openDialog();
-    await actAndSettle(() => env.home.updateAccount(alice.address, { role: 'admin' }));
+    const { environment, alice, app, id, getServerAccount } = await openDialog();
+    await actAndSettle(() => environment.home.updateAccount(alice.address, { role: 'admin' }));
     await pressInModal('Remove account');
 
     await pressInModal('Cancel');
@@ -94,9 +102,12 @@ describe('removing an account', () => {
   });
 
   it('leaves the other account and its push alone', async () => {
-    const env = createEnvironment();
-    const alice = await env.createPhone('Alice');
-    const { id } = await alice.createAccount({ host: env.remote.host, displayName: 'Work' });
+    const environment = createEnvironment();
+    const alice = await environment.createPhone('Alice');
+    const { id } = await alice.createAccount({
+      host: environment.remote.host,
+      displayName: 'Work',
+    });
     const app = await renderNotifyingApp(alice, { route: { name: 'Settings' } });
     await pressControl('Remove account');
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
-import { isolateText } from '../../../i18n';
 import { useClient } from '../../../store/useClient';
+import { formatContactName } from './describe-contact';
 
 interface BlockDialogProps {
   /** The dialog is visible while this is not null. */
@@ -21,7 +21,7 @@ export function BlockDialog({ contact, onClose, onBlocked }: BlockDialogProps): 
   const block = useMutation({
     mutationFn: ({ id }: Contact) => client.blocks.blockContact(id),
     onSuccess: (_result, blockedContact) => {
-      showToast(t('done', { name: isolateText(blockedContact.name) }));
+      showToast(t('done', { name: formatContactName(blockedContact) }));
       onBlocked(blockedContact);
     },
     onError: showErrorToast,
@@ -30,8 +30,8 @@ export function BlockDialog({ contact, onClose, onBlocked }: BlockDialogProps): 
     <ConfirmDialog
       isVisible={contact !== null}
       isDestructive
-      title={t('title', { name: isolateText(contact?.name ?? '') })}
-      message={t('message')}
+      title={t('title', { name: contact ? formatContactName(contact) : '' })}
+      message={t(contact?.status === 'request' ? 'requestMessage' : 'message')}
       confirmLabel={t('confirm')}
       onClose={onClose}
       onConfirm={() => contact && block.mutate(contact)}

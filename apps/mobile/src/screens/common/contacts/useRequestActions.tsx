@@ -5,9 +5,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showErrorToast, showToast } from '../../../components';
-import { isolateText } from '../../../i18n';
 import { useClient } from '../../../store/useClient';
 import { BlockDialog } from './BlockDialog';
+import { formatContactName } from './describe-contact';
 
 export type RequestAction = 'accept' | 'decline' | 'block' | 'report';
 export type RequestOutcome = 'accepted' | 'declined' | 'blocked';
@@ -61,7 +61,9 @@ export function useRequestActions(
       <ConfirmDialog
         isVisible={contactToDecline !== null}
         isDestructive
-        title={t('declineDialog.title', { name: isolateText(contactToDecline?.name ?? '') })}
+        title={t('declineDialog.title', {
+          name: contactToDecline ? formatContactName(contactToDecline) : '',
+        })}
         message={t('declineDialog.message')}
         confirmLabel={t('decline')}
         onClose={() => setContactToDecline(null)}
