@@ -35,8 +35,13 @@ async def open_connection(
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=statement_timeout,
-        # No statement runs long enough to repay JIT compilation.
-        server_settings={"application_name": "waxwing-server", "jit": "off"},
+        server_settings={
+            "application_name": "waxwing-server",
+            # No statement runs long enough to repay JIT compilation.
+            "jit": "off",
+            # Times that SQL writes as JSON must be in UTC, like those that asyncpg decodes.
+            "timezone": "UTC",
+        },
     )
 
 

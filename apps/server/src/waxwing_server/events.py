@@ -32,9 +32,11 @@ class EventType(StrEnum):
     ACCOUNT_DISABLED = "account_disabled"
     """The account was suspended or deleted: its socket gets `account-changed` and is closed."""
     MAILBOX_CHANGED = "mailbox_changed"
+    """`detail` is the new entry, or empty if the socket must read the mailbox."""
     POLICY_CHANGED = "policy_changed"
     PREKEYS_LOW = "prekeys_low"
     SOCKET_OPENED = "socket_opened"
+    """`detail` is the socket's id."""
 
 
 class Event(NamedTuple):
@@ -42,14 +44,14 @@ class Event(NamedTuple):
 
     type: str
     account_id: str = ""
-    socket_id: str = ""
+    detail: str = ""
 
 
 async def publish_event(
-    session: AsyncSession, event_type: EventType, account_id: str = "", socket_id: str = ""
+    session: AsyncSession, event_type: EventType, account_id: str = "", detail: str = ""
 ) -> None:
     """Sends the event to all workers, this one included, when `session` commits."""
-    payload = " ".join(Event(event_type, account_id, socket_id))
+    payload = " ".join(Event(event_type, account_id, detail))
     await session.exec(select(func.pg_notify(CHANNEL, payload)))
 
 
@@ -119,6 +121,6 @@ class EventListener:
     def _dispatch_notification(
         self, _connection: object, _process_id: int, _channel: str, payload: str
     ) -> None:
-        event = Event(*payload.split(" "))
+        event = Event(*payload.split(" ", maxsplit=2))
         for handler in self._handlers[event.type]:
             handler(event)

@@ -1,5 +1,6 @@
 """Routes for sending, fetching and acknowledging envelopes."""
 
+import asyncio
 from functools import partial
 from http import HTTPStatus
 
@@ -39,6 +40,8 @@ async def send_messages(
         Submission(signer, recipient_id, body.envelopes)
     )
     context.sockets.deliver_entries(recipient_id, acceptance.entries)
+    # Lets the recipient's frames be written before the sender's response.
+    await asyncio.sleep(0)
     return SendMessagesResponse(server_msg_ids=acceptance.server_msg_ids)
 
 

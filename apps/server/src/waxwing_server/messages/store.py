@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import uuid4
 
+from pydantic import ConfigDict, TypeAdapter
 from sqlalchemy import Row, text
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -68,6 +69,14 @@ class MailboxEntry(NamedTuple):
     kind: str
     ciphertext: bytes
     received_at: datetime
+
+
+_ENTRY_ADAPTER = TypeAdapter(MailboxEntry, config=ConfigDict(val_json_bytes="hex"))
+
+
+def parse_notified_entries(event_detail: str) -> list[MailboxEntry]:
+    """Returns the entry, if any, that `store_envelopes` put into a MAILBOX_CHANGED event."""
+    return [_ENTRY_ADAPTER.validate_json(event_detail)] if event_detail else []
 
 
 @dataclass(frozen=True, slots=True)

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from waxwing_server.events import Event, EventListener, EventType
-from waxwing_server.messages.store import MailboxEntry
+from waxwing_server.messages.store import MailboxEntry, parse_notified_entries
 from waxwing_server.sockets.connection import AccountSocket, CloseCode
 from waxwing_server.sockets.schemas import AccountChangedEvent, PrekeysLowEvent
 
@@ -41,7 +41,8 @@ class SocketRegistry:
             socket.queue_entries(entries)
 
     def _handle_mailbox_changed(self, event: Event) -> None:
-        self.deliver_entries(event.account_id, [])
+        for socket in self._sockets.get(event.account_id, ()):
+            socket.queue_entries(parse_notified_entries(event.detail))
 
     def _handle_account_changed(self, event: Event) -> None:
         for socket in self._sockets.get(event.account_id, ()):
@@ -59,7 +60,7 @@ class SocketRegistry:
     def _handle_socket_opened(self, event: Event) -> None:
         # Events arrive in commit order, so a socket that is already announced is the older one.
         for socket in self._sockets.get(event.account_id, ()):
-            if socket.id == event.socket_id:
+            if socket.id == event.detail:
                 socket.is_announced = True
             elif socket.is_announced:
                 socket.request_close(CloseCode.REPLACED)

@@ -85,9 +85,18 @@ BEGIN
         first_sequence := updated_mailbox.previous_sequence + 1;
     END IF;
 
-    -- The calling worker tells its own sockets directly.
+    -- The calling worker tells its own sockets directly. Another worker needs no read for a single
+    -- new envelope that fits, as a JSON MailboxEntry, within the payload limit of 8000 bytes.
     IF updated_mailbox.socket_worker_id <> worker_id THEN
-        PERFORM pg_notify('waxwing_events', 'mailbox_changed ' || mailbox_id);
+        PERFORM pg_notify('waxwing_events', concat(
+            'mailbox_changed ', mailbox_id, ' ',
+            CASE WHEN cardinality(envelope_ids) = 1 AND added_bytes BETWEEN 1 AND 3500 THEN
+                json_build_array(
+                    first_sequence, server_msg_ids[1], envelope_ids[1], sender_address, kinds[1],
+                    encode(ciphertexts[1], 'hex'), now()
+                )
+            END
+        ));
     END IF;
 END
 $$
