@@ -7,12 +7,12 @@ from waxwing_server.coalescing import CoalescingTransport
 
 
 @pytest.fixture
-def inner():
+def wrapped_transport():
     return Mock(asyncio.Transport, **{"is_closing.return_value": False})
 
 
-async def test_writes_of_one_loop_iteration_are_sent_as_one(inner):
-    transport = CoalescingTransport(inner)
+async def test_writes_of_one_loop_iteration_are_sent_as_one(wrapped_transport):
+    transport = CoalescingTransport(wrapped_transport)
 
     transport.write(b"a")
     transport.write(b"b")
@@ -20,23 +20,23 @@ async def test_writes_of_one_loop_iteration_are_sent_as_one(inner):
     transport.write(b"c")
     await asyncio.sleep(0)
 
-    assert inner.write.call_args_list == [call(b"ab"), call(b"c")]
+    assert wrapped_transport.write.call_args_list == [call(b"ab"), call(b"c")]
 
 
-async def test_close_sends_pending_writes_first(inner):
-    transport = CoalescingTransport(inner)
+async def test_close_sends_pending_writes_first(wrapped_transport):
+    transport = CoalescingTransport(wrapped_transport)
 
     transport.write(b"a")
     transport.close()
 
-    assert inner.method_calls[-2:] == [call.write(b"a"), call.close()]
+    assert wrapped_transport.method_calls[-2:] == [call.write(b"a"), call.close()]
 
 
-async def test_pending_writes_are_dropped_once_the_connection_is_lost(inner):
-    transport = CoalescingTransport(inner)
+async def test_pending_writes_are_dropped_once_the_connection_is_lost(wrapped_transport):
+    transport = CoalescingTransport(wrapped_transport)
 
     transport.write(b"a")
-    inner.is_closing.return_value = True
+    wrapped_transport.is_closing.return_value = True
     await asyncio.sleep(0)
 
-    inner.write.assert_not_called()
+    wrapped_transport.write.assert_not_called()

@@ -53,7 +53,7 @@ def create_app(settings: Settings, resolver: Resolver = resolve_hostname) -> Fas
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = context
-    # Routes are matched in order, so the busiest come first.
+    # Routes are matched in order, so the most frequently called come first.
     add_message_routes(app.router)
     # A plain Starlette route: FastAPI's dependency stack would stay in memory for each socket.
     app.router.add_websocket_route(SOCKET_PATH, handle_socket)

@@ -37,7 +37,7 @@ async def open_connection(
         command_timeout=statement_timeout,
         server_settings={
             "application_name": "waxwing-server",
-            # No statement runs long enough to repay JIT compilation.
+            # JIT compilation would take longer than any statement.
             "jit": "off",
             # Times that SQL writes as JSON must be in UTC, like those that asyncpg decodes.
             "timezone": "UTC",

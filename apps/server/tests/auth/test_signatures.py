@@ -68,10 +68,10 @@ def test_signature_covers_each_part_of_the_request(content):
 
 
 def test_key_that_does_not_hash_to_the_address_is_refused():
-    impostor = Identity(HOST)
-    impostor.address = IDENTITY.address
+    other_identity = Identity(HOST)
+    other_identity.address = IDENTITY.address
 
-    credentials = impostor.create_credentials("GET", HOST, "/account")
+    credentials = other_identity.create_credentials("GET", HOST, "/account")
 
     assert get_refusal_code(credentials) == ErrorCode.INVALID_SIGNATURE
 

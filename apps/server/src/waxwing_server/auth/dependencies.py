@@ -1,4 +1,4 @@
-"""Authorization as typed dependencies. A route takes exactly one, since each spends the nonce."""
+"""Authorization as typed dependencies. A route takes exactly one, since each consumes the nonce."""
 
 from typing import Annotated
 

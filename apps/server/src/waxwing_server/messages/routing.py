@@ -1,4 +1,4 @@
-"""A route class for the busiest routes, without FastAPI's per-request dependency resolution."""
+"""A route class for frequently called routes, without FastAPI's dependency resolution."""
 
 from functools import cached_property
 from http import HTTPMethod, HTTPStatus
