@@ -51,6 +51,7 @@ const NATIVE_MODULES = [
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
   '@react-native-community/*',
+  '@zoontek/*',
   'react-native-background-fetch',
   'react-native-bootsplash',
   'react-native-keychain',

@@ -25,6 +25,7 @@ export interface StandInPlatform extends ClientPlatform {
   readonly network: FakeNetwork;
   readonly lifecycle: FakeLifecycle;
   readonly links: FakeLinks;
+  readonly NavigationBar: () => null;
 }
 
 /** Completes `clientPlatform` with stand-ins that run in the browser and in Node. */
@@ -43,5 +44,6 @@ export function createStandInPlatform(
     network: new FakeNetwork(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
+    NavigationBar: () => null,
   };
 }

@@ -28,7 +28,8 @@ const UNSHIPPED_PACKAGE_PATTERNS = [
   /^(commander|fast-glob|loose-envify|picocolors|pngjs|semver|tinyglobby|yargs)$/,
   /^(detect-indent|node-html-parser|prettier|sharp|ts-dedent|xml-formatter)$/,
   /^(anser|ansi-regex|pretty-format|react-devtools-core|react-refresh|ws)$/,
-  /^(follow-redirects|form-data|https-proxy-agent|idb|text-encoding)$/,
+  /^(follow-redirects|form-data|https-proxy-agent|idb)$/,
+  /^(css-select|css-tree)$/,
 ];
 
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)(?!.*\.[cm]?js$)/i;

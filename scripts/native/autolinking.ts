@@ -12,6 +12,7 @@ import {
   withTemporaryDirectory,
 } from '../project';
 
+const ANDROID_ONLY_PACKAGES = ['@zoontek/react-native-navigation-bar'];
 const IOS_ONLY_PACKAGES = ['react-native-background-fetch'];
 const PROPRIETARY_GRADLE_GROUPS =
   /com\.google\.(android\.gms|android\.play|firebase|mlkit)|com\.crashlytics/;
@@ -54,10 +55,14 @@ export function checkAutolinking(config: AutolinkingConfig): void {
   assert.deepEqual(libraries.map(({ root }) => root).sort(), nativePackages.sort());
 
   for (const { name, platforms } of libraries) {
-    assert.ok(platforms.ios, `${name} is not linked on iOS`);
-    const isLinkedOnAndroid = Boolean(platforms.android);
-    const message = `${name} has isLinkedOnAndroid=${isLinkedOnAndroid}`;
-    assert.equal(isLinkedOnAndroid, !IOS_ONLY_PACKAGES.includes(name), message);
+    assert.deepEqual(
+      { name, android: Boolean(platforms.android), ios: Boolean(platforms.ios) },
+      {
+        name,
+        android: !IOS_ONLY_PACKAGES.includes(name),
+        ios: !ANDROID_ONLY_PACKAGES.includes(name),
+      },
+    );
   }
 }
 

@@ -20,6 +20,8 @@ test.each([
   'apps/mobile/test/render.tsx',
   'packages/client/src/outbox.test.ts',
   'node_modules/react-native-web/dist/index.js',
+  'node_modules/zod/v4/locales/de.js',
+  'node_modules/css-tree/lib/index.js',
 ])('reports %s', (source) => {
   expect(findSourceProblems([...SHIPPED_SOURCES, source])).toEqual([
     expect.stringContaining(source),

@@ -3,6 +3,8 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /^apps\/mobile\/test\//,
   /^(apps|packages)\/(?!.*node_modules\/).*\.test\.tsx?$/,
   /(^|\/)node_modules\/(react-native-web|react-dom)\//,
+  // Unused, and about 500 KiB each: docs/building.md says what would import them.
+  /(^|\/)node_modules\/(css-tree|text-encoding|zod\/v4)\//,
 ];
 
 /** Lists the npm packages in `sources` that the third-party notices leave out. */

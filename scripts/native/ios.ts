@@ -61,8 +61,10 @@ export function checkPlists(): void {
   // react-native-background-fetch registers its task under this identifier.
   assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
 
-  const schemes = (info.CFBundleURLTypes as PlistObject[]).map((type) => type.CFBundleURLSchemes);
-  assert.deepEqual(schemes, [[URL_SCHEME]]);
+  const urlSchemes = (info.CFBundleURLTypes as PlistObject[]).map(
+    (type) => type.CFBundleURLSchemes,
+  );
+  assert.deepEqual(urlSchemes, [[URL_SCHEME]]);
 
   for (const key of ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']) {
     assert.ok(info[key], `Info.plist has no ${key}`);

@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../store/useServices';
 import { BrandScope, createUseStyles, spacing, useTheme } from '../theme';
 import { BottomInsetContext, useBottomInset } from './useBottomInset';
 
@@ -32,7 +33,7 @@ interface ScreenProps extends BodyProps {
   readonly isBrand?: boolean;
 }
 
-/** The root of every screen: background, status bar, safe areas and keyboard avoidance. */
+/** The root of every screen: background, system bars, safe areas and keyboard avoidance. */
 export function Screen({ isBrand = false, ...props }: ScreenProps): ReactElement {
   const canvas = <Canvas {...props} />;
   return isBrand ? <BrandScope>{canvas}</BrandScope> : canvas;
@@ -40,7 +41,8 @@ export function Screen({ isBrand = false, ...props }: ScreenProps): ReactElement
 
 function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { NavigationBar } = useServices().platform;
+  const barStyle = useTheme().isDark ? 'light-content' : 'dark-content';
   const { top, left, right, bottom } = useSafeAreaInsets();
   const bodyInset = layout === 'fixed' || Boolean(bodyProps.footer) ? 0 : bottom;
   return (
@@ -55,7 +57,8 @@ function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): React
         },
       ]}
     >
-      <StatusBar animated barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <StatusBar animated barStyle={barStyle} />
+      <NavigationBar barStyle={barStyle} />
       {header}
       <BottomInsetContext value={bodyInset}>
         {layout === 'scroll' ? <ScrollingBody {...bodyProps} /> : <FixedBody {...bodyProps} />}

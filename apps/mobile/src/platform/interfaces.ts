@@ -115,6 +115,11 @@ export interface Links {
   openSystemSettings(): Promise<void>;
 }
 
+export interface NavigationBarProps {
+  /** The colour of the buttons, as for `StatusBar`. */
+  readonly barStyle: 'light-content' | 'dark-content';
+}
+
 /** Everything that the app takes from the phone. The entry point builds it. */
 export interface Platform extends ClientPlatform {
   readonly push: PushService;
@@ -125,4 +130,6 @@ export interface Platform extends ClientPlatform {
   readonly network: NetworkState;
   readonly lifecycle: AppLifecycle;
   readonly links: Links;
+  /** Styles Android's three-button navigation bar. The one that was mounted last applies. */
+  readonly NavigationBar: ComponentType<NavigationBarProps>;
 }

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import { createAxiosTransport, createWebSocketTransport, systemClock } from '@waxwing/client';
 import { createCryptoAdapter, type NodeCryptoModule } from '@waxwing/protocol';
+import { NavigationBar } from '@zoontek/react-native-navigation-bar';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Platform } from '../interfaces';
 import { databaseFiles } from './database-files';
@@ -36,5 +37,6 @@ export function createNativePlatform(): Platform {
     network: createNetworkState(),
     lifecycle,
     links,
+    NavigationBar,
   };
 }
