@@ -1,3 +1,4 @@
+import { Appearance as NativeAppearance } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Platform } from '../platform/interfaces';
@@ -13,12 +14,23 @@ export class AppearanceStore {
   readonly state: StoreApi<Appearance | null> = createStore<Appearance | null>(() => null);
 
   constructor(private readonly platform: Platform) {
+    this.state.subscribe(() => this.applyToSystemViews());
+    // iOS applies it only to existing windows, and a launch in the background has none.
+    platform.lifecycle.onChange((isInForeground) => {
+      if (isInForeground) this.applyToSystemViews();
+    });
     void this.loadAppearance();
   }
 
   async saveAppearance(appearance: Appearance): Promise<void> {
     await this.platform.settingsStorage.setItem(STORAGE_KEY, appearance);
     this.state.setState(appearance);
+  }
+
+  /** For text menus, scroll indicators and the share sheet. */
+  private applyToSystemViews(): void {
+    const appearance = this.state.getState() ?? 'system';
+    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }
 
   private async loadAppearance(): Promise<void> {

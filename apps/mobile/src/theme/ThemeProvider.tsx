@@ -1,5 +1,5 @@
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Appearance as NativeAppearance, useColorScheme } from 'react-native';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
 import { palettes, type Colors, type ThemeName } from './colors';
 
@@ -25,11 +25,6 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
-  // The system's own views follow this: text menus, scroll indicators and the share sheet.
-  useEffect(() => {
-    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
-  }, [appearance]);
-
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[appearance === 'system' ? systemThemeName : appearance];
   return <ThemeContext value={theme}>{children}</ThemeContext>;
