@@ -33,7 +33,6 @@ const useStyles = createUseStyles((colors) => ({
   fab: {
     position: 'absolute',
     end: spacing.gutter,
-
     width: sizes.fab,
     height: sizes.fab,
     alignItems: 'center',

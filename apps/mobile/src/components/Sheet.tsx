@@ -103,6 +103,7 @@ export function Sheet({
         behavior: undefined,
         onStartShouldSetResponder: isOwnTouch,
         onResponderRelease: () => closeModal(),
+        onAccessibilityEscape: () => closeModal(),
       }}
       customStyles={{
         wrapper: [styles.scrim, { paddingTop: topMargin }],
@@ -119,7 +120,6 @@ export function Sheet({
       />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        onAccessibilityEscape={() => closeModal()}
         onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
         style={{ marginBottom: keyboardHeight }}
         contentContainerStyle={{
@@ -168,6 +168,7 @@ const useStyles = createUseStyles((colors) => ({
   // Makes the handle a button for screen readers. Touches pass through it and drag the sheet.
   closeButton: {
     position: 'absolute',
+    top: 0,
     width: '100%',
     height: HANDLE_AREA_HEIGHT,
     pointerEvents: 'none',

@@ -119,7 +119,7 @@ describe('a wake', () => {
     expect(await alice.listBodies(bob)).toEqual(['Hi']);
   });
 
-  it('revokes an endpoint whose account is gone', async () => {
+  it('revokes an endpoint whose account has been removed', async () => {
     const { app } = await createBackgroundChat();
     const { push } = app.platform;
     const [registration] = push.registrations.values();
