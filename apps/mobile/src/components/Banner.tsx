@@ -2,15 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createUseStyles, radius, spacing, useLargeText } from '../theme';
+import { createUseStyles, radius, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
+const PADDING = 14;
 const TEXT_COLORS = { warning: 'warning', danger: 'danger', info: 'textSecondary' } as const;
 
 interface BannerProps {
+  /** Omitted with large text, where the message needs the whole width. */
   readonly icon: LucideIcon;
   readonly message: string;
   readonly tone?: keyof typeof TEXT_COLORS;
@@ -36,19 +38,14 @@ export function Banner({
   return (
     <View style={[styles.banner, styles[tone], !isLargeText && styles.inline, style]}>
       <View accessible role="alert" style={styles.content}>
-        <Icon icon={icon} size={18} color={color} />
+        {!isLargeText && <Icon icon={icon} size={18} color={color} />}
         <Text variant="note" font="medium" color={color} style={styles.message}>
           {message}
         </Text>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant="note"
-            font="bold"
-            color={tone === 'info' ? 'accentText' : color}
-            align="center"
-          >
+          <Text variant="note" font="bold" color={tone === 'info' ? 'accentText' : color}>
             {action.label}
           </Text>
         </Touchable>
@@ -69,9 +66,9 @@ const useStyles = createUseStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 14,
+    paddingHorizontal: PADDING,
     paddingVertical: 10,
   },
   message: { flex: 1, minWidth: 0 },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.md },
+  action: { justifyContent: 'center', paddingHorizontal: PADDING },
 }));

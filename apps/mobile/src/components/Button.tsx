@@ -8,6 +8,7 @@ import {
   radius,
   sizes,
   spacing,
+  useLargeText,
   useTheme,
   type ColorName,
 } from '../theme';
@@ -30,10 +31,13 @@ interface ButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly variant?: keyof typeof VARIANTS;
+  /** Omitted with large text, where the label needs the whole width. */
   readonly icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   readonly isLoading?: boolean;
   readonly isDisabled?: boolean;
+  /** Like `isDisabled`, but not dimmed: for a time so short that dimming would flicker. */
+  readonly ignoresPresses?: boolean;
   /** A lower button, for use inside a card. */
   readonly isCompact?: boolean;
   /** Replaces `label` for screen readers, such as "Accept Priya" in a list of requests. */
@@ -48,19 +52,21 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  ignoresPresses = false,
   isCompact = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const { feedback, textVariant } = VARIANTS[variant];
   const color: ColorName = VARIANTS[variant].color;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || ignoresPresses}
       feedback={feedback}
       onPress={() => onPress()}
       style={[
@@ -72,7 +78,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon icon={icon} size={18} color={color} />}
+      {!isLoading && !isLargeText && icon && <Icon icon={icon} size={18} color={color} />}
       <Text
         variant={textVariant}
         font="semibold"

@@ -4,8 +4,9 @@ import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createUseStyles, radius, spacing, useDuration } from '../theme';
+import { createUseStyles, radius, spacing, useDuration, useLargeText } from '../theme';
 import { Button } from './Button';
+import { Divider } from './Divider';
 import { Text } from './Text';
 import { useCloseOnBlur } from './useCloseOnBlur';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useLargeText();
   // The library replaces a duration of 0 with one second.
   const duration = Math.max(useDuration('fade'), 1);
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
@@ -85,18 +87,20 @@ export function ConfirmDialog({
         <ScrollView
           alwaysBounceVertical={false}
           persistentScrollbar
-          contentContainerStyle={styles.texts}
+          contentContainerStyle={[styles.texts, isLargeText && styles.narrowPadding]}
         >
           <Text role="heading" variant="headline">
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>
         </ScrollView>
-        <View style={styles.buttons}>
+        {/* Large text usually scrolls, and would end mid-line with nothing to mark the edge. */}
+        {isLargeText && <Divider />}
+        <View style={[styles.buttons, isLargeText && styles.narrowPadding]}>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            isDisabled={isGuarded}
+            ignoresPresses={isGuarded}
             isLoading={isBusy}
             onPress={() => void confirmDialog()}
           />
@@ -125,4 +129,5 @@ const useStyles = createUseStyles((colors) => ({
   },
   texts: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
   buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
+  narrowPadding: { padding: spacing.lg },
 }));

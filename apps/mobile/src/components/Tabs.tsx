@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createUseStyles, spacing } from '../theme';
+import { createUseStyles, maxFontScales, spacing, useLargeText } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,13 +11,14 @@ interface TabsProps<Key extends string> {
   readonly onSelect: (key: Key) => void;
 }
 
-/** A tab bar that wraps when its labels do not fit, so that no tab is hidden. */
+/** A tab bar that wraps, into two columns with large text, so that no tab is hidden. */
 export function Tabs<Key extends string>({
   tabs,
   selectedKey,
   onSelect,
 }: TabsProps<Key>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   return (
     <View role="tablist" style={styles.bar}>
       {tabs.map(({ key, label }) => {
@@ -28,13 +29,14 @@ export function Tabs<Key extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(key)}
-            style={styles.tab}
+            style={[styles.tab, isLargeText && styles.halfWidth]}
           >
             <View style={styles.label}>
               <Text
                 variant="preview"
                 font={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={maxFontScales.appBar}
               >
                 {label}
               </Text>
@@ -56,6 +58,7 @@ const useStyles = createUseStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  halfWidth: { flexBasis: '50%' },
   label: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   underline: {
     position: 'absolute',

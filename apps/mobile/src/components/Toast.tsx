@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { describeError } from '../i18n';
-import { createUseStyles, radius, sizes, spacing, useDuration } from '../theme';
+import { createUseStyles, radius, sizes, spacing, useDuration, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -42,9 +42,10 @@ function ToastCard({
   readonly message?: string;
 }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   return (
     <Pressable role="alert" onPress={hideToast} style={styles.toast}>
-      <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />
+      {!isLargeText && <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />}
       <Text variant="preview" font="medium" style={styles.message}>
         {message}
       </Text>

@@ -5,7 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorView, LoadingView, SectionLabel, StateView, useBottomInset } from '../../components';
+import {
+  ErrorView,
+  LoadingView,
+  SectionLabel,
+  StateView,
+  useAnnouncement,
+  useBottomInset,
+} from '../../components';
 import { describeError } from '../../i18n';
 import { useChatMatches, useMessageMatches } from '../../store/chat-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
@@ -39,6 +46,8 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
   const messages = useMessageMatches(query);
 
   const error = chats.error ?? messages.error;
+  const hasNoResults = chats.items?.length === 0 && messages.items?.length === 0;
+  useAnnouncement(hasNoResults ? t('search.noResults') : null);
   if (error !== null) {
     return (
       <ErrorView title={t('search.failed')} message={describeError(error)} onRetry={chats.reload} />
@@ -50,7 +59,7 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
     ...buildSection('chats', chats.items),
     ...buildSection('messages', chats.hasMore ? [] : messages.items),
   ];
-  if (items.length === 0) {
+  if (hasNoResults) {
     return (
       <StateView
         icon={SearchX}

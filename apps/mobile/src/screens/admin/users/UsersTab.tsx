@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardList, SearchField, Section, StateView } from '../../../components';
+import { CardList, SearchField, Section, StateView, useAnnouncement } from '../../../components';
 import { useBackAction } from '../../../navigation/useBackAction';
 import { useServerUsers } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
@@ -18,6 +18,7 @@ export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement 
   const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
   const users = useServerUsers(query);
   useBackAction(query !== '', () => setQuery(''));
+  useAnnouncement(users.items?.length === 0 ? t('empty.title') : null);
   return (
     <>
       <View style={styles.search}>
