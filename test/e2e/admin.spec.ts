@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { getAlias } from '@waxwing/protocol';
 
 import type { OnlinePhone } from '../../dev/node/online-phone';
-import { pressButton, pressInDialog } from '../screenshots/support/contact-steps';
 import { EMPTY_CHAT_LIST, submitConnectForm } from './support/account-page';
 import { openAdminTab, selectTab } from './support/admin-page';
+import { closeModal, pressButton, pressInDialog } from './support/controls';
 import { openChat, sendMessage } from './support/conversation-page';
+import { setForeground } from './support/device';
 import { expect, test } from './support/fixtures';
 
 async function openUser(page: Page, address: string) {
@@ -36,8 +37,7 @@ async function expectTestResult(page: Page, host: string, expected: string) {
   await page.getByLabel('Server to test').fill(`http://${host}/`);
   await pressButton(page, 'Test');
   await expect(page.getByText(expected)).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeModal(page);
 }
 
 test('an invite with one use is rejected the second time', async ({
@@ -123,10 +123,8 @@ test('Suspend closes every report about the user and shows on their phone, until
   await openUser(page, spammer.address);
   await pressInDialog(page, 'Restore');
   await expect(page.getByText('Account restored')).toBeVisible();
-  await spammerPage.evaluate(() => {
-    window.phone.lifecycle.setForeground(false);
-    window.phone.lifecycle.setForeground(true);
-  });
+  await setForeground(spammerPage, false);
+  await setForeground(spammerPage, true);
   await expect(notice).toBeHidden();
 });
 

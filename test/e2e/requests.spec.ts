@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getComposer, sendMessage } from './support/conversation-page';
+import { fireWake } from './support/device';
 import { expect, test } from './support/fixtures';
 
 /** Records the URL of every HTTP request and WebSocket, those of workers included. */
@@ -59,7 +60,7 @@ test('the server of an unknown sender gets no request before Accept', async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await unknownSender.sendText({ address }, 'Are you there?');
   await expect(page.getByRole('article')).toHaveCount(2);
-  await page.evaluate(() => window.phone.push.fireWake());
+  await fireWake(page);
 
   expect(listContactedHosts()).toEqual(new Set([new URL(page.url()).host, servers.home.host]));
   await page.getByRole('button', { name: /^Accept/ }).click();

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { getAccountId } from '@waxwing/protocol';
 
 import { PUSH_PRESETS } from '../../dev/stand-ins/settings';
+import { chooseInSwitcher } from './support/account-page';
+import { changeSettingsInBackground, fireWake, tapNotification } from './support/device';
 import { expect, test as base } from './support/fixtures';
 import { startPushEndpoint } from './support/push-endpoint';
-import { changeDevice, openSettings } from './support/settings-page';
 
 type PushEndpoint = Awaited<ReturnType<typeof startPushEndpoint>>;
 
@@ -18,9 +19,9 @@ const test = base.extend<{ endpoint: PushEndpoint }>({
 });
 
 async function turnOnFcm(page: Page, { subscription }: PushEndpoint) {
-  await openSettings(page);
+  await chooseInSwitcher(page, /^Settings/);
   await page.getByRole('button', { name: /^Push method/ }).click();
-  await changeDevice(page, { ...PUSH_PRESETS.onlyFcm, pushEndpoint: subscription });
+  await changeSettingsInBackground(page, { ...PUSH_PRESETS.onlyFcm, pushEndpoint: subscription });
   await expect(page.getByText('Push is on')).toBeVisible();
 }
 
@@ -37,14 +38,6 @@ async function restartInBackground(page: Page) {
   });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
-}
-
-/** Returns the notifications that are showing when the wake has ended. */
-function fireWake(page: Page) {
-  return page.evaluate(async () => {
-    await window.phone.push.fireWake();
-    return window.phone.notifications.listNotifications();
-  });
 }
 
 test('a push through FCM has no text or sender, and shows "New message"', async ({
@@ -80,10 +73,7 @@ test('a push through FCM has no text or sender, and shows "New message"', async 
   const expected = { id: expect.any(String), title: 'New message', channelName: 'Messages' };
   expect(notifications).toEqual([expected, expected]);
 
-  await page.evaluate((id) => {
-    window.phone.lifecycle.setForeground(true);
-    window.phone.notifications.tapNotification(id);
-  }, notifications[1].id);
+  await tapNotification(page, notifications[1].id);
   await expect(page.getByRole('article', { name: /The door code is 4711/ })).toBeVisible();
 });
 
@@ -148,9 +138,6 @@ test('a report gives an admin in the background a content-free wake and a badge'
     { id: expect.any(String), title: 'New report', channelName: 'Messages' },
   ]);
   await expect(page.getByRole('button', { name: /needs your attention$/ })).toBeVisible();
-  await page.evaluate((id) => {
-    window.phone.lifecycle.setForeground(true);
-    window.phone.notifications.tapNotification(id);
-  }, notifications[0].id);
+  await tapNotification(page, notifications[0].id);
   await expect(page.getByText('Daily ads.')).toBeVisible();
 });

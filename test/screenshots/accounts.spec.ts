@@ -1,6 +1,9 @@
 import { queryDatabase } from '../../dev/servers/postgres';
-import { expect, test } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
+import { closeModal, pressButton, pressInDialog } from '../e2e/support/controls';
+import { changeSettings } from '../e2e/support/device';
+import { test } from '../e2e/support/fixtures';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
+import { refuseNextRequest } from './support/network-faults';
 
 test('accounts that the server refuses', async ({ createPeer, openPhone, startServer }) => {
   const server = await startServer();
@@ -10,42 +13,52 @@ test('accounts that the server refuses', async ({ createPeer, openPhone, startSe
 
   await queryDatabase(server.databaseUrl, 'UPDATE account SET suspended = true');
   await page.reload();
-  await expect(page.getByText(/^Your account is suspended/)).toBeVisible();
-  await captureScreen(page, 'suspended');
+  await captureText(page, 'suspended', /^Your account is suspended/);
 
   await queryDatabase(server.databaseUrl, 'TRUNCATE account CASCADE');
   await page.reload();
-  await expect(page.getByText(/no longer knows your account/)).toBeVisible();
-  await captureScreen(page, 'unknown');
-  await page.getByRole('button', { name: 'Register again' }).click();
+  await captureText(page, 'unknown', /no longer knows your account/);
+  await pressButton(page, 'Register again');
   await captureScreen(page, 'register-again');
+  await refuseNextRequest(page, '**/register', 'invite_required');
+  await pressButton(page, 'Register again');
+  await captureText(page, 'register-again-invite-required', 'Invite required');
+  await refuseNextRequest(page, '**/register', 'registration_closed');
+  await pressButton(page, 'Register again');
+  await captureText(page, 'register-again-refused', /isn’t taking new accounts/);
+  await pressButton(page, 'Register again');
+  await captureToast(page, 'registered-again', 'You’re registered again');
 });
 
 test('accounts that cannot be opened', async ({ createPeer, openPhone, servers }) => {
   const alex = await createPeer('Alex');
-  await alex.createAccount({ host: servers.remote.host, displayName: 'Alex (work)' });
+  const work = await alex.createAccount({ host: servers.remote.host, displayName: 'Alex (work)' });
   const { id } = alex.client;
   const page = await openPhone({ from: alex });
-  await expect(page.getByText(/^No chats yet/)).toBeVisible();
+  await page.getByText(/^No chats yet/).waitFor();
 
-  await page.evaluate(() => window.phone.changeSettings({ isKeychainLocked: true }));
+  await changeSettings(page, { isKeychainLocked: true });
   await page.reload();
-  await expect(page.getByText('Your keys are locked')).toBeVisible();
-  await captureScreen(page, 'keychain-locked');
+  await captureText(page, 'keychain-locked', 'Your keys are locked');
+  await pressButton(page, 'Try again');
+  await captureToast(page, 'keychain-still-locked', /^It still can’t be opened/);
 
-  await page.evaluate(() => window.phone.changeSettings({ isKeychainLocked: false }));
+  await changeSettings(page, { isKeychainLocked: false });
   await page.evaluate((name) => window.phone.databaseFiles.deleteDatabase(name), id);
-  await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page.getByText('This account’s chats are gone')).toBeVisible();
-  await captureScreen(page, 'database-missing');
+  await pressButton(page, 'Try again');
+  await captureText(page, 'database-missing', 'This account’s chats are gone');
 
   await page.evaluate((key) => window.phone.secureStorage.removeItem(key), id);
   await page.reload();
-  await expect(page.getByText('This account’s key is gone')).toBeVisible();
-  await captureScreen(page, 'key-missing');
-  await page.getByRole('button', { name: 'Remove account' }).click();
+  await captureText(page, 'key-missing', 'This account’s key is gone');
+  await (await createPeer('Priya')).sendText(work, 'Hello');
+  await pressButton(page, /needs your attention$/);
+  await captureText(page, 'switcher-with-unavailable-account', /1 request/);
+  await closeModal(page);
+  await pressButton(page, 'Remove account');
   await captureScreen(page, 'key-missing-removal');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: /^Accounts and settings/ }).click();
-  await captureScreen(page, 'switcher-with-unavailable-account');
+  await pressInDialog(page, 'Remove account');
+  await captureText(page, 'key-missing-removal-failed', 'Couldn’t remove it from the server');
+  await pressInDialog(page, 'Remove from this phone');
+  await captureToast(page, 'removed', 'Account removed');
 });

@@ -1,6 +1,9 @@
 import { seedDemo } from '../../dev/demo/seed';
+import { pressButton } from '../e2e/support/controls';
+import { sendMessage } from '../e2e/support/conversation-page';
+import { changeSettings } from '../e2e/support/device';
 import { expect, test } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 
 const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
 
@@ -15,17 +18,18 @@ test('chats', async ({ openPhone, servers, startServer }) => {
   await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
   await captureScreen(page, 'search');
   await page.getByRole('searchbox').fill('zeppelin');
-  await expect(page.getByText('No results')).toBeVisible();
-  await captureScreen(page, 'search-no-results');
+  await captureText(page, 'search-no-results', 'No results');
   await page.getByRole('button', { name: 'Clear search' }).click();
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
-  await expect(page.getByText(/^You’re offline/)).toBeVisible();
-  await captureScreen(page, 'offline');
+  await changeSettings(page, { isInAirplaneMode: true });
+  await captureText(page, 'offline', /^You’re offline/);
+  await pressButton(page, /Idris/);
+  await sendMessage(page, 'Bringing the good coffee');
+  await pressButton(page, 'Back');
+  await captureText(page, 'offline-with-queue', /1 message will send later/);
   await home.stop();
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
-  await expect(page.getByText(/^Your server isn’t answering/)).toBeVisible();
-  await captureScreen(page, 'server-not-answering');
+  await changeSettings(page, { isInAirplaneMode: false });
+  await captureText(page, 'server-not-answering', /^Your server isn’t answering/);
   await home.start();
   await expect(page.getByText(/^Your server isn’t answering/)).toBeHidden({ timeout: 30_000 });
 
@@ -35,13 +39,14 @@ test('chats', async ({ openPhone, servers, startServer }) => {
   await page.getByRole('button', { name: 'My identity' }).click();
   await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
   await captureScreen(page, 'identity');
+  await pressButton(page, 'Copy address');
+  await captureToast(page, 'identity-copied', 'Address copied');
 });
 
 test('an empty list and the longest name', async ({ createPeer, openPhoneWithAccount }) => {
   const alex = await openPhoneWithAccount(LONGEST_NAME);
   const { page } = alex;
-  await expect(page.getByText(/^No chats yet/)).toBeVisible();
-  await captureScreen(page, 'empty');
+  await captureText(page, 'empty', /^No chats yet/);
 
   await (await createPeer('Priya')).sendText(alex, 'Hello');
   await expect(page.getByRole('button', { name: 'Requests (1)' })).toBeVisible();
@@ -65,8 +70,15 @@ test('the longest rows', async ({ createPeer, openPhone }) => {
     await alex.client.messages.setPinned(contactId, sequence, true);
     await alex.client.contacts.setVerified(contactId, true);
     if (name === 'Blocked sender') await alex.client.blocks.blockContact(contactId);
+    if (name === LONGEST_NAME)
+      await alex.queryDatabase('UPDATE contacts SET unread_count = 120 WHERE id = ?', contactId);
   }
   const page = await openPhone({ from: alex });
   await expect(page.getByText('Blocked', { exact: true })).toBeVisible();
   await captureScreen(page, 'longest-rows');
+
+  // A socket that the server never answers.
+  await page.routeWebSocket(/./, () => {});
+  await page.reload();
+  await captureText(page, 'connecting', /^Connecting/);
 });

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { PreviewSettings } from '../../dev/preview/platform';
 import { chooseInSwitcher } from '../e2e/support/account-page';
+import { selectTab } from '../e2e/support/admin-page';
+import { pressButton } from '../e2e/support/controls';
+import { changeSettings, scanCode } from '../e2e/support/device';
 import { expect, test as base } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
-import { pressButton } from './support/contact-steps';
+import { captureScreen, captureText } from './support/capture-screen';
+import { holdRequests } from './support/network-faults';
 
 /** The app reports each injected fault to the console, as it should. */
 const test = base.extend({
@@ -14,10 +16,6 @@ const test = base.extend({
     consoleProblems.splice(0, Infinity, ...unexpected);
   },
 });
-
-function changeSettings(page: Page, changes: Partial<PreviewSettings>) {
-  return page.evaluate((settings) => window.phone.changeSettings(settings), changes);
-}
 
 /** Captures the screen that `openScreen` opens while its read is pending, and after it fails. */
 async function captureFailingRead(page: Page, name: string, openScreen: () => Promise<void>) {
@@ -61,12 +59,36 @@ test('slow and failed reads', async ({ createPeer, openPhone, servers }) => {
   await captureFailingRead(page, 'conversation', () => pressButton(page, /Mara/));
   await page.getByRole('article').waitFor();
   await captureFailingRead(page, 'profile', () => pressButton(page, /Open profile/));
+  await pressButton(page, 'Scan their code');
+  await changeSettings(page, { databaseState: 'failing' });
+  await scanCode(page, `waxwing://contact/${mara.address}`);
+  await captureText(page, 'verification-error', 'Couldn’t check the code');
+  await changeSettings(page, { databaseState: 'working' });
   await page.reload();
   await page.getByRole('button', { name: /^Requests/ }).waitFor();
 
   await captureFailingRead(page, 'requests', () => pressButton(page, /^Requests/));
+  await page.getByRole('button', { name: /^Report/ }).waitFor();
+  await captureFailingRead(page, 'report', () => pressButton(page, /^Report/));
+  await pressButton(page, 'Back');
   await pressButton(page, 'More options');
   await captureFailingRead(page, 'blocked', () => pressButton(page, /^Blocked/));
+});
+
+test('a slow and failed read of the own profile', async ({ openPhoneWithAccount }) => {
+  const { page } = await openPhoneWithAccount('Alex');
+  // The first screen reads the profile and caches it, so the stall must start before that read.
+  await page.addInitScript(() => {
+    new MutationObserver((_mutations, observer) => {
+      if (document.querySelector('[role=heading]') === null) return;
+      observer.disconnect();
+      window.phone.changeSettings({ databaseState: 'stalled' });
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await page.reload();
+  await chooseInSwitcher(page, /^Settings/);
+
+  await captureFailingRead(page, 'display-name', () => pressButton(page, /Edit display name/));
 });
 
 test('unreadable storage and a crash', async ({ createPeer, openPhone, servers }) => {
@@ -88,32 +110,30 @@ test('unreadable storage and a crash', async ({ createPeer, openPhone, servers }
 
   await changeSettings(page, { databaseState: 'failing' });
   await page.reload();
-  await page.getByText('Your chats can’t be read').waitFor();
-  await captureScreen(page, 'database-unreadable');
+  await captureText(page, 'database-unreadable', 'Your chats can’t be read');
 
   await changeSettings(page, { settingsStorageState: 'failing' });
   // The `demo` parameter would read the settings before the app starts.
   await page.goto(page.url().replace('demo=', 'profile='));
-  await page.getByText('Waxwing can’t read its storage').waitFor();
-  await captureScreen(page, 'storage-unreadable');
-  await pressButton(page, 'Try again');
-  await page.getByText(/^It still can’t be opened/).waitFor();
-  await captureScreen(page, 'error-toast');
+  await captureText(page, 'storage-unreadable', 'Waxwing can’t read its storage');
 });
 
 test('a slow and an unreachable server', async ({ openPhoneWithAccount }) => {
   const { page } = await openPhoneWithAccount('Alex', { role: 'admin' });
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route('**/admin/**', (route) => failure.then(() => route.abort()));
   await chooseInSwitcher(page, /^Server admin/);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await captureScreen(page, 'admin-loading');
 
-  failRequests();
-  await page.getByRole('heading', { name: /invites/ }).waitFor();
-  await captureScreen(page, 'admin-error');
-  await pressButton(page, /^Reports/);
-  await page.getByRole('heading', { name: /the reports/ }).waitFor();
-  await captureScreen(page, 'reports-error');
+  for (const [name, openList] of [
+    ['users', () => selectTab(page, 'Users')],
+    ['registration', () => selectTab(page, 'Registration')],
+    ['invites', () => selectTab(page, 'Invites')],
+    ['federation', () => selectTab(page, 'Federation')],
+    ['reports', () => pressButton(page, /^Reports/)],
+  ] as const) {
+    const endHold = await holdRequests(page, '**/admin/**');
+    await openList();
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await captureScreen(page, `${name}-loading`);
+    await endHold('abort');
+    await captureText(page, `${name}-error`, /^Couldn’t load/);
+  }
 });

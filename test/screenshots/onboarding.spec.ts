@@ -1,71 +1,71 @@
-import { createInvite, expect, test } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
+import { pressButton, pressInDialog } from '../e2e/support/controls';
+import { createInvite, test } from '../e2e/support/fixtures';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
+import { holdRequests, refuseNextRequest } from './support/network-faults';
 
 test('welcome and connect', async ({ openPhone, startServer }) => {
   const server = await startServer({ name: 'Harbour Street', registrationPolicy: 'invite_only' });
   const page = await openPhone();
-  const createButton = page.getByRole('button', { name: 'Create my identity' });
-  await expect(page.getByRole('heading', { name: 'waxwing' })).toBeVisible();
+  await page.getByRole('heading', { name: 'waxwing' }).waitFor();
   await captureScreen(page, 'welcome');
 
-  await page.getByRole('button', { name: 'Connect to a server' }).click();
+  await pressButton(page, 'Connect to a server');
   await captureScreen(page, 'connect-empty');
-  await createButton.click();
+  await pressButton(page, 'Create my identity');
   await captureScreen(page, 'connect-incomplete');
 
   await page.getByLabel('Server address').fill(server.host);
   await page.getByLabel('Your name').fill('Alex');
-  await createButton.click();
-  await expect(page.getByText('Invite required')).toBeVisible();
-  await captureScreen(page, 'connect-invite-required');
+  await pressButton(page, 'Create my identity');
+  await captureText(page, 'connect-invite-required', 'Invite required');
 
   await page.getByLabel('Invite code').fill((await createInvite(server, 'member')).code);
-  await captureScreen(page, 'connect-complete');
+  await captureText(page, 'connect-complete', /^Your identity lives/);
+  await refuseNextRequest(page, '**/register', 'rate_limited');
+  await pressButton(page, 'Create my identity');
+  await captureText(page, 'connect-refused', /^Too many attempts/);
 
-  await server.stop();
-  await createButton.click();
-  await expect(page.getByText(/^Can’t reach/)).toBeVisible();
-  await captureScreen(page, 'connect-unreachable');
+  const endHold = await holdRequests(page, '**/register');
+  await pressButton(page, 'Create my identity');
+  await captureScreen(page, 'connect-creating');
+  await pressButton(page, 'Back');
+  await captureText(page, 'connect-discard-while-creating', 'Discard this form?');
+  await pressInDialog(page, 'Keep editing');
+  await endHold('abort');
+  await captureText(page, 'connect-unreachable', /^Can’t reach/);
 });
 
 test('links', async ({ createPeer, openPhone, openPhoneWithAccount, servers }) => {
   const mara = await createPeer('Mara');
   const emptyPhone = await openPhone({ query: { link: `waxwing://contact/${mara.address}` } });
-  await expect(emptyPhone.getByText(/^Create your identity first/)).toBeVisible();
-  await captureScreen(emptyPhone, 'welcome-contact-link');
+  await captureText(emptyPhone, 'welcome-contact-link', /^Create your identity first/);
+  await emptyPhone.evaluate(() => window.phone.links.openAppLink('waxwing://contact/k7m2'));
+  await captureToast(emptyPhone, 'welcome-damaged-link', /incomplete or damaged/);
 
   const link = `waxwing://join/${servers.home.host}?code=7KQ4-M2XD-9WTB&contact=${mara.address}`;
   const { page } = await openPhoneWithAccount('Alex', { query: { link } });
-  await expect(page.getByRole('button', { name: 'Check server' })).toBeVisible();
-  await captureScreen(page, 'connect-invite-link');
+  await captureText(page, 'connect-invite-link', 'Check server');
 });
 
-test('a slow server that is closed', async ({ openPhone, servers }) => {
+test('a slow server that is closed', async ({ openPhone, startServer }) => {
+  const name = 'Harbour Street Allotment and Gardening Society';
+  const server = await startServer({ name, registrationPolicy: 'closed' });
   const page = await openPhone();
-  let sendResponse = () => {};
-  const responseDelay = new Promise<void>((resolve) => (sendResponse = resolve));
-  await page.route('**/server-info', async (route) => {
-    const response = await route.fetch();
-    await responseDelay;
-    const json = { ...(await response.json()), registrationPolicy: 'closed' };
-    await route.fulfill({ response, json });
-  });
 
-  await page.getByRole('button', { name: 'Scan an invite' }).click();
+  await pressButton(page, 'Scan an invite');
   await page.getByText(/^Point the camera/).waitFor();
   await captureScreen(page, 'scanner');
 
-  await page.getByRole('button', { name: 'Type it instead' }).click();
-  await page.getByLabel('Server address').fill(servers.home.host);
+  await pressButton(page, 'Type it instead');
+  const endHold = await holdRequests(page, '**/server-info');
+  await page.getByLabel('Server address').fill(server.host);
   await page.getByLabel('Your name').fill('Alex');
-  await page.getByText(/^Looking for/).waitFor();
-  await captureScreen(page, 'connect-checking');
+  await captureText(page, 'connect-checking', /^Looking for/);
+  await endHold('continue');
+  await captureText(page, 'connect-closed', /^Closed$/);
+  await pressButton(page, 'Create my identity');
+  await captureText(page, 'connect-closed-refused', /isn’t taking new accounts/);
 
-  sendResponse();
-  await page.getByText('Closed', { exact: true }).waitFor();
-  await captureScreen(page, 'connect-closed');
-
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByText('Leave without an identity?').waitFor();
-  await captureScreen(page, 'connect-discard');
+  await pressButton(page, 'Back');
+  await captureText(page, 'connect-discard', 'Leave without an identity?');
 });

@@ -1,6 +1,7 @@
+import { pressButton, pressInDialog } from '../e2e/support/controls';
+import { changeSettings, scanCode } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
-import { pressButton, pressInDialog, scanCode } from './support/contact-steps';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 
 test('profile and verification', async ({ createPeer, openPhone, servers }) => {
   const alex = await createPeer('Alex');
@@ -16,25 +17,45 @@ test('profile and verification', async ({ createPeer, openPhone, servers }) => {
   await nickname.waitFor();
   await captureScreen(page, 'unverified');
   await nickname.fill('Mara Lindqvist from the Saturday walking group');
-  await page.getByText(/40 characters at most/).waitFor();
-  await captureScreen(page, 'nickname-too-long');
+  await captureText(page, 'nickname-too-long', /40 characters at most/);
+  await pressButton(page, 'Back');
+  await captureText(page, 'nickname-discard', 'Discard this nickname?');
+  await pressInDialog(page, 'Keep editing');
+  await nickname.fill('Mara Lindqvist from the Saturday walkers');
+  await nickname.blur();
+  await captureText(page, 'longest-nickname', /^Calls themself/);
   await nickname.fill('Mara Lindqvist');
 
   await pressButton(page, 'Scan their code');
+  await page.getByText(/point the camera/).waitFor();
+  await captureScreen(page, 'scanner');
   await scanCode(page, `waxwing://contact/${alex.address}`);
-  await page.getByText('This code does not match').waitFor();
-  await captureScreen(page, 'code-mismatch');
+  await captureText(page, 'code-mismatch', 'This code does not match');
   await pressButton(page, 'Scan again');
   await scanCode(page, `waxwing://contact/${mara.address}`);
-  await page.getByText(/The code matches/).waitFor();
-  await page.getByText(/The code matches/).waitFor({ state: 'hidden' });
-  await captureScreen(page, 'verified');
+  await captureToast(page, 'code-match', /^The code matches/);
+  await captureText(page, 'verified', /^If their phone shows/);
 
   await pressButton(page, 'Delete chat');
   await captureScreen(page, 'delete-chat');
   await pressInDialog(page, 'Cancel');
-  await page.getByRole('switch', { name: 'Block' }).click();
+  const blockSwitch = page.getByRole('switch', { name: 'Block' });
+  await blockSwitch.click();
+  await captureScreen(page, 'block');
   await pressInDialog(page, 'Block');
-  await page.getByRole('switch', { name: 'Block', checked: true }).waitFor();
-  await captureScreen(page, 'blocked');
+  await captureText(page, 'blocked', 'Their messages are discarded.');
+  await changeSettings(page, { isInAirplaneMode: true });
+  await blockSwitch.click();
+  await captureText(page, 'unblock-pending', /^Unblock pending/);
+});
+
+test('a contact without a name or a matching key', async ({ createPeer, openPhone }) => {
+  const alex = await createPeer('Alex');
+  await alex.addMutualContact(await createPeer('Mara'));
+  await alex.queryDatabase('UPDATE contacts SET has_key_mismatch = 1, identity_key = NULL');
+  const page = await openPhone({ from: alex });
+
+  await pressButton(page, /No messages yet/);
+  await pressButton(page, /Open profile/);
+  await captureText(page, 'key-mismatch', 'Hasn’t shared a name yet');
 });

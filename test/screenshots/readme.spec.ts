@@ -1,5 +1,6 @@
 // The README's pictures. Copy them to docs/images, reduced with pngquant.
 import { seedDemo } from '../../dev/demo/seed';
+import { chooseInSwitcher } from '../e2e/support/account-page';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/capture-screen';
 
@@ -20,8 +21,7 @@ test('readme', async ({ openPhone, servers, startServer }) => {
   await captureScreen(page, 'conversation');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Accounts and settings/ }).click();
-  await page.getByRole('button', { name: 'My identity' }).click();
+  await chooseInSwitcher(page, 'My identity');
   await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
   await captureScreen(page, 'identity');
 });

@@ -1,6 +1,7 @@
+import { pressButton, pressInDialog } from '../e2e/support/controls';
+import { changeSettings } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
-import { captureScreen } from './support/capture-screen';
-import { pressButton, pressInDialog } from './support/contact-steps';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 
 const LONG_NAME = 'International Prize Notification Desk 24';
 
@@ -23,25 +24,32 @@ test('requests, report and blocked', async ({ createPeer, openPhone, servers }) 
       await alex.waitForMessage(sender, text);
     }
   }
+  const unreadableSender = await createPeer('Jun');
+  await unreadableSender.sendText(alex, 'Hi');
+  const { sequence } = await alex.waitForMessage(unreadableSender, 'Hi');
+  await alex.queryDatabase("UPDATE messages SET type = 'unsupported' WHERE sequence = ?", sequence);
   const page = await openPhone({ from: alex });
 
   await pressButton(page, /^Requests/);
-  await page.getByText(/Same name/).waitFor();
-  await captureScreen(page, 'list');
+  await captureText(page, 'list', /^They won’t know/);
+  await captureText(page, 'look-alike', /Same name/);
 
   await pressButton(page, /^Decline .Priya/);
   await captureScreen(page, 'decline');
   await pressInDialog(page, 'Cancel');
 
   await pressButton(page, /^Profile of .Mara/);
-  await page.getByText('Safety number').waitFor();
-  await captureScreen(page, 'profile');
+  await captureText(page, 'profile', /^This is a request/);
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Report .International/);
   await page.getByRole('radio', { name: 'Spam' }).waitFor();
   await captureScreen(page, 'report');
+  await pressButton(page, 'Send report');
+  await captureText(page, 'report-without-reason', 'Choose a reason.');
   await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByLabel('Note (optional)').fill('Sends the same offer every day. '.repeat(16));
+  await captureText(page, 'report-note-too-long', /500 characters at most/);
   await page.getByLabel('Note (optional)').fill('Sends the same offer every day.');
   await page.getByRole('checkbox', { name: /Also block/ }).click();
   await pressButton(page, 'Back');
@@ -49,33 +57,30 @@ test('requests, report and blocked', async ({ createPeer, openPhone, servers }) 
   await pressInDialog(page, 'Keep editing');
   await page.route('**/reports', (route) => route.abort(), { times: 1 });
   await pressButton(page, 'Send report');
-  await page.getByText(/report wasn’t sent/).waitFor();
-  await captureScreen(page, 'report-failed');
+  await captureToast(page, 'report-failed', /report wasn’t sent/);
   await pressButton(page, 'Send report');
-  await page.getByText(/Report sent/).waitFor();
-  await captureScreen(page, 'report-sent');
+  await captureToast(page, 'report-sent', /Report sent/);
 
   await pressButton(page, /^Block .Mara/);
   await captureScreen(page, 'block');
   await pressInDialog(page, 'Block');
+  await captureToast(page, 'block-done', /is blocked/);
   await pressButton(page, 'More options');
   await captureScreen(page, 'menu');
   await pressInDialog(page, 'Decline all');
   await captureScreen(page, 'decline-all');
   await pressInDialog(page, 'Decline all');
-  await page.getByText('No requests').waitFor();
-  await captureScreen(page, 'empty');
+  await captureText(page, 'empty', 'No requests');
 
   await pressButton(page, 'More options');
   await pressInDialog(page, /Blocked/);
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await changeSettings(page, { isInAirplaneMode: true });
   await pressButton(page, /^Unblock .International/);
+  await captureScreen(page, 'unblock');
   await pressInDialog(page, 'Unblock');
-  await page.getByText(/Unblock pending/).waitFor();
-  await captureScreen(page, 'blocked');
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
+  await captureText(page, 'blocked', /Unblock pending/);
+  await changeSettings(page, { isInAirplaneMode: false });
   await pressButton(page, /^Unblock .Mara/);
   await pressInDialog(page, 'Unblock');
-  await page.getByText('Nobody is blocked').waitFor();
-  await captureScreen(page, 'blocked-empty');
+  await captureText(page, 'blocked-empty', 'Nobody is blocked');
 });

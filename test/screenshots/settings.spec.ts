@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { PUSH_PRESETS } from '../../dev/stand-ins/settings';
+import { chooseInSwitcher } from '../e2e/support/account-page';
+import { closeModal, pressButton, pressInDialog } from '../e2e/support/controls';
+import { changeSettings, changeSettingsInBackground } from '../e2e/support/device';
 import { expect, test } from '../e2e/support/fixtures';
-import { changeDevice, openSettings } from '../e2e/support/settings-page';
-import { captureScreen } from './support/capture-screen';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
+import { holdRequests } from './support/network-faults';
 
 test('settings', async ({ createPeer, openPhone, servers }) => {
   const alex = await createPeer('Alex');
@@ -16,34 +13,37 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
   await work.peers.openChat(mara.address);
   for (const text of ['One', 'Two', 'Three']) await mara.sendText(work, text);
   const page = await openPhone({ from: alex });
-  await openSettings(page);
+  await chooseInSwitcher(page, /^Settings/);
   await expect(page.getByLabel('3 unread').last()).toBeVisible();
-  await changeDevice(page, { ...PUSH_PRESETS.oneDistributor, notificationPermission: 'denied' });
-  await expect(page.getByText('UnifiedPush · ntfy')).toBeVisible();
-  await captureScreen(page, 'permission-off');
-  await captureScreen(page, 'permission-off-scrolled', { scrollTo: page.getByText('Turn on') });
+  await changeSettingsInBackground(page, {
+    ...PUSH_PRESETS.oneDistributor,
+    notificationPermission: 'denied',
+  });
+  await page.getByText('UnifiedPush · ntfy').waitFor();
+  await captureText(page, 'permission-off', 'Turn on');
 
-  await changeDevice(page, {
+  await changeSettingsInBackground(page, {
     ...PUSH_PRESETS.backgroundRefresh,
     notificationPermission: 'granted',
   });
-  await expect(page.getByText('Background refresh')).toBeVisible();
-  await captureScreen(page, 'background-refresh');
+  await captureText(page, 'background-refresh', 'Background refresh');
 
   await pressButton(page, /^Appearance/);
   await captureScreen(page, 'appearance');
-  await page.keyboard.press('Escape');
+  await closeModal(page);
 
   await pressButton(page, /Edit display name/);
   await captureScreen(page, 'display-name');
   await page.getByLabel('Your name').fill('Alexandra Wolfeschlegelsteinhausenbergerdorff');
   await pressButton(page, 'Save');
   await captureScreen(page, 'display-name-too-long');
+  await pressButton(page, 'Back');
+  await captureText(page, 'display-name-discard', 'Discard your changes?');
+  await pressInDialog(page, 'Keep editing');
   await page.getByLabel('Your name').fill('Alexandra Wolfeschlegelsteinhausenberger');
   await pressButton(page, 'Save');
+  await captureToast(page, 'display-name-saved', 'Display name saved');
 
-  await expect(page.getByText('Display name saved')).toBeVisible();
-  await expect(page.getByText('Display name saved')).toBeHidden();
   await pressButton(page, 'About and licences');
   await captureScreen(page, 'about');
   await page.getByRole('button', { name: /·|OFL/ }).first().click();
@@ -53,43 +53,47 @@ test('settings', async ({ createPeer, openPhone, servers }) => {
 
   await pressButton(page, 'Remove account');
   await captureScreen(page, 'removal');
-  await changeDevice(page, { isInAirplaneMode: true });
+  await changeSettings(page, { isInAirplaneMode: true });
   await page.getByRole('dialog').getByRole('button', { name: 'Remove account' }).click();
-  await expect(page.getByText('Couldn’t remove it from the server')).toBeVisible();
-  await captureScreen(page, 'removal-offline');
+  await captureText(page, 'removal-offline', 'Couldn’t remove it from the server');
 });
 
 test('push method', async ({ openPhoneWithAccount }) => {
   const { page } = await openPhoneWithAccount('Alex');
-  await openSettings(page);
+  await chooseInSwitcher(page, /^Settings/);
   await captureScreen(page, 'no-push');
   await pressButton(page, /^Push method/);
   await captureScreen(page, 'push-no-distributor');
 
-  await changeDevice(page, PUSH_PRESETS.severalDistributors);
-  await expect(page.getByText('Push is on')).toBeVisible();
-  await captureScreen(page, 'push-on');
+  const endHold = await holdRequests(page, '**/push-subscription');
+  await changeSettingsInBackground(page, PUSH_PRESETS.severalDistributors);
+  await captureText(page, 'push-updating', 'Setting up…');
+  await endHold('continue');
+  await captureText(page, 'push-on', 'Push is on');
 
   const pushEndpoint = await page.evaluate(() => window.phone.settings.pushEndpoint);
-  await page.route('**/push-subscription/test', (route) =>
-    route.fulfill({ json: { result: 'private_address' } }),
-  );
-  await pressButton(page, 'Send a test notification');
-  await expect(page.getByText(/private network/)).toBeVisible();
-  await captureScreen(page, 'push-test-refused');
+  for (const [name, result, text] of [
+    ['push-test-sent', 'accepted', /^Sent\./],
+    ['push-test-refused', 'private_address', /private network/],
+  ] as const) {
+    await page.route('**/push-subscription/test', (route) => route.fulfill({ json: { result } }));
+    await pressButton(page, 'Send a test notification');
+    await captureText(page, name, text);
+  }
 
-  await changeDevice(page, { pushEndpoint: null });
+  await changeSettingsInBackground(page, { pushEndpoint: null });
   await page.getByRole('radio', { name: /Sunup/ }).click();
-  await expect(page.getByText(/Sunup refused/)).toBeVisible();
-  await captureScreen(page, 'push-failed');
+  await captureText(page, 'push-failed', /Sunup refused/);
+  await pressButton(page, 'Back');
+  await captureText(page, 'push-failed-hint', /^Push isn’t working/);
+  await pressButton(page, /^Push method/);
 
-  await changeDevice(page, {
+  await changeSettingsInBackground(page, {
     ...PUSH_PRESETS.onlyFcm,
     pushEndpoint,
     notificationPermission: 'denied',
   });
-  await expect(page.getByText('Push is on')).toBeVisible();
-  await captureScreen(page, 'push-fcm-permission-off');
+  await captureText(page, 'push-fcm-permission-off', 'Push is on');
 
   await page.getByRole('radio', { name: /^None/ }).click();
   await captureScreen(page, 'push-off');

@@ -70,14 +70,8 @@ async function listViolations(page: Page) {
   );
 }
 
-/**
- * Saves what `page` shows as `screenshots/<spec>/<name>.<variant>.png`, in light, in dark, and on a
- * small phone with 200% text. An accessibility violation fails the test without ending it.
- */
-export async function captureScreen(page: Page, name: string, { scrollTo }: CaptureOptions = {}) {
+async function captureVariants(page: Page, name: string, { scrollTo }: CaptureOptions = {}) {
   const directory = join(OUTPUT_DIRECTORY, basename(test.info().file, '.spec.ts'));
-  // The pointer would leave a hover state on whatever it last clicked.
-  await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await scrollTo?.scrollIntoViewIfNeeded();
@@ -86,4 +80,45 @@ export async function captureScreen(page: Page, name: string, { scrollTo }: Capt
     expect.soft(await listViolations(page), `${name} (${variant.name})`).toEqual([]);
   }
   await applyVariant(page, LIGHT);
+}
+
+function getToast(page: Page) {
+  return page.getByTestId('toastAnimatedContainer').getByRole('alert');
+}
+
+/** Dispatches the click directly, because the toast may expire or be behind a modal. */
+function dismissToast(page: Page) {
+  return getToast(page).evaluateAll((toasts: HTMLElement[]) => toasts[0]?.click());
+}
+
+/**
+ * Saves what `page` shows as `screenshots/<spec>/<name>.<variant>.png`, in light, in dark, and on a
+ * small phone with 200% text. An accessibility violation fails the test without ending it.
+ */
+export async function captureScreen(page: Page, name: string, options?: CaptureOptions) {
+  await dismissToast(page);
+  // The pointer would leave a hover state on whatever it last clicked.
+  await page.mouse.move(0, 0);
+  await captureVariants(page, name, options);
+}
+
+/** Like `captureScreen`, but waits for `text` and keeps it in view. */
+export async function captureText(page: Page, name: string, text: string | RegExp) {
+  const element = page.getByText(text).filter({ visible: true }).last();
+  await element.waitFor();
+  await captureScreen(page, name, { scrollTo: element });
+}
+
+/** Like `captureScreen`, but waits for a toast with `text` and keeps it from expiring. */
+export async function captureToast(page: Page, name: string, text: string | RegExp) {
+  const toast = getToast(page).filter({ hasText: text });
+  await toast.hover({ position: { x: 4, y: 20 } });
+  // A toast does not expire during a drag, and a sideways drag does not move it.
+  const { x, y } = (await toast.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 12, y + 20, { steps: 2 });
+  await captureVariants(page, name);
+  await expect(toast).toBeVisible();
+  await page.mouse.up();
+  await dismissToast(page);
 }

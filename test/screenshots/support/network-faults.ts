@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import { createProblemResponse } from '../../stand-in/problems';
+
+/** Keeps the requests that match `url` pending. Returns the function that ends them and the hold. */
+export async function holdRequests(page: Page, url: string) {
+  let endHold: (outcome: 'continue' | 'abort') => void;
+  const outcome = new Promise<'continue' | 'abort'>((resolve) => (endHold = resolve));
+  await page.route(url, async (route) => route[await outcome]());
+  return async (action: 'continue' | 'abort') => {
+    endHold(action);
+    await page.unrouteAll({ behavior: 'wait' });
+  };
+}
+
+/** Answers the next request that matches `url` with the server's response for an error code. */
+export function refuseNextRequest(
+  page: Page,
+  url: string,
+  ...problem: Parameters<typeof createProblemResponse>
+) {
+  const { status, body } = createProblemResponse(...problem);
+  return page.route(url, (route) => route.fulfill({ status, body }), { times: 1 });
+}
