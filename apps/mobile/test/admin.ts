@@ -9,7 +9,7 @@ const TIME = '2026-01-04T09:38:00Z';
 /** Only what the screens read and write. The rules of these routes are tested on real servers. */
 function addAdminRoutes(server: StandInServer) {
   const { state } = server;
-  const invites: object[] = [];
+  const invites: { createdBy: string }[] = [];
   const describeUser = (address: string) => ({ ...state.accounts[address], registeredAt: TIME });
   const createPage = (items: object[]) => ({ items, nextCursor: null });
   const getAddress = (accountId?: string) =>
@@ -19,10 +19,13 @@ function addAdminRoutes(server: StandInServer) {
     'PUT /policy': ({ body }) => (Object.assign(state, body), body),
     'GET /federation': () => state.federation,
     'PUT /federation': ({ body }) => (state.federation = body as FederationRules),
-    'GET /invites': () => createPage(invites),
+    'GET /invites': ({ caller }) =>
+      createPage(
+        invites.map((invite) => (invite.createdBy === caller ? invite : { ...invite, code: null })),
+      ),
     'POST /invites': ({ body, caller }) => {
       const invite = { id: 1, code: '7KQ4-M2XD-9WTB', state: 'active', uses: 0, expiresAt: null };
-      invites.push({ ...invite, createdBy: caller, ...(body as object) });
+      invites.push({ ...invite, codePrefix: '7KQ4', createdBy: caller, ...(body as object) });
       return invites.at(-1);
     },
     'POST /invites/1/revoke': () => Object.assign(invites[0]!, { state: 'revoked' }),
@@ -36,7 +39,9 @@ function addAdminRoutes(server: StandInServer) {
             ...report,
             id,
             createdAt: TIME,
-            reportedUser: describeUser(report.reportedAddress),
+            reportedUser: state.accounts[report.reportedAddress]
+              ? describeUser(report.reportedAddress)
+              : null,
           }))
           .filter(({ status }) => (status === 'open') === (parameters.status === 'open')),
       ),

@@ -1,8 +1,8 @@
 export { AccountManager, type NewAccount } from './account/account-manager';
 export type { AccountProfile } from './account/account-table';
 export type { LocalAccount } from './account/open-account';
-export type { Invite, NewInvite } from './admin/invite-service';
-export type { Report, ReportFilter, ServerUser } from './admin/moderation-service';
+export type { Invite, NewInvite, OwnInvite } from './admin/invite-service';
+export type { DeletedUser, Report, ReportFilter, ServerUser } from './admin/moderation-service';
 export type { FederationMode, FederationRules, RegistrationPolicy } from './admin/schemas';
 export type { Role, ServerInfo } from './api/schemas';
 export { fetchServerInfo } from './api/server-info';

@@ -1,6 +1,6 @@
 import { createECDH, randomBytes } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import type { RawAccount } from '../../support/raw-account';
 import { type ContractFixture, expectProblem } from '../deployment';
@@ -49,10 +49,18 @@ function submitReport(reporter: RawAccount, reported: RawAccount, note?: string)
 }
 
 export function declareReportTests(fixture: ContractFixture) {
-  it('counts one open report per reporter and target', async () => {
+  let admin: RawAccount;
+
+  beforeAll(async () => {
     const inviteCode = await fixture.home.createInvite('admin');
-    const admin = await fixture.registerAccount(fixture.home, { inviteCode });
-    const countReports = async () => (await admin.callRoute('GET /account')).body.openReportCount;
+    admin = await fixture.registerAccount(fixture.home, { inviteCode });
+  });
+
+  async function countReports() {
+    return (await admin.callRoute('GET /account')).body.openReportCount;
+  }
+
+  it('counts one open report per reporter and target', async () => {
     const reporter = await fixture.registerAccount(fixture.remote);
     const reported = await fixture.registerAccount();
     const initialCount = await countReports();
@@ -63,6 +71,16 @@ export function declareReportTests(fixture: ContractFixture) {
     ];
 
     expect(responses.map(({ status }) => status)).toEqual([204, 204]);
+    expect(await countReports()).toBe(initialCount + 1);
+  });
+
+  it('keeps a report open when the reported account deletes itself', async () => {
+    const [reporter, reported] = [await fixture.registerAccount(), await fixture.registerAccount()];
+    const initialCount = await countReports();
+    await submitReport(reporter, reported);
+
+    expect((await reported.callRoute('DELETE /account')).status).toBe(204);
+
     expect(await countReports()).toBe(initialCount + 1);
   });
 

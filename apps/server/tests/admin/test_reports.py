@@ -1,7 +1,10 @@
+import asyncio
+
 import pytest
 
 from tests.admin.paging import fetch_all_pages
 from tests.support.clients import get_error
+from tests.support.databases import hold_staff_lock, wait_until_blocking
 from tests.support.reports import get_open_report_count, list_reports, submit_report
 
 
@@ -63,14 +66,55 @@ async def test_handling_a_report_updates_the_badge_of_other_staff(admin, moderat
         assert await socket.receive_event() == {"type": "account-changed"}
 
 
-async def test_deleting_a_reported_account_updates_the_badge(admin, alice, bob):
+@pytest.fixture
+async def deleted_account(alice, bob):
+    """An account that was deleted while a report about it was open."""
     await submit_report(alice, bob)
+    (await bob.delete("/account")).raise_for_status()
+    return bob
 
-    async with admin.open_socket() as socket:
-        await bob.delete("/account")
 
-        assert await socket.receive_event() == {"type": "account-changed"}
-    assert await get_open_report_count(admin) == 0
+async def test_report_stays_open_after_its_account_is_deleted(moderator, deleted_account):
+    [report] = await list_reports(moderator)
+
+    assert (report["reportedAddress"], report["reportedUser"]) == (deleted_account.address, None)
+
+
+async def test_open_report_applies_to_the_same_key_registered_again(moderator, deleted_account):
+    (await deleted_account.register()).raise_for_status()
+
+    await handle_latest_report(moderator, "suspend")
+
+    assert (await deleted_account.get("/account")).json()["suspended"] is True
+
+
+async def test_key_suspended_after_its_deletion_cannot_register(moderator, deleted_account):
+    await handle_latest_report(moderator, "suspend")
+
+    assert get_error(await deleted_account.register()) == (403, "account_suspended")
+
+
+async def test_deleted_key_can_register_after_a_dismissal(moderator, deleted_account):
+    await handle_latest_report(moderator, "dismiss")
+
+    assert (await deleted_account.register()).status_code == 200
+
+
+async def test_suspension_overrides_a_dismissal_of_its_report(admin, moderator, deleted_account):
+    await handle_latest_report(moderator, "dismiss")
+
+    await handle_latest_report(admin, "suspend")
+
+    assert await list_statuses(admin) == ["actioned"]
+
+
+async def test_registration_waits_for_a_suspension_in_progress(server, deleted_account):
+    async with hold_staff_lock(server) as connection:
+        await connection.execute("UPDATE report SET status = 'actioned'")
+        registration = asyncio.create_task(deleted_account.register())
+        await wait_until_blocking(connection)
+
+    assert get_error(await registration) == (403, "account_suspended")
 
 
 async def test_moderator_cannot_suspend_an_admin_through_a_report(admin, moderator, alice):

@@ -125,3 +125,18 @@ async def test_only_long_handled_reports_expire(server, admin, moderator, alice,
 
     addresses = await server.execute_sql("SELECT reporter_address FROM report ORDER BY id")
     assert addresses == [(moderator.address,), (alice.address,)]
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(179, 1), (181, 0)])
+async def test_open_report_about_a_deleted_account_expires_after_180_days(
+    server, alice, bob, age_days, expected_count
+):
+    await submit_report(alice, bob)
+    await bob.delete("/account")
+    await server.execute_sql(
+        "UPDATE report SET created_at = now() - make_interval(days => :days)", days=age_days
+    )
+
+    await service.delete_expired_reports(server.context.database)
+
+    assert await server.count_rows("report") == expected_count

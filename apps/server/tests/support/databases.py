@@ -10,6 +10,7 @@ import alembic.command
 import asyncpg
 
 from tests.support.waiting import wait_until
+from waxwing_server.accounts.staff import STAFF_LOCK_KEY
 from waxwing_server.migrations import create_alembic_config
 
 ADMIN_URL = os.environ.get("DATABASE_URL", "postgresql://postgres:postgres@localhost:5432/postgres")
@@ -17,6 +18,7 @@ ADMIN_URL = os.environ.get("DATABASE_URL", "postgresql://postgres:postgres@local
 RESET_SCRIPT = """
     DELETE FROM account;
     DELETE FROM invite;
+    DELETE FROM report;
     DELETE FROM seen_nonce;
     UPDATE server_policy SET
         host = NULL, registration_policy = 'open',
@@ -36,6 +38,18 @@ async def wait_until_blocking(connection):
     """Waits until another transaction waits for a lock that `connection` holds."""
     query = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
     await wait_until(lambda: connection.fetchval(query))
+
+
+@asynccontextmanager
+async def hold_staff_lock(server):
+    """Yields a connection whose transaction holds the staff lock, and commits it on exit."""
+    connection = await asyncpg.connect(server.settings.database_url)
+    try:
+        async with connection.transaction():
+            await connection.execute("SELECT pg_advisory_xact_lock($1)", STAFF_LOCK_KEY)
+            yield connection
+    finally:
+        await connection.close()
 
 
 def get_database_name(database_url):

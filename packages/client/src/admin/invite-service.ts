@@ -2,14 +2,19 @@ import { formatLink } from '@waxwing/protocol';
 import { ignoredBodySchema, type ApiSchemas } from '../api/schemas';
 import type { Page } from '../page';
 import type { AdminRequester } from './admin-requester';
-import { invitePageSchema, inviteSchema, type InviteRecord } from './schemas';
+import { invitePageSchema, ownInviteSchema, type InviteRecord } from './schemas';
 
 export type NewInvite = ApiSchemas['InviteRequest'];
 
-export interface Invite extends InviteRecord {
+/** An invite that this account created. */
+export interface OwnInvite extends InviteRecord {
+  readonly code: string;
   /** The `waxwing://join` link to share or to show as a QR code. */
   readonly link: string;
 }
+
+/** The server gives an invite's code to its creator only. */
+export type Invite = OwnInvite | (InviteRecord & { readonly code: null });
 
 /** The invites that register members. */
 export class InviteService {
@@ -22,12 +27,15 @@ export class InviteService {
   async listInvites(cursor: string | null = null): Promise<Page<Invite, string>> {
     const request = { method: 'GET', path: '/invites', query: { cursor } } as const;
     const { items, nextCursor } = await this.requester.sendRequest(request, invitePageSchema);
-    return { items: items.map((record) => this.addLink(record)), nextCursor };
+    const invites = items.map(({ code, ...record }) =>
+      code === null ? { ...record, code } : this.addLink({ ...record, code }),
+    );
+    return { items: invites, nextCursor };
   }
 
-  async createInvite(body: NewInvite): Promise<Invite> {
+  async createInvite(body: NewInvite): Promise<OwnInvite> {
     const request = { method: 'POST', path: '/invites', body } as const;
-    return this.addLink(await this.requester.sendRequest(request, inviteSchema));
+    return this.addLink(await this.requester.sendRequest(request, ownInviteSchema));
   }
 
   async revokeInvite(inviteId: number): Promise<void> {
@@ -36,7 +44,7 @@ export class InviteService {
   }
 
   /** Builds the link from validated parts, so that the user shares no text that a server wrote. */
-  private addLink(record: InviteRecord): Invite {
+  private addLink(record: Omit<OwnInvite, 'link'>): OwnInvite {
     const contactAddress = record.kind === 'contact' ? record.createdBy : null;
     const { host } = this;
     const link = formatLink({ kind: 'join', host, inviteCode: record.code, contactAddress });

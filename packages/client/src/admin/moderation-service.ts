@@ -20,8 +20,13 @@ export interface ServerUser extends UserRecord {
   readonly contactName: string | null;
 }
 
-export interface Report extends ReportRecord {
-  readonly reportedUser: ServerUser;
+/** An account that has been deleted since it was reported. */
+export interface DeletedUser extends Pick<ServerUser, 'address' | 'contactName'> {
+  readonly isDeleted: true;
+}
+
+export interface Report extends Omit<ReportRecord, 'reportedAddress' | 'reportedUser'> {
+  readonly reportedUser: ServerUser | DeletedUser;
   readonly reporterName: string | null;
 }
 
@@ -64,12 +69,15 @@ export class ModerationService {
     const request = { method: 'GET', path: '/reports', query: { status, cursor } } as const;
     const { items, nextCursor } = await this.requester.sendRequest(request, reportPageSchema);
     const getName = await this.loadContactNames(
-      items.flatMap((report) => [report.reporterAddress, report.reportedUser.address]),
+      items.flatMap((report) => [report.reporterAddress, report.reportedAddress]),
     );
     return {
-      items: items.map(({ reportedUser, ...report }) => ({
+      items: items.map(({ reportedAddress: address, reportedUser, ...report }) => ({
         ...report,
-        reportedUser: { ...reportedUser, contactName: getName(reportedUser.address) },
+        reportedUser: {
+          ...(reportedUser ?? { address, isDeleted: true }),
+          contactName: getName(address),
+        },
         reporterName: getName(report.reporterAddress),
       })),
       nextCursor,

@@ -41,9 +41,12 @@ export const federationTestSchema = z.object({
   ]),
 }) satisfies SchemaFor<'FederationTestOutcome'>;
 
-export const inviteSchema = z.object({
+const inviteCodeSchema = z.string().refine((code) => normalizeInviteCode(code) === code);
+
+const inviteSchema = z.object({
   id: integerSchema,
-  code: z.string().refine((code) => normalizeInviteCode(code) === code),
+  code: inviteCodeSchema.nullable(),
+  codePrefix: z.string().regex(/^[0-9A-Z]{4}$/),
   kind: z.enum(['server', 'contact']),
   state: z.enum(['active', 'revoked', 'exhausted', 'expired']),
   maxUses: uint32Schema.positive(),
@@ -51,6 +54,8 @@ export const inviteSchema = z.object({
   expiresAt: timeSchema.nullable(),
   createdBy: addressSchema.nullable(),
 }) satisfies SchemaFor<'AdminInvite'>;
+
+export const ownInviteSchema = inviteSchema.extend({ code: inviteCodeSchema });
 
 export const invitePageSchema = createPageSchema(inviteSchema);
 
@@ -66,13 +71,14 @@ export const userPageSchema = createPageSchema(userSchema);
 const reportFieldsSchema = z.object({
   id: integerSchema,
   reporterAddress: addressSchema,
+  reportedAddress: addressSchema,
   reason: z.enum(['spam', 'harassment', 'other']),
   note: z.string().nullable(),
   status: z.enum(['open', 'dismissed', 'actioned']),
   createdAt: timeSchema,
 }) satisfies SchemaFor<'AdminReport'>;
 
-const reportSchema = reportFieldsSchema.extend({ reportedUser: userSchema });
+const reportSchema = reportFieldsSchema.extend({ reportedUser: userSchema.nullable() });
 
 export const reportPageSchema = createPageSchema(reportSchema);
 

@@ -35,7 +35,8 @@ export const admin = {
     uses: '{{uses, number}} of {{maxUses, number}} used',
     expires: 'expires {{when}}',
     addsYou: 'adds you as a contact',
-    addsOther: 'adds {{alias}} as a contact',
+    createdByOther: 'only {{alias}} can share it',
+    createdByOperator: 'only the server’s operator can share it',
     states: { revoked: 'Revoked', exhausted: 'Used up', expired: 'Expired' },
     showQrCode: 'Show QR code',
     moreOptions: 'More options',
@@ -77,6 +78,7 @@ export const admin = {
     you: 'You',
     joined: 'Joined {{date}}',
     suspended: 'Suspended',
+    deleted: 'Deleted their account',
     role: 'Role',
     roles: { member: 'Member', moderator: 'Moderator', admin: 'Admin' },
     roleExplanations: {
@@ -119,6 +121,8 @@ export const admin = {
       message: 'They can’t send or receive messages until they are restored.',
       messageWithReports:
         'They can’t send or receive messages until they are restored. All open reports about them are closed.',
+      messageIfDeleted:
+        'They deleted their account. For 180 days, that address can’t join again. All open reports about them are closed.',
       done: 'Account suspended',
     },
     restore: { action: 'Restore', done: 'Account restored' },

@@ -69,6 +69,18 @@ test('a moderator is not offered Suspend for a report about an admin', async () 
   expect(screen.queryByRole('button', { name: /^Suspend/ })).not.toBeOnTheScreen();
 });
 
+test('a report about a deleted account says so, and still offers Suspend', async () => {
+  const { server, alice, bob, priya } = await createReporter('moderator');
+  await sendReport(priya, bob);
+  server.deleteAccount(bob.address);
+  await renderApp(alice, { route });
+  await screen.findByText('Deleted their account');
+
+  await pressControl(/^Suspend/);
+
+  expect(await screen.findByText(/that address can’t join again/)).toBeOnTheScreen();
+});
+
 async function wakeForReport() {
   const chat = await createReporter();
   const app = await renderNotifyingApp(chat.alice, { isInForeground: false });

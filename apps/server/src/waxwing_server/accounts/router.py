@@ -6,6 +6,7 @@ from fastapi import APIRouter, Request
 
 from waxwing_server.accounts import service
 from waxwing_server.accounts.schemas import AccountInfo, Alias, RegisterRequest, ResolvedAlias
+from waxwing_server.accounts.staff import lock_caller
 from waxwing_server.addresses import format_address
 from waxwing_server.auth.dependencies import AccountDep, AnyAccountDep, CallerDep, SignerDep
 from waxwing_server.context import ContextDep, SessionDep
@@ -45,7 +46,7 @@ async def get_account(
 @router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
 async def delete_account(account: AccountDep, session: SessionDep) -> None:
     """Deletes the caller's account with its prekeys, mailbox and push subscription."""
-    await service.remove_account(session, account.id)
+    await service.remove_account(session, await lock_caller(session, account))
     await session.commit()
 
 

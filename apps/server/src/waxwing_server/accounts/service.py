@@ -21,7 +21,7 @@ from waxwing_server.prekeys.service import (
     store_initial_prekeys,
     verify_signed_prekey,
 )
-from waxwing_server.reports.service import announce_account_deletion, count_open_reports
+from waxwing_server.reports.service import count_open_reports, ensure_key_not_suspended
 
 
 def validate_registration(signer: Caller, registration: RegisterRequest) -> None:
@@ -43,6 +43,7 @@ async def register_account(
     result = await session.exec(insert(Account).values(values).on_conflict_do_nothing())
     account = await session.get_one(Account, signer.account_id)
     if result.rowcount:
+        await ensure_key_not_suspended(session, account.id)
         account.role = await admit_registration(
             session, registration.invite_code, max_open_accounts
         )
@@ -68,10 +69,10 @@ async def describe_account(session: AsyncSession, account: Account, host: str) -
     )
 
 
-async def remove_account(session: AsyncSession, account_id: str) -> None:
-    """Foreign keys cascade to the account's prekeys, mailbox and push subscription."""
-    await ensure_account_deletable(session, account_id)
-    await announce_account_deletion(session, account_id)
+async def remove_account(session: AsyncSession, locked_account: Account) -> None:
+    """Foreign keys cascade to its prekeys, mailbox and push subscription. Reports remain."""
+    account_id = locked_account.id
+    await ensure_account_deletable(session, locked_account)
     await revoke_invites_created_by(session, account_id)
     # Writers of these two rows go on to lock the account, so the opposite order could deadlock.
     await session.exec(delete(Mailbox).where(col(Mailbox.account_id) == account_id))

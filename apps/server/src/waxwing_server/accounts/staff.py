@@ -11,6 +11,7 @@ from waxwing_server.errors import ApiError, ErrorCode
 
 # Above the 31-bit keys of the scheduled jobs.
 STAFF_LOCK_KEY = 1 << 32
+ROLE_RANKS = {Role.MEMBER: 0, Role.MODERATOR: 1, Role.ADMIN: 2}
 
 
 async def list_active_staff(session: AsyncSession) -> Sequence[Account]:
@@ -23,18 +24,32 @@ def is_sole_admin(account: Account, active_staff: Sequence[Account]) -> bool:
     return [other.id for other in active_staff if other.role is Role.ADMIN] == [account.id]
 
 
-async def lock_account(session: AsyncSession, account_id: str) -> Account:
-    """Loads an account whose role, suspension or existence is about to change, or must not.
-
-    All such changes share one lock until `session` ends, so that two admins cannot each remove
-    the other.
-    """
+async def acquire_staff_lock(session: AsyncSession) -> None:
+    """Serializes role changes, suspensions and deletions until `session` ends."""
     await session.exec(select(func.pg_advisory_xact_lock(STAFF_LOCK_KEY)))
-    # Rows that the session read before the lock may be out of date.
-    session.expire_all()
-    account = await session.get(Account, account_id, with_for_update={"key_share": True})
+
+
+async def lock_account(session: AsyncSession, account_id: str) -> Account | None:
+    """Acquires the staff lock and the account's row lock, and returns its current state."""
+    await acquire_staff_lock(session)
+    return await session.get(
+        Account, account_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_caller(session: AsyncSession, caller: Account) -> Account:
+    """Repeats the authorization of `caller` under the staff lock.
+
+    Otherwise a request that was waiting for the lock could undo its caller's demotion or
+    suspension.
+    """
+    account = await lock_account(session, caller.id)
     if account is None:
-        raise ApiError(ErrorCode.NOT_FOUND)
+        raise ApiError(ErrorCode.ACCOUNT_UNKNOWN)
+    if account.suspended:
+        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED)
+    if ROLE_RANKS[account.role] < ROLE_RANKS[caller.role]:
+        raise ApiError(ErrorCode.ROLE_REQUIRED)
     return account
 
 
@@ -45,8 +60,7 @@ async def ensure_not_last_admin(session: AsyncSession, locked_account: Account) 
         )
 
 
-async def ensure_account_deletable(session: AsyncSession, account_id: str) -> None:
+async def ensure_account_deletable(session: AsyncSession, locked_account: Account) -> None:
     """The last admin may delete their account only if no other account remains."""
-    account = await lock_account(session, account_id)
-    if await session.scalar(select(Account.id).where(Account.id != account_id).limit(1)):
-        await ensure_not_last_admin(session, account)
+    if await session.scalar(select(Account.id).where(Account.id != locked_account.id).limit(1)):
+        await ensure_not_last_admin(session, locked_account)

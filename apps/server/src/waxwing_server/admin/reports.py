@@ -1,9 +1,12 @@
 """The reports inbox."""
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
+from waxwing_server.accounts.staff import lock_account
+from waxwing_server.addresses import format_address
 from waxwing_server.admin.paging import split_page
 from waxwing_server.admin.schemas import AdminReport, AdminReportPage, ReportFilter
 from waxwing_server.admin.users import change_suspension, describe_user
@@ -24,7 +27,7 @@ async def list_reports(
     """Returns the newest reports first."""
     statement = (
         select(Report, Account)
-        .join(Account)
+        .outerjoin(Account, col(Account.id) == Report.reported_id)
         .where(IS_OPEN if status is ReportFilter.OPEN else ~IS_OPEN)
         .where(await build_visibility_filter(session, viewer))
         .order_by(col(Report.id).desc())
@@ -33,24 +36,36 @@ async def list_reports(
         statement = statement.where(col(Report.id) < int(cursor))
     rows = (await session.exec(statement.limit(page_size + 1))).all()
     page, next_cursor = split_page(rows, page_size, lambda row: row[0].id)
-    items = [
-        AdminReport(**report.model_dump(), reported_user=describe_user(account, host))
-        for report, account in page
-    ]
+    items = [_describe_report(report, account, host) for report, account in page]
     return AdminReportPage(items=items, next_cursor=next_cursor)
 
 
 async def dismiss_report(session: AsyncSession, actor: Account, report_id: int) -> None:
     """Changes nothing if the report is already handled."""
     reported_id = await _find_reported_id(session, actor, report_id)
-    await _close_reports(session, reported_id, ReportStatus.DISMISSED, report_id)
+    condition = IS_OPEN & (col(Report.id) == report_id)
+    await _close_reports(session, reported_id, condition, ReportStatus.DISMISSED)
 
 
 async def suspend_reported_user(session: AsyncSession, actor: Account, report_id: int) -> None:
-    """Also closes all other open reports about that account."""
+    """Also closes all other open reports about that account.
+
+    If the account has been deleted, the `actioned` reports keep its key from registering again.
+    """
     reported_id = await _find_reported_id(session, actor, report_id)
-    await change_suspension(session, actor, reported_id, suspended=True)
-    await _close_reports(session, reported_id, ReportStatus.ACTIONED)
+    if await lock_account(session, reported_id) is not None:
+        await change_suspension(session, actor, reported_id, suspended=True)
+    # Someone else may have dismissed this report since `actor` loaded it.
+    condition = IS_OPEN | (col(Report.id) == report_id)
+    await _close_reports(session, reported_id, condition, ReportStatus.ACTIONED)
+
+
+def _describe_report(report: Report, account: Account | None, host: str) -> AdminReport:
+    return AdminReport(
+        **report.model_dump(),
+        reported_address=format_address(report.reported_id, host),
+        reported_user=None if account is None else describe_user(account, host),
+    )
 
 
 async def _find_reported_id(session: AsyncSession, actor: Account, report_id: int) -> str:
@@ -63,11 +78,8 @@ async def _find_reported_id(session: AsyncSession, actor: Account, report_id: in
 
 
 async def _close_reports(
-    session: AsyncSession, reported_id: str, status: ReportStatus, report_id: int | None = None
+    session: AsyncSession, reported_id: str, condition: ColumnElement[bool], status: ReportStatus
 ) -> None:
-    """Closes the open reports about `reported_id`, or only the one with `report_id`."""
-    statement = update(Report).where(IS_OPEN, col(Report.reported_id) == reported_id)
-    if report_id is not None:
-        statement = statement.where(col(Report.id) == report_id)
+    statement = update(Report).where(col(Report.reported_id) == reported_id, condition)
     await session.exec(statement.values(status=status, handled_at=get_current_time()))
     await announce_report_change(session, reported_id)

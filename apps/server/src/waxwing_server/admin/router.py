@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
+from waxwing_server.accounts.staff import lock_caller
 from waxwing_server.admin import federation, invites, reports, schemas, users
 from waxwing_server.admin.paging import DEFAULT_PAGE_SIZE, IdCursor, PageSize
 from waxwing_server.auth.dependencies import AdminDep, ModeratorDep
@@ -80,14 +81,14 @@ async def test_federation(
 
 @router.get("/invites")
 async def list_invites(
-    _moderator: ModeratorDep,
+    moderator: ModeratorDep,
     context: ContextDep,
     session: SessionDep,
     cursor: IdCursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> schemas.AdminInvitePage:
-    """Lists member invites."""
-    return await invites.list_invites(session, context.settings.host, cursor, limit)
+    """Lists member invites, with the codes of only those that the caller created."""
+    return await invites.list_invites(session, moderator.id, context.settings.host, cursor, limit)
 
 
 @router.post("/invites")
@@ -95,19 +96,20 @@ async def create_invite(
     body: schemas.InviteRequest, moderator: ModeratorDep, context: ContextDep, session: SessionDep
 ) -> schemas.AdminInvite:
     """Creates a member invite."""
-    invite = await invites.create_invite(session, moderator.id, body)
+    await lock_caller(session, moderator)
+    invite = invites.create_invite(session, moderator.id, body)
     await session.commit()
-    return invites.describe_invite(invite, context.settings.host)
+    return invites.describe_invite(invite, moderator.id, context.settings.host)
 
 
 @router.post("/invites/{inviteId}/revoke")
 async def revoke_invite(
-    invite_id: InviteIdPath, _moderator: ModeratorDep, context: ContextDep, session: SessionDep
+    invite_id: InviteIdPath, moderator: ModeratorDep, context: ContextDep, session: SessionDep
 ) -> schemas.AdminInvite:
     """Ends an invite. Accounts that registered with it remain."""
     invite = await invites.revoke_invite(session, invite_id)
     await session.commit()
-    return invites.describe_invite(invite, context.settings.host)
+    return invites.describe_invite(invite, moderator.id, context.settings.host)
 
 
 @router.get("/users")
@@ -127,11 +129,12 @@ async def list_users(
 async def set_user_role(
     account_id: AccountIdPath,
     body: schemas.RoleRequest,
-    _admin: AdminDep,
+    admin: AdminDep,
     context: ContextDep,
     session: SessionDep,
 ) -> schemas.AdminUser:
     """Changes an account's role. Admins only. 409 for the last active admin."""
+    await lock_caller(session, admin)
     account = await users.change_role(session, account_id, body.role)
     await session.commit()
     return users.describe_user(account, context.settings.host)
@@ -146,6 +149,7 @@ async def set_user_suspension(
     session: SessionDep,
 ) -> schemas.AdminUser:
     """Suspends or restores an account; a moderator only members. 409 for the last active admin."""
+    await lock_caller(session, moderator)
     account = await users.change_suspension(
         session, moderator, account_id, suspended=body.suspended
     )
@@ -181,6 +185,7 @@ async def dismiss_report(
 async def suspend_reported_user(
     report_id: ReportIdPath, moderator: ModeratorDep, session: SessionDep
 ) -> None:
-    """Suspends the reported account and closes all open reports about it."""
+    """Suspends the reported account, even a deleted one, and closes its open reports."""
+    await lock_caller(session, moderator)
     await reports.suspend_reported_user(session, moderator, report_id)
     await session.commit()

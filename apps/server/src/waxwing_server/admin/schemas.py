@@ -74,8 +74,10 @@ class InviteState(StrEnum):
 
 class AdminInvite(ApiModel):
     id: int
-    code: str = Field(description="In groups of four, joined by hyphens.")
-    link: str = Field(description="The waxwing://join link to share or show as a QR code.")
+    code: str | None = Field(
+        description="In groups of four, joined by hyphens. Null unless the caller created it."
+    )
+    code_prefix: str = Field(description="The first group of the code, which identifies it.")
     kind: InviteKind
     state: InviteState
     max_uses: int
@@ -118,7 +120,8 @@ class ReportFilter(StrEnum):
 class AdminReport(ApiModel):
     id: int
     reporter_address: Address
-    reported_user: AdminUser
+    reported_address: Address
+    reported_user: AdminUser | None = Field(description="Null if the account has been deleted.")
     reason: ReportReason
     note: str | None
     status: ReportStatus

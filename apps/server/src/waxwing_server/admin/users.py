@@ -46,7 +46,7 @@ async def list_users(
 
 
 async def change_role(session: AsyncSession, account_id: str, role: Role) -> Account:
-    account = await lock_account(session, account_id)
+    account = await _lock_user(session, account_id)
     if role is not Role.ADMIN:
         await ensure_not_last_admin(session, account)
     if role is Role.MEMBER:
@@ -60,7 +60,7 @@ async def change_suspension(
     session: AsyncSession, actor: Account, account_id: str, *, suspended: bool
 ) -> Account:
     """Suspension closes the account's socket in whichever worker holds it."""
-    account = await lock_account(session, account_id)
+    account = await _lock_user(session, account_id)
     if account.role is not Role.MEMBER and actor.role is not Role.ADMIN:
         raise ApiError(ErrorCode.ROLE_REQUIRED, "Only an admin may suspend or restore this role.")
     if suspended:
@@ -80,6 +80,13 @@ def describe_user(account: Account, host: str) -> AdminUser:
         suspended=account.suspended,
         registered_at=account.registered_at,
     )
+
+
+async def _lock_user(session: AsyncSession, account_id: str) -> Account:
+    account = await lock_account(session, account_id)
+    if account is None:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return account
 
 
 def _build_search_filter(query: str, local_host: str) -> ColumnElement[bool]:

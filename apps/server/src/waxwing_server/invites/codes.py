@@ -2,7 +2,6 @@
 
 import re
 import secrets
-from urllib.parse import urlencode
 
 ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 CODE_LENGTH = 12
@@ -29,8 +28,5 @@ def format_code(code: str) -> str:
     return "-".join(code[start : start + GROUP_LENGTH] for start in starts)
 
 
-def build_join_link(host: str, code: str, contact_address: str | None = None) -> str:
-    parameters = {"code": format_code(code)}
-    if contact_address is not None:
-        parameters["contact"] = contact_address
-    return f"waxwing://join/{host}?{urlencode(parameters, safe='@:')}"
+def build_join_link(host: str, code: str) -> str:
+    return f"waxwing://join/{host}?code={format_code(code)}"

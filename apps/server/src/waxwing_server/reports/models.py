@@ -7,9 +7,9 @@ from sqlalchemy import BigInteger, Column, Identity, Index, text
 from sqlmodel import Field
 
 from waxwing_server.tables import (
+    BYTEWISE_TEXT,
     Table,
     create_enum_column,
-    create_owner_column,
     create_time_column,
     get_current_time,
 )
@@ -43,7 +43,8 @@ class Report(Table, table=True):
 
     id: int | None = Field(default=None, sa_column=Column(BigInteger, Identity(), primary_key=True))
     reporter_address: str
-    reported_id: str = Field(sa_column=create_owner_column())
+    # No foreign key: deleting an account must not delete the reports about it.
+    reported_id: str = Field(sa_column=Column(BYTEWISE_TEXT, nullable=False))
     reason: ReportReason = Field(sa_column=create_enum_column(ReportReason))
     note: str | None = None
     status: ReportStatus = Field(

@@ -7,7 +7,7 @@ from sqlmodel import col, delete, exists, func, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account, Role
-from waxwing_server.accounts.staff import is_sole_admin, list_active_staff
+from waxwing_server.accounts.staff import acquire_staff_lock, is_sole_admin, list_active_staff
 from waxwing_server.database import Database
 from waxwing_server.errors import ApiError, ErrorCode
 from waxwing_server.events import EventType, publish_event
@@ -21,7 +21,7 @@ LIMIT_RETRY_AFTER_SECONDS = 3600
 # The count only feeds a badge, so counting stops here.
 MAX_OPEN_REPORT_COUNT = 1000
 MAIL_INTERVAL = timedelta(minutes=15)
-HANDLED_REPORT_RETENTION = timedelta(days=180)
+REPORT_RETENTION = timedelta(days=180)
 
 IS_OPEN = col(Report.status) == ReportStatus.OPEN
 
@@ -76,10 +76,15 @@ async def announce_report_change(session: AsyncSession, reported_id: str) -> lis
     return reviewer_ids
 
 
-async def announce_account_deletion(session: AsyncSession, account_id: str) -> None:
-    """Call it before the deletion, which takes the open reports about the account with it."""
-    if await session.scalar(select(exists().where(IS_OPEN, col(Report.reported_id) == account_id))):
-        await announce_report_change(session, account_id)
+async def ensure_key_not_suspended(session: AsyncSession, account_id: str) -> None:
+    """Refuses to register a deleted account again while a report about it is `actioned`."""
+    has_report = exists().where(col(Report.reported_id) == account_id)
+    if not await session.scalar(select(has_report)):
+        return
+    # A concurrent suspension then either precedes the query below, or finds the new account.
+    await acquire_staff_lock(session)
+    if await session.scalar(select(has_report.where(col(Report.status) == ReportStatus.ACTIONED))):
+        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED)
 
 
 async def build_visibility_filter(session: AsyncSession, viewer: Account) -> ColumnElement[bool]:
@@ -99,6 +104,12 @@ async def count_open_reports(session: AsyncSession, viewer: Account) -> int | No
 
 
 async def delete_expired_reports(database: Database) -> None:
+    """An open report expires only if its account has been deleted."""
+    expiry_time = func.now() - REPORT_RETENTION
+    has_account = exists().where(col(Account.id) == Report.reported_id)
     await database.execute_statement(
-        delete(Report).where(col(Report.handled_at) < func.now() - HANDLED_REPORT_RETENTION)
+        delete(Report).where(
+            (col(Report.handled_at) < expiry_time)
+            | (IS_OPEN & (col(Report.created_at) < expiry_time) & ~has_account)
+        )
     )

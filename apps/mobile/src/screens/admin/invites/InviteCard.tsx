@@ -1,4 +1,4 @@
-import type { Invite } from '@waxwing/client';
+import type { Invite, OwnInvite } from '@waxwing/client';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
@@ -7,11 +7,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, ProgressBar, Tag, Text, memoizeRow } from '../../../components';
 import { sizes, spacing, useLargeText } from '../../../theme';
+import { formatInviteCode } from './describe-invite';
 
 interface InviteCardProps {
   readonly invite: Invite;
   readonly description: string;
-  readonly onShowQrCode: (invite: Invite) => void;
+  readonly onShowQrCode: (invite: OwnInvite) => void;
   readonly onShowMenu: (invite: Invite) => void;
 }
 
@@ -22,17 +23,20 @@ export const InviteCard = memoizeRow(function InviteCard({
   onShowMenu,
 }: InviteCardProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites' });
-  const { code, state, uses, maxUses } = invite;
+  const { state, uses, maxUses } = invite;
+  const code = formatInviteCode(invite);
   const isLargeText = useLargeText();
   const isActive = state === 'active';
   const actionsOrState = isActive ? (
     <View style={styles.actions}>
-      <IconButton
-        icon={QrCode}
-        color="accentText"
-        label={t('actionLabel', { action: t('showQrCode'), code })}
-        onPress={() => onShowQrCode(invite)}
-      />
+      {invite.code !== null && (
+        <IconButton
+          icon={QrCode}
+          color="accentText"
+          label={t('actionLabel', { action: t('showQrCode'), code })}
+          onPress={() => onShowQrCode(invite)}
+        />
+      )}
       <IconButton
         icon={Ellipsis}
         label={t('actionLabel', { action: t('moreOptions'), code })}

@@ -1,4 +1,4 @@
-import type { Invite } from '@waxwing/client';
+import type { OwnInvite } from '@waxwing/client';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export function InviteCreation(): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites.create' });
   const [isFormVisible, setIsFormVisible] = useState(false);
   const [values, setValues] = useState(DEFAULT_INVITE_VALUES);
-  const [createdInvite, setCreatedInvite] = useState<Invite | null>(null);
+  const [createdInvite, setCreatedInvite] = useState<OwnInvite | null>(null);
   return (
     <>
       <Button icon={Plus} label={t('action')} onPress={() => setIsFormVisible(true)} />

@@ -1,4 +1,4 @@
-import type { Invite, NewInvite } from '@waxwing/client';
+import type { NewInvite, OwnInvite } from '@waxwing/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ interface InviteFormProps {
   /** Held by the parent, so that closing the sheet loses nothing. */
   readonly values: InviteValues;
   readonly onChange: (values: InviteValues) => void;
-  readonly onCreated: (invite: Invite) => void;
+  readonly onCreated: (invite: OwnInvite) => void;
 }
 
 /** The content of the sheet that creates an invite. */

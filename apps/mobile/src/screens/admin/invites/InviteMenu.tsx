@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet, SheetAction } from '../../../components';
 import { useClient } from '../../../store/useClient';
 import { ActionDialog } from '../ActionDialog';
+import { formatInviteCode } from './describe-invite';
 import { useInviteSharing } from './useInviteSharing';
 
 interface InviteMenuProps {
@@ -24,11 +25,20 @@ export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
   const [inviteToRevoke, setInviteToRevoke] = useState<Invite | null>(null);
   return (
     <>
-      <Sheet showsLabel label={invite?.code ?? ''} isVisible={invite !== null} onClose={onClose}>
+      <Sheet
+        showsLabel
+        label={invite ? formatInviteCode(invite) : ''}
+        isVisible={invite !== null}
+        onClose={onClose}
+      >
         {invite && (
           <>
-            <SheetAction icon={Share} title={t('share')} onPress={() => shareInvite(invite)} />
-            <SheetAction icon={Copy} title={t('copyLink')} onPress={() => copyLink(invite)} />
+            {invite.code !== null && (
+              <>
+                <SheetAction icon={Share} title={t('share')} onPress={() => shareInvite(invite)} />
+                <SheetAction icon={Copy} title={t('copyLink')} onPress={() => copyLink(invite)} />
+              </>
+            )}
             <SheetAction
               icon={Ban}
               tone="danger"
@@ -40,9 +50,9 @@ export function InviteMenu({ invite, onClose }: InviteMenuProps): ReactElement {
       </Sheet>
       <ActionDialog
         input={inviteToRevoke}
-        buildConfirmation={({ code }) => ({
+        buildConfirmation={(selectedInvite) => ({
           title: t('revoke.title'),
-          message: t('revoke.message', { code }),
+          message: t('revoke.message', { code: formatInviteCode(selectedInvite) }),
           confirmLabel: t('revoke.action'),
           isDestructive: true,
         })}

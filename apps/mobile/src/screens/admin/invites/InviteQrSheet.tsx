@@ -1,4 +1,4 @@
-import type { Invite } from '@waxwing/client';
+import type { OwnInvite } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -15,7 +15,7 @@ import { useInviteSharing } from './useInviteSharing';
 
 interface InviteQrSheetProps {
   /** The sheet is visible while this is not null. */
-  readonly invite: Invite | null;
+  readonly invite: OwnInvite | null;
   readonly onClose: () => void;
 }
 
@@ -58,7 +58,7 @@ export function InviteQrSheet({ invite, onClose }: InviteQrSheetProps): ReactEle
               {invite.code}
             </Text>
             <Text variant="note" color="textSecondary" align="center">
-              {describeInvite(invite, address)}
+              {describeInvite(invite)}
             </Text>
           </View>
           <View style={styles.group}>

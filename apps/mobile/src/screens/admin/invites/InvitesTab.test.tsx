@@ -61,6 +61,20 @@ test('Revoke asks first, then marks the invite', async () => {
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
 
+test('another creator’s invite can be revoked, but not shared', async () => {
+  const { server, alice, bob } = await createStaffChat('moderator');
+  server.updateAccount(bob.address, { role: 'admin' });
+  await bob.client.admin.invites.createInvite({ kind: 'server', maxUses: 5 });
+  await renderAdminTab(alice, 'Invites');
+  await screen.findByText(/only \w{5} can share it$/);
+  expect(screen.queryByRole('button', { name: /^Show QR code/ })).toBeNull();
+
+  await pressControl('More options for 7KQ4-••••-••••');
+
+  expect(await screen.findByRole('button', { name: 'Revoke' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Share invite|Copy link)$/)).toBeNull();
+});
+
 test('says that invites do not work while registration is closed', async () => {
   const { server, alice } = await createStaffChat();
   server.state.registrationPolicy = 'closed';

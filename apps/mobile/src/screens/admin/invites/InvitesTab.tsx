@@ -1,4 +1,4 @@
-import type { Invite } from '@waxwing/client';
+import type { Invite, OwnInvite } from '@waxwing/client';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
@@ -8,17 +8,16 @@ import { StyleSheet } from 'react-native';
 import { Banner, CardList, StateView } from '../../../components';
 import { useInvites, useRegistrationPolicy } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
-import type { Viewer } from '../permissions';
 import { describeInvite } from './describe-invite';
 import { InviteCard } from './InviteCard';
 import { InviteMenu } from './InviteMenu';
 import { InviteQrSheet } from './InviteQrSheet';
 
-export function InvitesTab({ viewer }: { readonly viewer: Viewer }): ReactElement {
+export function InvitesTab(): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites' });
   const invites = useInvites();
   const isClosed = useRegistrationPolicy().data === 'closed';
-  const [qrInvite, setQrInvite] = useState<Invite | null>(null);
+  const [qrInvite, setQrInvite] = useState<OwnInvite | null>(null);
   const [menuInvite, setMenuInvite] = useState<Invite | null>(null);
   return (
     <>
@@ -29,11 +28,11 @@ export function InvitesTab({ viewer }: { readonly viewer: Viewer }): ReactElemen
         emptyState={
           <StateView icon={Ticket} title={t('empty.title')} message={t('empty.message')} />
         }
-        getKey={({ code }) => code}
+        getKey={({ id }) => String(id)}
         renderItem={({ item }) => (
           <InviteCard
             invite={item}
-            description={describeInvite(item, viewer.address)}
+            description={describeInvite(item)}
             onShowQrCode={setQrInvite}
             onShowMenu={setMenuInvite}
           />

@@ -11,6 +11,7 @@ import { spacing, useLargeText } from '../../../theme';
 import { canChangeSuspension, type Viewer } from '../permissions';
 import { formatUserName } from '../users/describe-user';
 import { UserButton } from '../users/UserButton';
+import { UserSummary } from '../users/UserSummary';
 
 interface ReportCardProps {
   readonly report: Report;
@@ -42,13 +43,14 @@ function ReportActions({
 }: ReportCardProps): ReactElement {
   const { t } = useTranslation(['admin', 'report']);
   const isLargeText = useLargeText();
-  const canSuspend = canChangeSuspension(viewer, report.reportedUser);
+  const { reportedUser } = report;
+  const canSuspend = 'isDeleted' in reportedUser || canChangeSuspension(viewer, reportedUser);
   const getLabels = (label: string): { label: string; accessibilityLabel: string } => ({
     label,
     accessibilityLabel: t('reports.actionLabel', {
       action: label,
       reason: t(`report:reasons.${report.reason}`),
-      name: formatUserName(report.reportedUser),
+      name: formatUserName(reportedUser),
     }),
   });
   const buttonStyle = !isLargeText && styles.half;
@@ -86,11 +88,17 @@ function ReportActions({
 export const ReportCard = memoizeRow(function ReportCard(props: ReportCardProps): ReactElement {
   const { t } = useTranslation(['admin', 'report']);
   const { report, viewer, today, onShowUser } = props;
-  const { reason, note, status } = report;
+  const { reportedUser, reason, note, status } = report;
   const reasonColor = status === 'open' ? 'danger' : 'textSecondary';
   return (
     <Section>
-      <UserButton user={report.reportedUser} viewer={viewer} onPress={onShowUser} />
+      {'isDeleted' in reportedUser ? (
+        <View accessible style={styles.deletedUser}>
+          <UserSummary user={reportedUser} viewer={viewer} />
+        </View>
+      ) : (
+        <UserButton user={reportedUser} viewer={viewer} onPress={onShowUser} />
+      )}
       <View style={styles.body}>
         <View accessible style={styles.header}>
           <View style={styles.reason}>
@@ -120,6 +128,7 @@ export const ReportCard = memoizeRow(function ReportCard(props: ReportCardProps)
 });
 
 const styles = StyleSheet.create({
+  deletedUser: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   body: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   header: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ServerUser } from '@waxwing/client';
+import type { DeletedUser, ServerUser } from '@waxwing/client';
 import { getAccountId, getAlias } from '@waxwing/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,26 @@ import { sizes, spacing, useLargeText } from '../../../theme';
 import type { Viewer } from '../permissions';
 
 interface UserSummaryProps {
-  readonly user: ServerUser;
+  readonly user: ServerUser | DeletedUser;
   readonly viewer: Viewer;
+}
+
+function Membership({ user }: { readonly user: ServerUser }): ReactElement {
+  const { t } = useTranslation('admin', { keyPrefix: 'users' });
+  const isLargeText = useLargeText();
+  return (
+    <>
+      <Text
+        variant="caption"
+        font={user.role === 'member' ? undefined : 'semibold'}
+        color={user.role === 'member' ? 'textSecondary' : 'accentText'}
+      >
+        {t(`roles.${user.role}`)}
+      </Text>
+      {isLargeText ? '\n' : ' · '}
+      {t('joined', { date: formatDate(user.registeredAt) })}
+    </>
+  );
 }
 
 /** The avatar, alias, role, registration date and suspension of an account. */
@@ -19,7 +37,8 @@ export function UserSummary({ user, viewer }: UserSummaryProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'users' });
   const isLargeText = useLargeText();
   const name = user.address === viewer.address ? t('you') : user.contactName;
-  const suspensionTag = user.suspended && <Tag label={t('suspended')} color="danger" />;
+  const isSuspended = 'suspended' in user && user.suspended;
+  const suspensionTag = isSuspended && <Tag label={t('suspended')} color="danger" />;
   return (
     <View style={[styles.summary, isLargeText && styles.topAligned]}>
       <Avatar accountId={getAccountId(user.address)} size={sizes.touchTarget} />
@@ -36,15 +55,7 @@ export function UserSummary({ user, viewer }: UserSummaryProps): ReactElement {
           </Text>
         </View>
         <Text variant="caption" color="textSecondary">
-          <Text
-            variant="caption"
-            font={user.role === 'member' ? undefined : 'semibold'}
-            color={user.role === 'member' ? 'textSecondary' : 'accentText'}
-          >
-            {t(`roles.${user.role}`)}
-          </Text>
-          {isLargeText ? '\n' : ' · '}
-          {t('joined', { date: formatDate(user.registeredAt) })}
+          {'isDeleted' in user ? t('deleted') : <Membership user={user} />}
         </Text>
         {isLargeText && suspensionTag}
       </View>

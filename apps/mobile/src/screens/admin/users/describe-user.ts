@@ -1,4 +1,4 @@
-import type { Role, ServerUser } from '@waxwing/client';
+import type { DeletedUser, Role, ServerUser } from '@waxwing/client';
 import { getAlias } from '@waxwing/protocol';
 
 import { i18n, isolateText } from '../../../i18n';
@@ -6,7 +6,7 @@ import type { Confirmation } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 
 /** The name for use in a sentence: the contact's name with the alias, or the alias alone. */
-export function formatUserName({ address, contactName }: ServerUser): string {
+export function formatUserName({ address, contactName }: ServerUser | DeletedUser): string {
   const alias = getAlias(address);
   if (contactName === null) return alias;
   return i18n.t('admin:nameWithAddress', { name: isolateText(contactName), address: alias });
@@ -30,12 +30,13 @@ export function buildRoleConfirmation(viewer: Viewer, user: ServerUser, role: Ro
 }
 
 export function buildSuspensionConfirmation(
-  user: ServerUser,
+  user: ServerUser | DeletedUser,
   { closesReports = false } = {},
 ): Confirmation {
+  const messageKey = closesReports ? 'messageWithReports' : 'message';
   return {
     title: i18n.t('admin:users.suspend.title', { name: formatUserName(user) }),
-    message: i18n.t(`admin:users.suspend.${closesReports ? 'messageWithReports' : 'message'}`),
+    message: i18n.t(`admin:users.suspend.${'isDeleted' in user ? 'messageIfDeleted' : messageKey}`),
     confirmLabel: i18n.t('admin:users.suspend.action'),
     isDestructive: true,
   };
