@@ -2,6 +2,7 @@
 
 import base64
 import binascii
+import re
 from typing import Annotated, Any
 
 from pydantic import (
@@ -21,6 +22,8 @@ from waxwing_server.addresses import (
     MAX_ADDRESS_LENGTH,
     MAX_HOST_LENGTH,
 )
+
+_UNSTORABLE_CHARACTER = re.compile(r"[\0\ud800-\udfff]")
 
 
 class ApiModel(BaseModel):
@@ -45,7 +48,7 @@ def encode_base64(value: bytes) -> str:
 
 
 def _check_storable(text: str) -> str:
-    if any(character == "\0" or "\ud800" <= character <= "\udfff" for character in text):
+    if _UNSTORABLE_CHARACTER.search(text):
         raise ValueError("text must not contain NUL or a lone surrogate")
     return text
 
