@@ -46,21 +46,21 @@ async def exit_stack():
 def start_server(database_pool, exit_stack):
     """Starts a server with its own database. Keyword arguments override its settings."""
 
-    async def start(**overrides):
+    async def start_new_server(**overrides):
         database_url = await exit_stack.enter_async_context(database_pool.acquire_database())
         return await exit_stack.enter_async_context(run_server(database_url, **overrides))
 
-    return start
+    return start_new_server
 
 
 @pytest.fixture
 def start_worker(exit_stack):
     """Starts another worker of `server`: the same settings and database, on another port."""
 
-    async def start(server):
+    async def start_new_worker(server):
         return await exit_stack.enter_async_context(run_server(**server.settings.model_dump()))
 
-    return start
+    return start_new_worker
 
 
 @pytest.fixture

@@ -27,13 +27,15 @@ def requests():
 
 @pytest.fixture
 def create_client(requests):
-    def create(*addresses, respond=lambda _: httpx.Response(200), **options):
+    def create_outbound_client(
+        *addresses, create_response=lambda _: httpx.Response(200), **options
+    ):
         async def resolve_to_addresses(_):
             return [ip_address(address) for address in addresses]
 
         def handle_request(request):
             requests.append(request)
-            return respond(request)
+            return create_response(request)
 
         defaults = {
             "allowed_private_networks": [],
@@ -42,7 +44,7 @@ def create_client(requests):
         }
         return OutboundClient(transport=httpx.MockTransport(handle_request), **defaults | options)
 
-    return create
+    return create_outbound_client
 
 
 @pytest.mark.parametrize(
@@ -103,12 +105,12 @@ async def test_private_address_beside_a_public_one_is_skipped(create_client, req
 
 
 async def test_next_address_is_tried_after_a_failed_connection(create_client):
-    def respond(request):
+    def create_response(request):
         if request.url.host != PUBLIC_ADDRESS:
             raise httpx.ConnectError("no route")
         return httpx.Response(200)
 
-    client = create_client("2a00::1", PUBLIC_ADDRESS, respond=respond)
+    client = create_client("2a00::1", PUBLIC_ADDRESS, create_response=create_response)
 
     assert (await client.send_request("GET", URL)).status_code == 200
 
@@ -147,7 +149,7 @@ async def test_loopback_setting_needs_a_loopback_name_and_address(create_client,
 
 async def test_redirect_is_not_followed(create_client, requests):
     redirect = httpx.Response(302, headers={"Location": "https://other.example/"})
-    client = create_client(PUBLIC_ADDRESS, respond=lambda _: redirect)
+    client = create_client(PUBLIC_ADDRESS, create_response=lambda _: redirect)
 
     response = await client.send_request("GET", URL)
 
@@ -160,7 +162,7 @@ async def test_endless_response_is_cut_off(create_client):
             yield bytes(1024)
 
     client = create_client(
-        PUBLIC_ADDRESS, respond=lambda _: httpx.Response(200, content=generate_chunks())
+        PUBLIC_ADDRESS, create_response=lambda _: httpx.Response(200, content=generate_chunks())
     )
 
     with pytest.raises(ResponseTooLargeError):
@@ -174,7 +176,7 @@ async def test_stalled_response_times_out(create_client):
 
     client = create_client(
         PUBLIC_ADDRESS,
-        respond=lambda _: httpx.Response(200, content=generate_chunks()),
+        create_response=lambda _: httpx.Response(200, content=generate_chunks()),
         timeout_seconds=0.01,
     )
 

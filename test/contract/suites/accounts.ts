@@ -67,7 +67,7 @@ export function declareAccountTests(fixture: ContractFixture) {
     });
   });
 
-  it('forgets a deleted account', async () => {
+  it('answers account_unknown to a deleted account', async () => {
     const account = await fixture.registerAccount();
     expect((await account.callRoute('DELETE /account')).status).toBe(204);
     expectProblem(await account.callRoute('GET /account'), 401, 'account_unknown');

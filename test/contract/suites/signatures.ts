@@ -25,9 +25,9 @@ export function declareSignatureTests(fixture: ContractFixture) {
 
   it('refuses a valid signature by a key that is not the address’s', async () => {
     const account = await fixture.registerAccount();
-    const impostor = fixture.createKey();
-    Object.assign(impostor.identity, { address: account.address });
-    expectProblem(await impostor.callRoute('GET /account'), 401, 'invalid_signature');
+    const otherKey = fixture.createKey();
+    Object.assign(otherKey.identity, { address: account.address });
+    expectProblem(await otherKey.callRoute('GET /account'), 401, 'invalid_signature');
   });
 
   it('refuses a replayed request', async () => {

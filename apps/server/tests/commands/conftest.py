@@ -9,7 +9,8 @@ from pathlib import Path
 import httpx
 import pytest
 
-from tests.support.servers import ServerClient, create_listener
+from tests.support.programs import find_free_port
+from tests.support.servers import ServerClient
 from tests.support.waiting import wait_until
 from waxwing_server import cli
 
@@ -32,14 +33,14 @@ def run_command(monkeypatch, capsys):
             cli.main()
         return exit_info.value.code
 
-    async def run(*arguments, **settings):
+    async def run_cli(*arguments, **settings):
         with monkeypatch.context() as patch:
             patch.setattr(sys, "argv", ["waxwing-server", *arguments])
             for name, value in create_environment(settings).items():
                 patch.setenv(name, value)
             return CommandResult(await asyncio.to_thread(call_main), *capsys.readouterr())
 
-    return run
+    return run_cli
 
 
 @pytest.fixture
@@ -55,12 +56,6 @@ def run_on_server(run_command, server):
 
 def create_environment(settings):
     return {f"WAXWING_{name.upper()}": str(value) for name, value in settings.items()}
-
-
-def find_free_port():
-    listener, port = create_listener()
-    listener.close()
-    return port
 
 
 class ServerProcess(ServerClient):
@@ -86,7 +81,7 @@ class ServerProcess(ServerClient):
 
 @pytest.fixture
 def start_process(database_pool, exit_stack, tmp_path):
-    async def start(worker_count):
+    async def start_server_process(worker_count):
         database_url = await exit_stack.enter_async_context(database_pool.acquire_database())
         port, metrics_port = find_free_port(), find_free_port()
         settings = {
@@ -105,4 +100,4 @@ def start_process(database_pool, exit_stack, tmp_path):
         await wait_until(server.is_healthy)
         return server
 
-    return start
+    return start_server_process

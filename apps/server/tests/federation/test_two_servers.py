@@ -51,9 +51,9 @@ async def test_empty_allowlist_refuses_remote_senders_but_not_local_ones(server,
 
 async def test_allowed_host_must_confirm_the_key_that_claims_it(server, home_server, carol, bob):
     await server.update_policy(federation_mode="allowlist", federation_domains=[home_server.host])
-    impostor = server.create_client(home_server.host)
+    unregistered = server.create_client(home_server.host)
 
-    assert get_error(await impostor.send_envelopes(bob)) == (403, "sender_unverified")
+    assert get_error(await unregistered.send_envelopes(bob)) == (403, "sender_unverified")
     assert (await carol.send_envelopes(bob)).is_success
 
 

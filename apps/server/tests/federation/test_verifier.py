@@ -67,14 +67,14 @@ def verify_sender(home):
     settings = Settings(database_url="postgresql://", host="chat.example.org")
     verifier = SenderVerifier(settings, SimpleNamespace(get_policy=get_policy), home)
 
-    async def verify(sender=SENDER):
+    async def get_result(sender=SENDER):
         try:
             await verifier.verify_sender(sender)
         except ApiError as error:
             return error.code
         return "ok"
 
-    return verify
+    return get_result
 
 
 async def test_concurrent_requests_of_one_sender_share_one_call(verify_sender, home):

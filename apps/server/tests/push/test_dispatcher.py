@@ -117,7 +117,7 @@ async def test_new_worker_sends_the_wake_that_a_stopped_one_missed(server, alice
 
 
 async def test_stalled_endpoint_delays_no_other_account(server, alice, bob, endpoint):
-    endpoint.gate.clear()
+    endpoint.can_respond.clear()
     await send_overdue_message(alice, bob)
     await endpoint.wait_for_requests(1)
 
@@ -141,12 +141,12 @@ async def test_subscription_that_is_gone_is_deleted(server, alice, bob, endpoint
 
 async def test_late_410_keeps_a_replacement_subscription(server, alice, bob, endpoint):
     endpoint.response = Response(status_code=410)
-    endpoint.gate.clear()
+    endpoint.can_respond.clear()
     await send_overdue_message(alice, bob)
     await endpoint.wait_for_requests(1)
 
     async with run_push_endpoint(bob) as new_endpoint:
-        endpoint.gate.set()
+        endpoint.can_respond.set()
         await dispatch_wakes(server)
 
     assert (await load_subscription(server)).endpoint == new_endpoint.url

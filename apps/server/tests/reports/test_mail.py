@@ -35,7 +35,7 @@ def start_mailpit(tmp_path, monkeypatch, exit_stack):
     monkeypatch.setenv("SSL_CERT_FILE", str(files.certificate_path))
     (tmp_path / "passwords").write_text("waxwing:secret")
 
-    async def start(security_option="--smtp-require-starttls"):
+    async def start_smtp_server(security_option="--smtp-require-starttls"):
         smtp_port, http_port = find_free_port(), find_free_port()
         program = run_program(
             "mailpit",
@@ -61,7 +61,7 @@ def start_mailpit(tmp_path, monkeypatch, exit_stack):
 
         return smtp_port, fetch_mail
 
-    return start
+    return start_smtp_server
 
 
 async def test_mail_says_only_that_a_report_is_waiting(start_mailpit, start_server):

@@ -72,7 +72,6 @@ class SigningClient:
     get = partialmethod(request, "GET")
     post = partialmethod(request, "POST")
     put = partialmethod(request, "PUT")
-    patch = partialmethod(request, "PATCH")
     delete = partialmethod(request, "DELETE")
 
     async def register(self, **options):

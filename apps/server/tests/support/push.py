@@ -50,21 +50,21 @@ class PushReceiver:
 
 
 class PushEndpoint(PushReceiver):
-    """Records each request, waits for `gate`, and answers with `response`."""
+    """Records each request, waits for `can_respond`, and answers with `response`."""
 
     def __init__(self, port):
         super().__init__()
         self.url = f"http://localhost:{port}/push"
         self.response = Response(status_code=201)
-        self.gate = asyncio.Event()
-        self.gate.set()
+        self.can_respond = asyncio.Event()
+        self.can_respond.set()
         self.bodies = []
         self.headers = []
 
     async def handle_request(self, request):
         self.bodies.append(await request.body())
         self.headers.append(request.headers)
-        await self.gate.wait()
+        await self.can_respond.wait()
         return self.response
 
     async def wait_for_requests(self, count):
@@ -85,7 +85,7 @@ async def run_push_endpoint(client):
         try:
             yield endpoint
         finally:
-            endpoint.gate.set()
+            endpoint.can_respond.set()
 
 
 async def advance_time(server, seconds):
