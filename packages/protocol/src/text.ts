@@ -14,6 +14,11 @@ export function replaceInvalidCharacters(text: string): string {
   return text.replace(NUL_OR_LONE_SURROGATE, '\ufffd');
 }
 
+/** Whether `text` is empty, or holds only white space and characters that draw nothing. */
+export function isInvisibleText(text: string): boolean {
+  return INVISIBLE_TEXT.test(text);
+}
+
 /**
  * Removes control and direction characters from a name, and collapses its white space.
  * Returns the empty string if nothing visible remains.
@@ -21,5 +26,5 @@ export function replaceInvalidCharacters(text: string): string {
 export function cleanName(name: string): string {
   const singleLine = name.replace(/\s/g, ' ').replace(CONTROL_OR_DIRECTION_CHARACTER, '');
   const cleaned = replaceInvalidCharacters(singleLine).replace(/ +/g, ' ').trim();
-  return INVISIBLE_TEXT.test(cleaned) ? '' : cleaned;
+  return isInvisibleText(cleaned) ? '' : cleaned;
 }
