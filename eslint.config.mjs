@@ -62,7 +62,14 @@ const NATIVE_MODULES = [
 ];
 
 /** Hermes lacks these, or React Native's version of them is wrong for our input. */
-const UNAVAILABLE_GLOBALS = ['Buffer', 'URL', 'URLSearchParams', 'structuredClone', 'process'];
+const UNAVAILABLE_GLOBALS = [
+  'Buffer',
+  'URL',
+  'URLSearchParams',
+  'structuredClone',
+  'TextDecoder',
+  'process',
+];
 
 /** The app reaches the network, the databases and the keys only through a `Client`. */
 const CLIENT_ONLY_MODULES = ['@noble/*', 'axios'];

@@ -1,12 +1,11 @@
 // Node's own module calls `toSorted` when it loads, and axios imports it under Node.
 import 'node:http';
 
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
-/** What Hermes lacks, apart from the `crypto`, `Buffer` and `TextDecoder` that the app installs. */
+/** What Hermes lacks, apart from the `crypto` and `Buffer` that the app installs. */
 const MISSING_PROPERTIES: [object, string[]][] = [
-  [globalThis, ['structuredClone']],
+  [globalThis, ['structuredClone', 'TextDecoder']],
   [Intl, ['Segmenter', 'RelativeTimeFormat']],
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],
@@ -20,8 +19,8 @@ function removeProperty(owner: object, name: string) {
 }
 
 test('a whole conversation works with only the globals that the phone has', async () => {
-  vi.stubGlobal('TextDecoder', TextDecoder);
-  onTestFinished(() => void vi.unstubAllGlobals());
+  // Node loads its fetch classes, which need TextDecoder, when axios first reads one.
+  void globalThis.Response;
   for (const [owner, names] of MISSING_PROPERTIES) {
     for (const name of names) removeProperty(owner, name);
   }

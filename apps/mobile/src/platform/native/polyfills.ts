@@ -1,7 +1,5 @@
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 import 'intl-pluralrules';
 import { install as installCrypto } from 'react-native-quick-crypto';
 
-// Hermes has no `crypto.getRandomValues`, `TextDecoder` or `Intl.PluralRules`.
+// Hermes has no `crypto.getRandomValues` or `Intl.PluralRules`.
 installCrypto();
-Object.assign(globalThis, { TextDecoder });

@@ -1,3 +1,4 @@
+import { decodeUtf8 } from '@waxwing/protocol';
 import decodeQR from 'qr/decode.js';
 
 export interface Frame {
@@ -10,7 +11,8 @@ export interface Frame {
 /** Returns the text of the QR code in `frame`, or null if it shows no readable code. */
 export function decodeQrFrame(frame: Frame): string | null {
   try {
-    return decodeQR(frame, { format: 'RGBA' });
+    // By default the library uses TextDecoder, which Hermes lacks.
+    return decodeQR(frame, { format: 'RGBA', textDecoder: decodeUtf8 });
   } catch {
     // The decoder reports "no code found" by throwing.
     return null;

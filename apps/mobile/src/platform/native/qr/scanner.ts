@@ -1,8 +1,6 @@
-import { Platform } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { PermissionState, QrScanner } from '../../interfaces';
-import { ObjectOutputCamera } from './ObjectOutputCamera';
-import { SnapshotCamera } from './SnapshotCamera';
+import { QrCamera } from './QrCamera';
 
 async function requestPermission(): Promise<PermissionState> {
   // On Android the library starts the system's permission activity even if access is granted.
@@ -10,7 +8,4 @@ async function requestPermission(): Promise<PermissionState> {
   return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
 }
 
-export const qrScanner: QrScanner = {
-  requestPermission,
-  Camera: Platform.OS === 'ios' ? ObjectOutputCamera : SnapshotCamera,
-};
+export const qrScanner: QrScanner = { requestPermission, Camera: QrCamera };

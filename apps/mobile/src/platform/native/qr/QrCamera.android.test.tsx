@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import encodeQR from 'qr';
-import { SnapshotCamera } from './SnapshotCamera';
+import { QrCamera } from './QrCamera.android';
 
 const mockTakeSnapshot = jest.fn();
 jest.mock('react-native-vision-camera', () => {
@@ -37,7 +37,7 @@ function createCodeImage(text) {
 
 function startCamera() {
   const props = { isActive: true, onScan: jest.fn(), onError: jest.fn() };
-  render(<SnapshotCamera {...props} />);
+  render(<QrCamera {...props} />);
   act(() => screen.root.props.onPreviewStarted());
   return props;
 }
@@ -79,7 +79,7 @@ test('a frame that arrives after the camera was deactivated ends the scan', asyn
   mockTakeSnapshot.mockReturnValue(new Promise((resolve) => (resolveSnapshot = resolve)));
   const props = startCamera();
   await advanceTime(200);
-  screen.rerender(<SnapshotCamera {...props} isActive={false} />);
+  screen.rerender(<QrCamera {...props} isActive={false} />);
   resolveSnapshot(createCodeImage(LINK));
   await advanceTime(1000);
   expect(props.onScan).not.toHaveBeenCalled();

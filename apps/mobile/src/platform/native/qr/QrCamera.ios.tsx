@@ -12,7 +12,7 @@ import type { QrCameraProps } from '../../interfaces';
 const SCANNED_TYPES: ScannedObjectType[] = ['qr'];
 
 /** Scans with the system's decoder, which only iOS has. */
-export function ObjectOutputCamera({ isActive, onScan, onError }: QrCameraProps): ReactElement {
+export function QrCamera({ isActive, onScan, onError }: QrCameraProps): ReactElement {
   const output = useObjectOutput({
     types: SCANNED_TYPES,
     onObjectsScanned(objects) {

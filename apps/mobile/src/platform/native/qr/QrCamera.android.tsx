@@ -23,7 +23,7 @@ async function captureFrame(camera: CameraRef): Promise<Frame> {
 }
 
 /** Decodes snapshots of the preview, because Android's own scanner is the proprietary ML Kit. */
-export function SnapshotCamera({ isActive, onScan, onError }: QrCameraProps): ReactElement {
+export function QrCamera({ isActive, onScan, onError }: QrCameraProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const emitScan = useEffectEvent(onScan);
