@@ -1,4 +1,9 @@
-import { buildQuotePreview, type Message, type WindowEntry } from '@waxwing/client';
+import {
+  buildQuotePreview,
+  type DraftOriginal,
+  type Message,
+  type WindowEntry,
+} from '@waxwing/client';
 import { useMemo, useRef, useState } from 'react';
 
 import { useClient } from './useClient';
@@ -13,7 +18,7 @@ interface PendingMessage {
 interface PendingMessages {
   readonly pendingEntries: readonly WindowEntry[];
   /** Rejects if the message could not be stored. */
-  readonly sendMessage: (text: string, original: Message | null) => Promise<void>;
+  readonly sendMessage: (text: string, original: DraftOriginal | null) => Promise<void>;
 }
 
 /** A pending entry has a negative sequence, because the database has not given it one. */
@@ -36,7 +41,7 @@ export function usePendingMessages(contactId: number, lastWindowSequence: number
   );
   if (remainingMessages.length < messages.length) setMessages(remainingMessages);
 
-  async function sendMessage(text: string, original: Message | null): Promise<void> {
+  async function sendMessage(text: string, original: DraftOriginal | null): Promise<void> {
     sentCount.current += 1;
     const entry: WindowEntry = {
       sequence: -sentCount.current,
@@ -55,7 +60,7 @@ export function usePendingMessages(contactId: number, lastWindowSequence: number
         isDeleted: false,
         sequence: original.sequence,
         direction: original.direction,
-        type: original.type,
+        type: 'text',
         preview: buildQuotePreview(original.body),
       },
     };

@@ -1,8 +1,15 @@
-import { buildQuotePreview, type Conversation, type Message } from '@waxwing/client';
+import { buildQuotePreview, type Conversation, type DraftOriginal } from '@waxwing/client';
 import { countCharacters, MAX_BODY_LENGTH } from '@waxwing/protocol';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -13,7 +20,7 @@ import { useServices } from '../../store/useServices';
 import { createUseStyles, radius, sizes, spacing, useLargeText } from '../../theme';
 import { INCOMING_TONE } from './bubble-tones';
 import { QuoteBlock } from './QuoteBlock';
-import { useDraft } from './useDraft';
+import { useDraft, type Draft } from './useDraft';
 import { useMessageContext } from './useMessageContext';
 
 /** The counter appears from this length. */
@@ -25,32 +32,44 @@ const MAX_HEIGHT_SHARE = 0.18;
 /** Outside the input, whose own padding scrolls away with its text. */
 const FIELD_PADDING = 8;
 
-interface ComposerProps {
-  readonly conversation: Conversation;
-  readonly isActive: boolean;
-  /** The message being replied to. */
-  readonly original: Message | null;
-  readonly onCancelReply: () => void;
-  readonly onSend: (text: string) => Promise<void>;
+export interface ComposerHandle {
+  readonly startReply: (original: DraftOriginal) => void;
+  /** Does nothing unless the draft replies to the message at `sequence`. */
+  readonly cancelReplyTo: (sequence: number) => void;
 }
 
-/** The text lives here, so a keystroke renders nothing else. Text past the limit is never cut. */
-export function Composer({
-  conversation,
-  isActive,
-  original,
-  onCancelReply,
-  onSend,
-}: ComposerProps): ReactElement {
+interface ComposerProps {
+  readonly ref: Ref<ComposerHandle>;
+  readonly conversation: Conversation;
+  readonly isActive: boolean;
+  readonly onSend: (draft: Draft) => Promise<void>;
+}
+
+/** The draft is state of this component, so a keystroke renders nothing else. Text is never cut. */
+export function Composer({ ref, conversation, isActive, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
-  const { text, setText, submitText } = useDraft(conversation, isActive);
+  const { draft, updateDraft, submitDraft } = useDraft(conversation, isActive);
+  const { text, original } = draft;
+  const body = text.trim();
+
+  const cancelReply = (): void => updateDraft({ original: null });
+  // With text in the field, the back button leaves the chat and the draft keeps its reply.
+  useBackAction(original !== null && body === '', cancelReply);
+  useImperativeHandle(ref, () => ({
+    startReply: (message) => updateDraft({ original: message }),
+    cancelReplyTo: (sequence) => {
+      if (original?.sequence === sequence) cancelReply();
+    },
+  }));
+
   const { lifecycle } = useServices().platform;
   const input = useRef<TextInput>(null);
-  useBackAction(original !== null, onCancelReply);
+  const [restoredOriginal] = useState(original);
+  // Starting a reply opens the keyboard. Opening a chat does not.
   useEffect(() => {
-    if (original === null) return undefined;
+    if (original === null || original === restoredOriginal) return undefined;
     input.current?.focus();
 
     // Android shows no keyboard until the closing sheet has returned the focus to the app's window.
@@ -59,15 +78,14 @@ export function Composer({
       if (input.current?.isFocused()) KeyboardController.setFocusTo('current');
     });
     return unsubscribe;
-  }, [lifecycle, original]);
+  }, [lifecycle, original, restoredOriginal]);
 
-  const body = text.trim();
   const length = countCharacters(body);
   const isTooLong = length > MAX_BODY_LENGTH;
   const canSend = length > 0 && !isTooLong;
   return (
     <View style={styles.composer}>
-      {original && <ReplyPreview original={original} onCancel={onCancelReply} />}
+      {original && <ReplyPreview original={original} onCancel={cancelReply} />}
       {length >= COUNTER_THRESHOLD && (
         <View style={styles.limit}>
           <View style={styles.fill}>
@@ -84,7 +102,7 @@ export function Composer({
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
             value={text}
-            onChangeText={setText}
+            onChangeText={(nextText) => updateDraft({ text: nextText })}
             hitSlop={FIELD_PADDING}
             style={[styles.input, { maxHeight }]}
           />
@@ -92,7 +110,7 @@ export function Composer({
         <Touchable
           aria-label={t('composer.send')}
           disabled={!canSend}
-          onPress={() => void submitText(onSend)}
+          onPress={() => void submitDraft(onSend)}
           feedback="fade"
           style={[styles.sendButton, canSend && styles.enabledSendButton]}
         >
@@ -104,7 +122,7 @@ export function Composer({
 }
 
 interface ReplyPreviewProps {
-  readonly original: Message;
+  readonly original: DraftOriginal;
   readonly onCancel: () => void;
 }
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { isBlocked, type Conversation, type Message } from '@waxwing/client';
+import { isBlocked, type Conversation } from '@waxwing/client';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,11 +13,12 @@ import { useIsInForeground } from '../../store/useIsInForeground';
 import { usePendingMessages } from '../../store/usePendingMessages';
 import { spacing } from '../../theme';
 import { NoticeBanner } from '../common/accounts/NoticeBanner';
-import { Composer } from './Composer';
+import { Composer, type ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageProvider } from './MessageProvider';
 import { PinnedBar } from './PinnedBar';
 import { RestrictedFooter } from './RestrictedFooter';
+import type { Draft } from './useDraft';
 import { useTimeline, type OpeningParameters } from './useTimeline';
 
 interface ConversationBodyProps {
@@ -44,18 +45,12 @@ export function ConversationBody({
     contact.id,
     window?.entries.at(-1)?.sequence ?? 0,
   );
-  const [original, setOriginal] = useState<Message | null>(null);
+  const composer = useRef<ComposerHandle>(null);
   const canSend = contact.status === 'accepted' && !isBlocked(contact) && !contact.hasKeyMismatch;
 
-  async function sendText(text: string): Promise<void> {
-    setOriginal(null);
+  function sendDraft({ text, original }: Draft): Promise<void> {
     timeline.jumpToLatest();
-    try {
-      await sendMessage(text, original);
-    } catch (error) {
-      setOriginal((current) => current ?? original);
-      throw error;
-    }
+    return sendMessage(text, original);
   }
 
   function renderMessages(): ReactElement {
@@ -91,10 +86,8 @@ export function ConversationBody({
     <MessageProvider
       contact={contact}
       canSend={canSend}
-      onReply={setOriginal}
-      onDeleted={({ sequence }) =>
-        setOriginal((current) => (current?.sequence === sequence ? null : current))
-      }
+      onReply={(message) => composer.current?.startReply(message)}
+      onDeleted={({ sequence }) => composer.current?.cancelReplyTo(sequence)}
       onJump={timeline.jumpToMessage}
     >
       <ScrollView
@@ -108,11 +101,10 @@ export function ConversationBody({
       {renderMessages()}
       {canSend ? (
         <Composer
+          ref={composer}
           conversation={conversation}
           isActive={isActive}
-          original={original}
-          onCancelReply={() => setOriginal(null)}
-          onSend={sendText}
+          onSend={sendDraft}
         />
       ) : (
         <RestrictedFooter contact={contact} />

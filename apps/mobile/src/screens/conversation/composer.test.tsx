@@ -6,7 +6,7 @@ import {
   runMessageAction,
   typeMessage,
 } from '../../../test/conversation';
-import { pressControl } from '../../../test/interactions';
+import { pressBackButton, pressControl } from '../../../test/interactions';
 import { actAndSettle, renderApp } from '../../../test/render-app';
 
 describe('sending', () => {
@@ -66,6 +66,48 @@ describe('drafts', () => {
 
     await renderApp(alice, { route });
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('a restored draft is sent as a reply to its original', async () => {
+    const { alice, bob, openRoute, route } = await renderConversation([{ body: 'Question' }]);
+    await runMessageAction('Question', 'Reply');
+    typeMessage('Answer');
+    await pressControl('Back');
+
+    await openRoute(route);
+    await screen.findByText(/^Replying to/);
+    await pressControl('Send');
+
+    expect((await alice.listMessages(bob)).at(-1)).toMatchObject({
+      body: 'Answer',
+      quote: { preview: 'Question' },
+    });
+  });
+
+  test('the system’s back button leaves a reply that has text in the draft', async () => {
+    const { alice, contactId } = await renderConversation([{ body: 'Question' }]);
+    await runMessageAction('Question', 'Reply');
+    typeMessage('Answer');
+
+    await pressBackButton();
+
+    expect(await alice.client.chats.getConversation(contactId)).toMatchObject({
+      draft: 'Answer',
+      draftOriginal: { body: 'Question' },
+    });
+  });
+
+  test('a cancelled reply is not restored', async () => {
+    const { openRoute, route } = await renderConversation([{ body: 'Question' }]);
+    await runMessageAction('Question', 'Reply');
+    await pressControl('Back');
+    await openRoute(route);
+    await pressControl('Cancel reply');
+    await pressControl('Back');
+
+    await openRoute(route);
+    await findBubble('Question');
+    expect(screen.queryByText(/^Replying to/)).toBeNull();
   });
 
   test('sent text does not return as a draft', async () => {

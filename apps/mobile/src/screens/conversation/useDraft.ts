@@ -1,4 +1,4 @@
-import { hasErrorCode, type Conversation } from '@waxwing/client';
+import { hasErrorCode, type Conversation, type DraftOriginal } from '@waxwing/client';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -8,53 +8,69 @@ import { useClient } from '../../store/useClient';
 /** A pause in typing after which the draft is saved, in case the app is killed. */
 const SAVE_DELAY_MS = 1000;
 
-interface Draft {
+export interface Draft {
   readonly text: string;
-  readonly setText: (text: string) => void;
-  /** Empties the field and hands its text to `send`. The text comes back if that rejects. */
-  readonly submitText: (send: (text: string) => Promise<void>) => Promise<void>;
+  /** The message being replied to. */
+  readonly original: DraftOriginal | null;
 }
 
-/** The composer's text. It is saved after a pause, when `isActive` changes, and on unmounting. */
-export function useDraft({ contact, draft }: Conversation, isActive: boolean): Draft {
-  const client = useClient();
-  const [text, setRenderedText] = useState(draft);
-  const latest = useRef({ text: draft, isSaved: true });
+interface DraftControls {
+  readonly draft: Draft;
+  readonly updateDraft: (change: Partial<Draft>) => void;
+  /** Empties the draft and passes it to `send`. The draft is restored if `send` rejects. */
+  readonly submitDraft: (send: (draft: Draft) => Promise<void>) => Promise<void>;
+}
 
-  function setText(nextText: string): void {
-    latest.current = { text: nextText, isSaved: false };
-    setRenderedText(nextText);
+/** The composer's content. It is saved after a pause, when `isActive` changes, and on unmounting. */
+export function useDraft(conversation: Conversation, isActive: boolean): DraftControls {
+  const client = useClient();
+  const [draft, setDraft] = useState<Draft>({
+    text: conversation.draft,
+    original: conversation.draftOriginal,
+  });
+  const latest = useRef({ draft, isSaved: true });
+
+  function updateDraft(change: Partial<Draft>): void {
+    latest.current = { draft: { ...latest.current.draft, ...change }, isSaved: false };
+    setDraft(latest.current.draft);
   }
 
   const saveDraft = useLatestCallback(() => {
     const saving = latest.current;
     if (saving.isSaved) return;
     saving.isSaved = true;
-    client.chats.saveDraft(contact.id, saving.text).catch((error: unknown) => {
-      saving.isSaved = false;
-      if (!hasErrorCode(error, 'closed')) showErrorToast(error);
-    });
+    const { text, original } = saving.draft;
+    client.chats
+      .saveDraft(conversation.contact.id, text, original?.sequence)
+      .catch((error: unknown) => {
+        saving.isSaved = false;
+        if (!hasErrorCode(error, 'closed')) showErrorToast(error);
+      });
   });
 
   useEffect(() => {
     const timer = setTimeout(saveDraft, SAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [text, saveDraft]);
+  }, [draft, saveDraft]);
   useEffect(() => saveDraft, [isActive, saveDraft]);
 
-  async function submitText(send: (text: string) => Promise<void>): Promise<void> {
-    const submittedText = latest.current.text;
+  async function submitDraft(send: (draft: Draft) => Promise<void>): Promise<void> {
+    const submittedDraft = latest.current.draft;
     // A second tap can arrive before the field has rendered as empty.
-    if (submittedText.trim() === '') return;
-    setText('');
+    if (submittedDraft.text.trim() === '') return;
+    updateDraft({ text: '', original: null });
     try {
-      await send(submittedText);
+      await send(submittedDraft);
     } catch (error) {
-      setText([submittedText, latest.current.text].filter(Boolean).join('\n'));
+      const { text, original } = latest.current.draft;
+      updateDraft({
+        text: [submittedDraft.text, text].filter(Boolean).join('\n'),
+        original: original ?? submittedDraft.original,
+      });
       showErrorToast(error);
       saveDraft();
     }
   }
 
-  return { text, setText, submitText };
+  return { draft, updateDraft, submitDraft };
 }
