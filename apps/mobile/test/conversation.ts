@@ -16,6 +16,8 @@ export async function renderConversation(history: SeededMessage[] = [], openAtIn
   await (history.length > 0
     ? screen.findByTestId('message-list')
     : screen.findByText(/^End-to-end/));
+  // The list renders the rows outside its viewport in the frame after its first.
+  await actAndSettle(() => new Promise(requestAnimationFrame));
   return { ...app, environment, alice, bob, contactId, sequences, route };
 }
 

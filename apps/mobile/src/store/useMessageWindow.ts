@@ -25,9 +25,7 @@ export interface MessageWindowControls {
   readonly isOpening: boolean;
   readonly error: Error | null;
   readonly loadPage: (side: 'older' | 'newer') => void;
-  /** Moves the window and leaves the list as it is. */
-  readonly moveTo: (sequence: number) => void;
-  /** Moves the window and opens the list anew at `target`. */
+  /** Reads the window around `target`, as a new generation. */
   readonly openAt: (target: ScrollTarget) => void;
   readonly reload: () => void;
 }
@@ -54,23 +52,19 @@ export function useMessageWindow(
     placeholderData: keepPreviousData,
   });
 
-  /** A request that is made while another is waiting is dropped, so that it cannot undo a jump. */
-  const changeRange = (nextRange: typeof range): void => {
-    if (isPlaceholderData) return;
-    setRequest((current) => (current === request ? { ...request, range: nextRange } : current));
-  };
+  function loadPage(side: 'older' | 'newer'): void {
+    const hasPage = side === 'older' ? data?.hasOlder : data?.hasNewer;
+    if (!data || !hasPage || isPlaceholderData) return;
+    const nextRequest = { ...request, range: extendRange(range, data, side) };
+    // A call from an earlier render is dropped, so that it cannot undo `openAt`.
+    setRequest((current) => (current === request ? nextRequest : current));
+  }
 
   return {
     window: data,
     isOpening: data?.generation !== generation,
     error,
-    loadPage: (side) => {
-      const hasPage = side === 'older' ? data?.hasOlder : data?.hasNewer;
-      if (data && hasPage) changeRange(extendRange(range, data, side));
-    },
-    moveTo: (sequence) => {
-      if (sequence !== range.anchorSequence) changeRange(createRange(sequence));
-    },
+    loadPage,
     openAt: (nextTarget) =>
       setRequest((current) => ({
         range: createRange(nextTarget.sequence),

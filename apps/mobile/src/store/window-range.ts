@@ -26,6 +26,11 @@ export function extendRange(
     : { ...range, newerCount: range.newerCount + PAGE_SIZE };
 }
 
+/** The entry that holds `sequence`, or the next one if that message has been deleted, or -1. */
+export function findEntryIndex({ entries }: MessageWindow, sequence: number): number {
+  return entries.findIndex((entry) => entry.lastSequence >= sequence);
+}
+
 /** Whether the list can scroll to the entry at `index` without loading a page on the way. */
 export function isClearOfPageEdges(window: MessageWindow, index: number): boolean {
   const margin = PAGE_SIZE / 2;

@@ -38,7 +38,7 @@ export function ConversationBody({
   const { contact } = conversation;
   const isFocused = useIsFocused();
   const isActive = useIsInForeground() && isFocused;
-  const timeline = useTimeline(conversation, parameters, isActive);
+  const timeline = useTimeline(conversation, parameters);
   const { window } = timeline;
   const pins = usePinnedMessages(contact.id);
   const { pendingEntries, sendMessage } = usePendingMessages(

@@ -1,22 +1,33 @@
-import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Conversation, WindowEntry } from '@waxwing/client';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, Touchable } from '../../components';
 import type { OpenWindow } from '../../store/useMessageWindow';
-import { createUseStyles, radius, spacing } from '../../theme';
 import { buildRows, type Row } from './build-rows';
+import { JumpButton } from './JumpButton';
+import { ListCell } from './ListCell';
 import { MessageRow } from './MessageRow';
+import { SwipeArea } from './SwipeToReply';
 import { useReadMarking } from './useReadMarking';
+import { useScrollPosition } from './useScrollPosition';
 import type { Timeline } from './useTimeline';
 
 /** The next page loads this many list heights before an edge. */
 const PAGING_THRESHOLD = 1;
+/** How far beyond each edge of the viewport rows are rendered, in dp. */
+const DRAW_DISTANCE = 250;
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
-const VIEWABILITY_OPTIONS = { minimumViewTime: 100 };
+/** FlashList renders and measures a new list in passes of this many rows. Its default is 2. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
 
 interface MessageListProps {
   readonly conversation: Conversation;
@@ -31,32 +42,55 @@ function getRowKey({ entry }: Row): string {
   return String(entry.sequence);
 }
 
-/** The messages, oldest first. The list is not inverted, so screen readers read it in order. */
+/** The index of the row at `y` dp below the top of the list's viewport, or -1. */
+function findIndexAt(list: FlashListRef<Row> | null, y: number): number {
+  if (list === null) return -1;
+  const freeHeight = list.getWindowSize().height - list.getChildContainerDimensions().height;
+  // Rows that do not fill the viewport are aligned with its bottom.
+  const contentY = freeHeight > 0 ? y - freeHeight : y + list.getAbsoluteLastScrollOffset();
+  return (list.props.data ?? []).findIndex((_row, index) => {
+    const layout = list.getLayout(index);
+    return layout !== undefined && layout.y <= contentY && contentY < layout.y + layout.height;
+  });
+}
+
+/**
+ * The messages of one window generation, oldest first. The list is not inverted, so screen readers
+ * read it in order. The scroll state belongs to the list, so its late events cannot move the next.
+ */
 export function MessageList({
   conversation,
-  timeline: { listRef, listProps, ...timeline },
-  window: { entries, hasOlder, hasNewer },
+  timeline: { listHandle, unreadMarker, isOpening, loadPage, jumpToLatest, reopenChat },
+  window,
   pendingEntries,
   isActive,
 }: MessageListProps): ReactElement {
-  const styles = useStyles();
-  const { unreadMarker, highlightedSequence, isFollowing, isOpening } = timeline;
+  // Depends on all of `window`, because FlashList repeats `onEndReached` only for new data.
   const rows = useMemo(
-    () => buildRows([...entries, ...pendingEntries], hasOlder, unreadMarker),
-    [entries, pendingEntries, hasOlder, unreadMarker],
+    () => buildRows([...window.entries, ...pendingEntries], window.hasOlder, unreadMarker),
+    [window, pendingEntries, unreadMarker],
   );
+  const list = useRef<FlashListRef<Row>>(null);
+  const { hasAppeared, isFollowing, highlightedSequence, scrollToTarget, listProps } =
+    useScrollPosition(list, window);
+  useImperativeHandle(listHandle, () => ({ scrollToTarget }));
 
-  const [lastVisibleSequence, setLastVisibleSequence] = useState<number | null>(null);
-  const recordVisibleRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
-      const sequences = viewableItems.map(({ item }) => item.entry.lastSequence);
-      setLastVisibleSequence(sequences.length > 0 ? Math.max(...sequences) : null);
-    },
-    [],
-  );
-  const showsEnd = isFollowing && !hasNewer;
-  const seenSequence = showsEnd ? (entries.at(-1)?.lastSequence ?? null) : lastVisibleSequence;
-  useReadMarking(conversation, isActive && !isOpening ? seenSequence : null);
+  const [wasActive, setWasActive] = useState(isActive);
+  const hasMissedMessages = isActive && !wasActive && isFollowing && conversation.unreadCount > 0;
+  if (wasActive !== isActive && !hasMissedMessages) setWasActive(isActive);
+
+  // A list that follows its end is replaced when its window is full. If the window moved instead,
+  // FlashList would ignore scroll events for 100 ms, and not render the rows at the new end.
+  useLayoutEffect(() => {
+    if (isOpening || !isActive) return;
+    if (hasMissedMessages) reopenChat();
+    else if (isFollowing && window.hasNewer) jumpToLatest();
+  });
+
+  const readMarkingProps = useReadMarking(conversation, {
+    isEnabled: isActive && !isOpening && !hasMissedMessages,
+    followedSequence: isFollowing ? window.entries.at(-1)?.lastSequence : undefined,
+  });
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<Row>) => (
@@ -67,62 +101,35 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <FlashList
-        {...listProps}
-        ref={listRef}
-        testID="message-list"
-        data={rows}
-        keyExtractor={getRowKey}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        onStartReachedThreshold={PAGING_THRESHOLD}
-        onEndReachedThreshold={PAGING_THRESHOLD}
-        onViewableItemsChanged={recordVisibleRows}
-        viewabilityConfig={VIEWABILITY_OPTIONS}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-      />
-      {!isFollowing && lastVisibleSequence !== null && (
-        <JumpButton unreadCount={conversation.unreadCount} onPress={timeline.jumpToLatest} />
+      <SwipeArea findMessageAt={(y) => rows[findIndexAt(list.current, y)]?.entry}>
+        <FlashList
+          {...listProps}
+          {...readMarkingProps}
+          ref={list}
+          testID="message-list"
+          data={rows}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
+          CellRendererComponent={ListCell}
+          // The rows outside the viewport are rendered after the visible ones have appeared.
+          drawDistance={hasAppeared ? DRAW_DISTANCE : 0}
+          overrideProps={OVERRIDE_PROPS}
+          maintainVisibleContentPosition={POSITION_OPTIONS}
+          onStartReached={() => loadPage('older')}
+          onStartReachedThreshold={PAGING_THRESHOLD}
+          onEndReached={isFollowing ? undefined : () => loadPage('newer')}
+          onEndReachedThreshold={PAGING_THRESHOLD}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+        />
+      </SwipeArea>
+      {!isFollowing && hasAppeared && (
+        <JumpButton unreadCount={conversation.unreadCount} onPress={jumpToLatest} />
       )}
     </View>
   );
 }
 
-interface JumpButtonProps {
-  readonly unreadCount: number;
-  readonly onPress: () => void;
-}
-
-function JumpButton({ unreadCount: count, onPress }: JumpButtonProps): ReactElement {
-  const { t } = useTranslation('conversation');
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={count > 0 ? t('jumpToLatestUnread', { count }) : t('jumpToLatest')}
-      onPress={onPress}
-      feedback="fade"
-      style={styles.jumpButton}
-    >
-      <Icon icon={ChevronDown} color="textPrimary" />
-      <Badge count={count} style={styles.badge} />
-    </Touchable>
-  );
-}
-
-const useStyles = createUseStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
-  jumpButton: {
-    position: 'absolute',
-    end: 14,
-    bottom: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-    boxShadow: `0 4px 12px ${colors.shadow}`,
-  },
-  badge: { position: 'absolute', top: -spacing.md },
-}));
+});

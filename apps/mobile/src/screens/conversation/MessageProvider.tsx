@@ -66,6 +66,14 @@ export function MessageProvider({
   const context = useMemo<MessageContextValue>(
     () => ({
       authors: { in: isolateText(name), out: t('you') },
+      actionLabels: {
+        retry: t('actions.retry'),
+        reply: t('actions.reply'),
+        pin: t('actions.pin'),
+        unpin: t('actions.unpin'),
+        copy: t('actions.copy'),
+        delete: t('actions.delete'),
+      },
       contactHost: getHost(address),
       ownHost: getHost(ownAddress),
       canSend,

@@ -10,10 +10,8 @@ import { describeContent, formatDay } from '../../i18n';
 import { useCurrentDay } from '../../store/useCurrentDay';
 import { createUseStyles, radius, spacing } from '../../theme';
 import type { Row } from './build-rows';
-import { listMessageActions } from './message-actions';
 import { MessageBubble } from './MessageBubble';
-import { SwipeToReply } from './SwipeToReply';
-import { useMessageContext } from './useMessageContext';
+import { Swipeable } from './SwipeToReply';
 
 interface MessageRowProps {
   readonly row: Row;
@@ -24,31 +22,16 @@ export const MessageRow = memoizeRow(function MessageRow({
   row: { entry, startsDay, unreadCount, continuesRun },
   isHighlighted,
 }: MessageRowProps): ReactElement {
-  const { t } = useTranslation('conversation');
   const styles = useStyles();
-  const { canSend, runAction } = useMessageContext();
   const isNotice = entry.type === 'placeholder' || entry.type === 'unrecoverable';
   return (
     <View style={!continuesRun && styles.startOfRun}>
       {startsDay && <DaySeparator time={entry.time} />}
-      {unreadCount > 0 && (
-        <View style={styles.divider}>
-          <View style={styles.line} />
-          <SectionLabel color="accentText">
-            {t('unreadDivider', { count: unreadCount })}
-          </SectionLabel>
-          <View style={styles.line} />
-        </View>
-      )}
-      <SwipeToReply
-        isEnabled={listMessageActions(entry, canSend).includes('reply')}
-        onReply={() => runAction('reply', entry)}
-      >
-        <View style={styles.content}>
-          {isHighlighted && <View testID="message-highlight" style={styles.highlight} />}
-          {isNotice ? <RecoveryNotice entry={entry} /> : <MessageBubble message={entry} />}
-        </View>
-      </SwipeToReply>
+      {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
+      <Swipeable sequence={entry.sequence} style={styles.content}>
+        {isHighlighted && <View testID="message-highlight" style={styles.highlight} />}
+        {isNotice ? <RecoveryNotice entry={entry} /> : <MessageBubble message={entry} />}
+      </Swipeable>
     </View>
   );
 });
@@ -60,6 +43,18 @@ function DaySeparator({ time }: { readonly time: number }): ReactElement {
     <SectionLabel align="center" style={styles.day}>
       {formatDay(time, today)}
     </SectionLabel>
+  );
+}
+
+function UnreadDivider({ count }: { readonly count: number }): ReactElement {
+  const { t } = useTranslation('conversation');
+  const styles = useStyles();
+  return (
+    <View style={styles.divider}>
+      <View style={styles.line} />
+      <SectionLabel color="accentText">{t('unreadDivider', { count })}</SectionLabel>
+      <View style={styles.line} />
+    </View>
   );
 }
 

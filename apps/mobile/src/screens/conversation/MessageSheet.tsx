@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sheet, SheetAction, SheetContent, Text } from '../../components';
-import { describeContent, formatDayAndTime } from '../../i18n';
+import { describeContent, formatDayAndTime, formatSingleLine } from '../../i18n';
 import { createUseStyles, radius, spacing } from '../../theme';
 import { listMessageActions } from './message-actions';
 import { useMessageContext } from './useMessageContext';
@@ -33,14 +33,16 @@ interface MessageSheetProps {
 export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
-  const { canSend, runAction } = useMessageContext();
+  const { actionLabels, canSend, runAction } = useMessageContext();
   return (
     <Sheet label={t('actions.title')} isVisible={message !== null} onClose={onClose}>
       {message && (
         <>
           <SheetContent>
             <View accessible style={styles.preview}>
-              <Text numberOfLines={3}>{describeContent(message.type, message.body)}</Text>
+              <Text numberOfLines={3}>
+                {formatSingleLine(describeContent(message.type, message.body))}
+              </Text>
               <Text variant="caption" color="textSecondary">
                 {t('message.details', {
                   state: t(`state.${message.state ?? 'received'}`),
@@ -53,7 +55,7 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
             <SheetAction
               key={action}
               icon={ACTION_ICONS[action]}
-              title={t(`actions.${action}`)}
+              title={actionLabels[action]}
               tone={action === 'delete' ? 'danger' : 'neutral'}
               onPress={() => runAction(action, message)}
             />

@@ -10,6 +10,9 @@ const HOST = /^(?:https?:\/\/)?([^/?#]*)/i;
 /** The empty schema is a bare domain. Mail addresses match too, so that their hosts do not. */
 const WEB_SCHEMAS = ['http:', 'https:', ''];
 
+/** Every web link matches this. The library's patterns are slow to compile, and slow to run. */
+const POSSIBLE_LINK = /\.\S|\/\//;
+
 const linkify = new LinkifyIt({ fuzzyLink: true });
 
 export interface TextSegment {
@@ -31,7 +34,8 @@ function isSafeWebLink({ schema, raw }: Match): boolean {
  */
 export function splitLinks(body: string): TextSegment[] {
   const text = body.replace(DIRECTION_CONTROLS, '');
-  const links = (linkify.match(text) ?? []).filter(isSafeWebLink);
+  const matches = POSSIBLE_LINK.test(text) ? linkify.match(text) : null;
+  const links = (matches ?? []).filter(isSafeWebLink);
   if (links.length === 0) return [{ text: body, url: null }];
 
   const segments: TextSegment[] = [];

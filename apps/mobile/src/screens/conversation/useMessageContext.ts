@@ -7,6 +7,8 @@ import type { MessageAction } from './message-actions';
 export interface MessageContextValue {
   /** The name of each direction's author, isolated for use inside a sentence. */
   readonly authors: Readonly<Record<Message['direction'], string>>;
+  /** Translated once, because every bubble lists them for screen readers. */
+  readonly actionLabels: Readonly<Record<MessageAction, string>>;
   readonly contactHost: string;
   readonly ownHost: string;
   readonly canSend: boolean;
