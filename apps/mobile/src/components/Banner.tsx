@@ -9,7 +9,12 @@ import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 const PADDING = 14;
-const TEXT_COLORS = { warning: 'warning', danger: 'danger', info: 'textSecondary' } as const;
+const TEXT_COLORS = {
+  warning: 'warning',
+  danger: 'danger',
+  info: 'textSecondary',
+  success: 'accentText',
+} as const;
 
 interface BannerProps {
   /** Omitted with large text, where the message needs the whole width. */
@@ -59,6 +64,7 @@ const useStyles = createUseStyles((colors) => ({
   inline: { flexDirection: 'row' },
   warning: { backgroundColor: colors.warningBackground },
   danger: { backgroundColor: colors.dangerBackground },
+  success: { backgroundColor: colors.successBackground },
   info: { backgroundColor: colors.surface },
   content: {
     flexGrow: 1,

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createUseStyles, maxFontScales, spacing, useLargeText } from '../theme';
 import { Text } from './Text';
+import { useToastClearance } from './Toast';
 import { Touchable } from './Touchable';
 
 interface TabsProps<Key extends string> {
@@ -19,8 +20,14 @@ export function Tabs<Key extends string>({
 }: TabsProps<Key>): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
-    <View role="tablist" style={styles.bar}>
+    <View
+      role="tablist"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={styles.bar}
+    >
       {tabs.map(({ key, label }) => {
         const isSelected = key === selectedKey;
         return (

@@ -1,13 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
 import { describeError } from '../i18n';
-import { createUseStyles, radius, sizes, spacing, useDuration, useLargeText } from '../theme';
+import {
+  BrandScope,
+  createUseStyles,
+  radius,
+  sizes,
+  spacing,
+  useDuration,
+  useLargeText,
+} from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,6 +28,18 @@ const TONES = {
 } as const;
 
 type ToastTone = keyof typeof TONES;
+
+const toastClearance = createStore(() => 0);
+
+/** While the screen has the focus, keeps toasts `height` dp further down, clear of its controls. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      toastClearance.setState(height);
+      return () => toastClearance.setState(0);
+    }, [height]),
+  );
+}
 
 /** Reports the result of an action. An open sheet or dialog covers it, so close that first. */
 export function showToast(message: string, tone: ToastTone = 'success'): void {
@@ -64,12 +86,16 @@ const config: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useDuration('fade');
+  const clearance = useStore(toastClearance);
+  // The brand colours stand out from the cards that a toast covers, in both themes.
   return (
-    <Toast
-      config={config}
-      topOffset={insets.top + sizes.appBar + spacing.sm}
-      animationConfig={{ type: 'timing', duration }}
-    />
+    <BrandScope>
+      <Toast
+        config={config}
+        topOffset={insets.top + sizes.appBar + clearance + spacing.sm}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </BrandScope>
   );
 }
 

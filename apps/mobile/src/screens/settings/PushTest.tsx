@@ -43,7 +43,7 @@ export function PushTest(): ReactElement {
         <Banner
           isAnnounced
           icon={isAccepted ? CircleCheck : CircleAlert}
-          tone={isAccepted ? 'info' : 'warning'}
+          tone={isAccepted ? 'success' : 'warning'}
           message={message}
         />
       )}

@@ -62,7 +62,7 @@ export function ServerTest(): ReactElement {
             <Banner
               isAnnounced
               icon={data.result === 'works' ? CircleCheck : CircleAlert}
-              tone={data.result === 'works' ? 'info' : 'warning'}
+              tone={data.result === 'works' ? 'success' : 'warning'}
               message={t(`test.results.${data.result}`, { host: data.host })}
             />
           )}
