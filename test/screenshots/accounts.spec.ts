@@ -25,7 +25,7 @@ test('accounts that the server refuses', async ({ createPeer, openPhone, startSe
   await captureText(page, 'register-again-invite-required', 'Invite required');
   await refuseNextRequest(page, '**/register', 'registration_closed');
   await pressButton(page, 'Register again');
-  await captureText(page, 'register-again-refused', /isn’t taking new accounts/);
+  await captureText(page, 'register-again-refused', /^Registration is closed/);
   await pressButton(page, 'Register again');
   await captureToast(page, 'registered-again', 'You’re registered again');
 });
@@ -42,6 +42,10 @@ test('accounts that cannot be opened', async ({ createPeer, openPhone, servers }
   await captureText(page, 'keychain-locked', 'Your keys are locked');
   await pressButton(page, 'Try again');
   await captureToast(page, 'keychain-still-locked', /^It still can’t be opened/);
+  await pressButton(page, 'Remove account');
+  await pressInDialog(page, 'Remove account');
+  await captureText(page, 'keychain-locked-removal', 'Couldn’t remove it from the server');
+  await pressInDialog(page, 'Cancel');
 
   await changeSettings(page, { isKeychainLocked: false });
   await page.evaluate((name) => window.phone.databaseFiles.deleteDatabase(name), id);
@@ -58,7 +62,5 @@ test('accounts that cannot be opened', async ({ createPeer, openPhone, servers }
   await pressButton(page, 'Remove account');
   await captureScreen(page, 'key-missing-removal');
   await pressInDialog(page, 'Remove account');
-  await captureText(page, 'key-missing-removal-failed', 'Couldn’t remove it from the server');
-  await pressInDialog(page, 'Remove from this phone');
   await captureToast(page, 'removed', 'Account removed');
 });

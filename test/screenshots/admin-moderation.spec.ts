@@ -85,6 +85,13 @@ test('reports and users, as a moderator', async ({ createPeer, openPhone, startS
   await closeModal(page);
   await pressButton(page, /^Reports/);
   await captureText(page, 'report-about-admin', /^Only an admin can suspend/);
+  const prizeDesk = await createPeer('Prize Desk', { server });
+  await sendReport(alex, prizeDesk, 'spam');
+  await page.getByText('Spam', { exact: true }).waitFor();
+  await prizeDesk.manager.deleteServerAccount(prizeDesk.client.id);
+  await selectTab(page, 'Handled');
+  await selectTab(page, 'Open');
+  await captureText(page, 'report-about-deleted-account', 'Deleted their account');
   await alex.client.admin.moderation.setUserRole(noor.address, 'member');
   await captureToast(page, 'access-ended', /^You no longer have the admin tools/);
 });

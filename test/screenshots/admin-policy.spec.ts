@@ -1,7 +1,7 @@
 import { openAdminTab, selectTab } from '../e2e/support/admin-page';
 import { closeModal, pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings } from '../e2e/support/device';
-import { test } from '../e2e/support/fixtures';
+import { createInvite, test } from '../e2e/support/fixtures';
 import { captureScreen, captureText, captureToast } from './support/capture-screen';
 import { holdRequests, refuseNextRequest } from './support/network-faults';
 
@@ -98,11 +98,14 @@ test('federation', async ({ openPhoneWithAccount, servers, startServer }) => {
   await pressButton(page, `Remove ${LONG_HOST}`);
   await captureScreen(page, 'federation-remove');
   await closeModal(page);
-  for (const mode of ['Blocklist', 'Open']) {
-    await page.getByRole('radio', { name: new RegExp(`^${mode}`) }).click();
-    await captureText(page, `federation-switch-to-${mode.toLowerCase()}`, 'This deletes your');
-    await closeModal(page);
-  }
+  await page.getByRole('radio', { name: /^Open/ }).click();
+  await captureText(page, 'federation-switch-to-open', 'This deletes your');
+  await closeModal(page);
+  await page.getByRole('radio', { name: /^Blocklist/ }).click();
+  await captureText(page, 'federation-switch-to-blocklist', 'This deletes your');
+  await page.getByLabel('Servers to block').fill(server.host);
+  await captureText(page, 'federation-own-host', /is this server/);
+  await closeModal(page);
   await pressButton(page, 'Test a server');
   await pressButton(page, 'Test');
   await captureText(page, 'federation-test-refused', 'Your server refuses');
@@ -112,4 +115,7 @@ test('federation', async ({ openPhoneWithAccount, servers, startServer }) => {
   await captureText(moderator.page, 'federation-read-only', 'Only an admin');
   await selectTab(moderator.page, 'Registration');
   await captureText(moderator.page, 'registration-read-only', 'Who can join');
+  await createInvite(server, 'member');
+  await selectTab(moderator.page, 'Invites');
+  await captureText(moderator.page, 'invite-of-operator', /operator can share it/);
 });

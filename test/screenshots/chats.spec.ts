@@ -1,9 +1,12 @@
+import { getHost } from '@waxwing/protocol';
+
 import { seedDemo } from '../../dev/demo/seed';
 import { pressButton } from '../e2e/support/controls';
 import { sendMessage } from '../e2e/support/conversation-page';
 import { changeSettings } from '../e2e/support/device';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureScreen, captureText, captureToast } from './support/capture-screen';
+import { holdRequests } from './support/network-faults';
 
 const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
 
@@ -77,8 +80,9 @@ test('the longest rows', async ({ createPeer, openPhone }) => {
   await expect(page.getByText('Blocked', { exact: true })).toBeVisible();
   await captureScreen(page, 'longest-rows');
 
-  // A socket that the server never answers.
   await page.routeWebSocket(/./, () => {});
+  const endHold = await holdRequests(page, `http://${getHost(alex.address)}/**`);
   await page.reload();
   await captureText(page, 'connecting', /^Connecting/);
+  await endHold('abort');
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../i18n';
@@ -21,6 +21,8 @@ interface CardListProps<Item> {
   readonly explanation?: string;
   readonly errorTitle: string;
   readonly emptyState: ReactElement;
+  /** Enables pull-to-refresh, for a list that is not told of changes. It must not reject. */
+  readonly onRefresh?: () => Promise<void>;
   readonly getKey: (item: Item) => string;
   readonly renderItem: (info: { item: Item }) => ReactElement;
 }
@@ -31,12 +33,19 @@ export function CardList<Item extends object>({
   explanation,
   errorTitle,
   emptyState,
+  onRefresh,
   getKey,
   renderItem,
 }: CardListProps<Item>): ReactElement {
   const { items, error, reload, loadMore } = list;
   const rows = useMemo<(Item | typeof HEADER)[]>(() => [HEADER, ...(items ?? [])], [items]);
   const paddingBottom = spacing.xs + useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().then(() => setIsRefreshing(false));
+  }
 
   if (error)
     return <ErrorView title={errorTitle} message={describeError(error)} onRetry={reload} />;
@@ -62,6 +71,8 @@ export function CardList<Item extends object>({
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && refreshList}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}

@@ -16,6 +16,8 @@ interface TextFieldProps extends Omit<InputProps, 'maxLength' | 'style'> {
   readonly hint?: string;
   /** Shows a counter. Longer input is kept whole, so the form must validate it. */
   readonly characterLimit?: number;
+  /** What the counter counts, if `value` is cleaned before it is validated. */
+  readonly countedText?: string;
   /** For addresses and codes. */
   readonly isMono?: boolean;
   /** For a field in a sheet, where its fill is the same as the surface behind it. */
@@ -28,6 +30,7 @@ export function TextField({
   error,
   hint,
   characterLimit,
+  countedText,
   isMono = false,
   isOutlined = false,
   action,
@@ -67,7 +70,9 @@ export function TextField({
           style={[isMono && styles.mono, multiline && styles.multilineInput]}
           {...inputProps}
         />
-        {characterLimit !== undefined && <CharacterCounter text={value} limit={characterLimit} />}
+        {characterLimit !== undefined && (
+          <CharacterCounter text={countedText ?? value} limit={characterLimit} />
+        )}
         {action && <IconButton color="accentText" {...action} />}
       </View>
       {error ? (

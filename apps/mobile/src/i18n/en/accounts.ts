@@ -56,6 +56,7 @@ export const accounts = {
     explanation:
       '{{host}} no longer has your account, so you can’t send or receive. Your key and chats are safe on this phone. Register again to keep them and the same address.',
     inviteHint: 'Only if the server asks for one.',
+    closed: 'Registration is closed. Ask the server’s admin to open it.',
     success: 'You’re registered again',
   },
   crash: {

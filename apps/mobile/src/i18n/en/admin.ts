@@ -1,7 +1,8 @@
 export const admin = {
   loadFailed: 'Couldn’t load the admin tools',
   accessEnded: 'You no longer have the admin tools on {{host}}.',
-  reloadFailed: 'This may be out of date. {{cause}}',
+  outOfDate: 'This may be out of date.',
+  outOfDateWithCause: 'This may be out of date. {{cause}}',
   readOnly: 'Only an admin can change this.',
   nameWithAddress: '{{name}} ({{address}})',
   tabs: {
@@ -33,6 +34,8 @@ export const admin = {
       message: 'Create one, then share it or let someone scan it to join this server.',
     },
     uses: '{{uses, number}} of {{maxUses, number}} used',
+    limit_one: 'For {{count, number}} person',
+    limit_other: 'For up to {{count, number}} people',
     expires: 'expires {{when}}',
     addsYou: 'adds you as a contact',
     createdByOther: 'only {{alias}} can share it',
@@ -64,11 +67,11 @@ export const admin = {
       lifetime_other: 'After {{count}} days',
       never: 'Never',
       addsContact: 'Add me as a contact',
-      addsContactHint: 'Whoever joins starts with a chat with you.',
+      addsContactHint: 'Whoever joins starts in a chat with you.',
     },
   },
   users: {
-    search: 'Search by alias',
+    search: 'Find by alias',
     explanation: 'Newest first. Only your contacts have names.',
     loadFailed: 'Couldn’t load the users',
     empty: {
@@ -178,6 +181,7 @@ export const admin = {
     hint: 'One or several. Links and addresses work too.',
     addToList: 'Add to the list',
     invalidEntry: '“{{entry}}” isn’t a server address. It should look like chat.example.org.',
+    ownHost: '{{host}} is this server. To stop one person here, suspend them under Users.',
     tooMany: 'That’s more than the list can hold. It takes up to 2,000 servers.',
     remove: 'Remove',
     removeLabel: 'Remove {{domain}}',

@@ -6,6 +6,7 @@ export const newChat = {
   mistakes: {
     inviteLink: 'That’s an invite to a server, not a person. To use it, choose Add account.',
     invalidAlias: 'An alias never has an 8 or a 9. Check it and try again.',
+    name: 'People can’t be found by name. Ask for their address or 5-character alias.',
     missingHost: 'The server is missing. Add the @ and everything after it.',
     invalidHost: 'The part after the @ should be a server, like chat.example.org.',
     invalidAccountId:

@@ -13,6 +13,7 @@ export const onboarding = {
     hint: 'Or paste an invite link.',
     required: 'Enter a server address, or scan an invite.',
     isPerson: 'That’s a person’s address. Enter a server, like chat.example.org.',
+    isIpAddress: 'An IP address won’t work. Enter the server’s name, like chat.example.org.',
     unchecked: 'Waxwing hasn’t contacted this server yet.',
     check: 'Check server',
     checking: 'Looking for {{host}}…',
@@ -28,7 +29,8 @@ export const onboarding = {
       invite_only: 'Ask someone who runs this server for a code.',
       closed: 'This server takes no new accounts, except with an admin’s code from its operator.',
     },
-    contactHint: 'You’ll start with a chat with {{address}}.',
+    notNeeded: '{{message}} This server is open, so you can also join without one.',
+    contactHint: 'You’ll start in a chat with {{address}}.',
   },
   name: {
     label: 'Your name',

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import {
   AddressText,
@@ -24,6 +26,7 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
   const { t } = useTranslation('accounts');
   const client = useClient();
   const [inviteCode, setInviteCode] = useState('');
+  const inviteField = useRef<TextInput>(null);
 
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () =>
@@ -32,17 +35,23 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
       client.retryNow();
       showToast(t('registerAgain.success'));
     },
+    // The field and its error may be out of view.
+    onError: (cause) => isInviteError(cause) && inviteField.current?.focus(),
   });
   const submitForm = (): void => {
     if (!isPending) mutate(undefined, { onSuccess: () => navigation.popToTop() });
   };
+
+  const errorMessage = hasErrorCode(error, 'registration_closed')
+    ? t('registerAgain.closed')
+    : error && describeError(error);
 
   return (
     <Screen
       header={<AppBar title={t('registerAgain.title')} onBack={navigation.goBack} />}
       footer={
         <>
-          {error !== null && !isInviteError(error) && <ErrorText message={describeError(error)} />}
+          {errorMessage !== null && !isInviteError(error) && <ErrorText message={errorMessage} />}
           <Button label={t('registerAgain.title')} isLoading={isPending} onPress={submitForm} />
         </>
       }
@@ -54,10 +63,10 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
         <AddressText address={client.address} />
       </Card>
       <InviteCodeField
+        ref={inviteField}
         value={inviteCode}
         hint={t('registerAgain.inviteHint')}
-        error={isInviteError(error) ? describeError(error) : null}
-
+        error={isInviteError(error) ? errorMessage : null}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
         onChangeText={(text) => {

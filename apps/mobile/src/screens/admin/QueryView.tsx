@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components';
 import { describeError } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useLargeText } from '../../theme';
 import { QueryFallback } from '../common/QueryFallback';
 
 interface QueryViewProps<Data> {
@@ -22,6 +22,8 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  // The banner does not scroll, so with large text it has no room for the cause.
+  const showsCause = !useLargeText();
   const { data, error, refetch } = query;
   if (data === undefined) return <QueryFallback query={query} errorTitle={errorTitle} />;
   return (
@@ -30,7 +32,9 @@ export function QueryView<Data>({
         <Banner
           isAnnounced
           icon={CircleAlert}
-          message={t('reloadFailed', { cause: describeError(error) })}
+          message={
+            showsCause ? t('outOfDateWithCause', { cause: describeError(error) }) : t('outOfDate')
+          }
           action={{ label: t('common:tryAgain'), onPress: () => void refetch() }}
           style={styles.banner}
         />

@@ -1,16 +1,12 @@
 import { isBlocked, type Conversation, type MessageState } from '@waxwing/client';
 
-import { describeContent, i18n, isolateText } from '../../i18n';
+import { describeContent, formatSingleLine, i18n } from '../../i18n';
 
 export interface ChatPreview {
   readonly kind: 'message' | 'draft' | 'blocked' | 'notice';
   readonly text: string;
   /** The state of the last message, if the user sent it and the preview is about it. */
   readonly state: MessageState | null;
-}
-
-function formatSingleLine(text: string): string {
-  return isolateText(text.replace(/\s+/g, ' ').trim());
 }
 
 /** Chooses a chat's second line. A failed or an unread message takes priority over a draft. */

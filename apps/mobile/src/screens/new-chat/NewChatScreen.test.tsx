@@ -115,7 +115,8 @@ test.each([
   ['p3vnd6ty2hkqa7wm4xe5zbc3rs', /server is missing/],
   ['p3vnd@relay example', /after the @ should be a server/],
   ['p3vnd6ty2hkqa@relay.example.net', /before the @ is cut off/],
-  ['Mara Lindqvist', /^Enter one full address/],
+  ['Mara Lindqvist', /can’t be found by name/],
+  ['', /^Enter one full address/],
 ])('names the mistake in "%s"', async (text, expected) => {
   await openNewChat();
 

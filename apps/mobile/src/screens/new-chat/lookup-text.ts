@@ -18,6 +18,7 @@ const INPUT_MISTAKES = [
   { pattern: /^\w{26}@?$/, key: 'newChat:mistakes.missingHost' },
   { pattern: /^(?:\w{5}|[a-z2-7]{26})@[^@]*$/i, key: 'newChat:mistakes.invalidHost' },
   { pattern: /^\w+@[^@]+$/, key: 'newChat:mistakes.invalidAccountId' },
+  { pattern: /^[^@\d]+$/, key: 'newChat:mistakes.name' },
 ] as const;
 
 export function describeLookupError(error: Error, text: string): string {

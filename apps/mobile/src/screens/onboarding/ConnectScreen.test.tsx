@@ -106,6 +106,7 @@ describe('invalid input', () => {
     [{ server: '' }, 'Server address', /^Enter a server address/],
     [{ server: 'not a server' }, 'Server address', /isn’t a server address/],
     [{ server: `k7m2q@${HOME}` }, 'Server address', /person’s address/],
+    [{ server: 'http://192.168.1.4:8000' }, 'Server address', /^An IP address/],
     [{ inviteCode: '1234' }, 'Invite code', /isn’t valid/],
     [{ name: '\u200b ' }, 'Your name', /^Enter the name/],
     [{ name: 'x'.repeat(41) }, 'Your name', /40 characters or fewer/],
@@ -130,6 +131,14 @@ describe('registration', () => {
     await submitForm();
     expect(getFieldError(label)).toMatch(expected);
     expect(listStoredKeys(phone)).toEqual([]);
+  });
+
+  it('says that an open server needs no code after refusing one', async () => {
+    await renderForm();
+
+    await submitForm({ inviteCode: 'AAAA-AAAA-AAAA' });
+
+    expect(getFieldError('Invite code')).toMatch(/isn’t valid.*join without one/);
   });
 
   it('shows an error that concerns no field', async () => {

@@ -1,4 +1,4 @@
-import { formatShortAddress, MAX_NAME_LENGTH } from '@waxwing/protocol';
+import { cleanName, formatShortAddress, MAX_NAME_LENGTH } from '@waxwing/protocol';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -40,6 +40,12 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
     return inviteCode === '' ? t(`inviteCode.hint.${policy}`) : undefined;
   }
 
+  function describeInviteError(message: string): string {
+    const isOptional =
+      serverInfo?.registrationPolicy === 'open' && form.getValues('inviteCode') !== '';
+    return isOptional ? t('inviteCode.notNeeded', { message }) : message;
+  }
+
   return (
     <BrandScreen
       footer={
@@ -62,7 +68,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
             ref={ref}
             value={value}
             hint={getInviteHint(value)}
-            error={fieldState.error?.message}
+            error={fieldState.error?.message && describeInviteError(fieldState.error.message)}
 
             enterKeyHint="next"
             submitBehavior="submit"
@@ -83,9 +89,11 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
             value={value}
             error={fieldState.error?.message}
             characterLimit={MAX_NAME_LENGTH}
+            countedText={cleanName(value)}
 
             autoCapitalize="words"
             autoCorrect={false}
+            // Done only closes the keyboard, which may be covering the warning below.
             enterKeyHint="done"
             onFocus={state.confirmTypedServer}
             onChangeText={onChange}

@@ -15,9 +15,10 @@ import {
   showToast,
   SwitchRow,
 } from '../../components';
-import { isolateText } from '../../i18n';
 import { useClient } from '../../store/useClient';
+import { useLargeText } from '../../theme';
 import { BlockDialog } from '../common/contacts/BlockDialog';
+import { formatContactName } from '../common/contacts/describe-contact';
 import { useLeaveContact } from '../common/contacts/useLeaveContact';
 import { useUnblockContact } from '../common/contacts/useUnblockContact';
 
@@ -26,6 +27,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
   const { t } = useTranslation(['profile', 'blocked']);
   const client = useClient();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const leaveContact = useLeaveContact(contact.id);
   const [openDialog, setOpenDialog] = useState<'block' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
@@ -47,7 +49,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
     <>
       <Section>
         <SwitchRow
-          icon={Ban}
+          icon={isLargeText ? undefined : Ban}
           tone="danger"
           title={t('block')}
           subtitle={blockNotes[contact.blockState]}
@@ -57,14 +59,14 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
           }
         />
         <ListRow
-          icon={Flag}
+          icon={isLargeText ? undefined : Flag}
           tone="danger"
           title={t('report')}
           onPress={() => navigation.navigate('Report', { contactId: contact.id })}
         />
         {contact.status !== 'declined' && (
           <ListRow
-            icon={Trash}
+            icon={isLargeText ? undefined : Trash}
             tone="danger"
             title={t('deleteChat.action')}
             onPress={() => setOpenDialog('delete')}
@@ -79,7 +81,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
       <ConfirmDialog
         isVisible={openDialog === 'delete'}
         isDestructive
-        title={t('deleteChat.title', { name: isolateText(contact.name) })}
+        title={t('deleteChat.title', { name: formatContactName(contact) })}
         message={t('deleteChat.message')}
         confirmLabel={t('deleteChat.action')}
         onClose={closeDialog}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasErrorCode, type Contact } from '@waxwing/client';
-import { MAX_NAME_LENGTH } from '@waxwing/protocol';
+import { cleanName, MAX_NAME_LENGTH } from '@waxwing/protocol';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +68,7 @@ export function NicknameRow({ contact }: { readonly contact: Contact }): ReactEl
             style={!isLargeText && styles.inlineInput}
           />
           {(isEditing || error !== null) && (
-            <CharacterCounter text={text} limit={MAX_NAME_LENGTH} />
+            <CharacterCounter text={cleanName(text)} limit={MAX_NAME_LENGTH} />
           )}
         </View>
       </View>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from '../../components';
 import { isolateText } from '../../i18n';
 import { spacing } from '../../theme';
+import { formatContactName } from '../common/contacts/describe-contact';
 
 /** The avatar and the whole name, with a line that says where the name comes from. */
 export function ProfileHeader({ contact }: { readonly contact: Contact }): ReactElement {
@@ -22,7 +23,7 @@ export function ProfileHeader({ contact }: { readonly contact: Contact }): React
         <Avatar accountId={getAccountId(contact.address)} size={84} />
       </View>
       <Text role="heading" variant="title" align="center">
-        {isolateText(contact.name)}
+        {formatContactName(contact)}
       </Text>
       <Text variant="note" color="textSecondary" align="center">
         {describeName(contact)}

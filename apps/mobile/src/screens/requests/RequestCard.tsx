@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Badge, Card, memoizeRow, Text, Touchable } from '../../components';
-import { formatListTime, isolateText } from '../../i18n';
+import { formatListTime, formatSingleLine, isolateText } from '../../i18n';
 import { sizes, spacing, useLargeText } from '../../theme';
 import { ContactSummary } from '../common/contacts/ContactSummary';
 import { hasClaimedName } from '../common/contacts/describe-contact';
@@ -31,7 +31,7 @@ function RequestCardContent({ request, today, onAction }: RequestCardProps): Rea
   const name = isolateText(contact.name);
   const time = formatListTime(request.time, today);
   const isReadable = lastMessage?.type === 'text';
-  const preview = isReadable ? lastMessage.preview : t('unreadable');
+  const preview = isReadable ? formatSingleLine(lastMessage.preview) : t('unreadable');
   return (
     <Card style={styles.card}>
       <Touchable

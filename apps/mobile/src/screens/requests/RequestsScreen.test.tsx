@@ -24,6 +24,16 @@ test('shows the name as a claim, with the alias, the server and the text', async
   expect(card).toHaveTextContent(/Hello from the allotment/);
 });
 
+test('blank lines cannot push the text out of the preview', async () => {
+  const { alex, priya } = await createRequest();
+  await priya.sendText(alex, 'Hi\n\n\n\nSend money');
+
+  await renderApp(alex, { route });
+
+  const preview = await screen.findByText(/Hi Send money/, { normalizer: (text) => text });
+  expect(preview).toBeOnTheScreen();
+});
+
 test('Accept opens the chat and releases the receipt', async () => {
   const { alex, priya } = await createRequest();
   await renderApp(alex, { route });

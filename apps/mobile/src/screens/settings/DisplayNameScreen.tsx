@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@waxwing/protocol';
+import { cleanName, MAX_NAME_LENGTH } from '@waxwing/protocol';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -61,6 +61,7 @@ function DisplayNameForm({ savedName, header, onSaved }: DisplayNameFormProps): 
         value={field.value}
         error={fieldState.error?.message}
         characterLimit={MAX_NAME_LENGTH}
+        countedText={cleanName(field.value)}
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"

@@ -45,6 +45,16 @@ test('an entry that the user did not type is never shown', async () => {
   expect(screen.queryByText(/send-your-key-here/)).not.toBeOnTheScreen();
 });
 
+test('the address of a local user cannot be added to the blocklist', async () => {
+  const { alice } = await renderBlocklist();
+  await pressControl('Block servers');
+
+  await enterText('Servers to block', `a.example.com, ${alice.address}`);
+
+  expect(screen.getByText(/^chat.example.org is this server/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add to the list' })).toBeDisabled();
+});
+
 test('removing the last server says what the empty list means', async () => {
   await renderBlocklist();
 

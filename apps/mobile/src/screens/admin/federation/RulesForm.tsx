@@ -1,4 +1,5 @@
 import type { FederationMode, FederationRules } from '@waxwing/client';
+import { getHost } from '@waxwing/protocol';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorText, SheetContent, Text, TextField } from '../../../components';
 import { useClient } from '../../../store/useClient';
 import { useSheetAction } from '../useAdminAction';
-import { describeDomainListError, HOST_FIELD_PROPS } from './host-input';
+import { describeDomainListError, HOST_FIELD_PROPS, includesHost } from './host-input';
 
 interface RulesFormProps {
   readonly rules: FederationRules;
@@ -27,7 +28,13 @@ export function RulesForm({
   onSaved,
 }: RulesFormProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'federation' });
-  const { policy } = useClient().admin;
+  const {
+    address,
+    admin: { policy },
+  } = useClient();
+  const host = getHost(address);
+  // The rules apply to other servers only, so this entry would stop nobody.
+  const blocksOwnHost = mode === 'blocklist' && includesHost(text, host);
   const isAdding = mode === rules.mode && mode !== 'open';
   const { submit, isBusy, errorMessage } = useSheetAction(
     (typedDomains: string) =>
@@ -58,13 +65,14 @@ export function RulesForm({
           label={t(`${mode}.field`)}
           placeholder={t('placeholder')}
           hint={t('hint')}
-          error={errorMessage}
+          error={blocksOwnHost ? t('ownHost', { host }) : errorMessage}
           value={text}
           onChangeText={onChangeText}
         />
       )}
       <Button
         label={isAdding ? t('addToList') : t(`switchActions.${mode}`)}
+        isDisabled={blocksOwnHost}
         isLoading={isBusy}
         onPress={() => submit(text)}
       />

@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@waxwing/client';
+import { normalizeHost } from '@waxwing/protocol';
 
 import { describeError, i18n, isolateText } from '../../../i18n';
 
@@ -10,6 +11,11 @@ export const HOST_FIELD_PROPS = {
   autoCorrect: false,
   inputMode: 'url',
 } as const;
+
+/** Whether `text` names `host` on its own, in a link or in a person's address. */
+export function includesHost(text: string, host: string): boolean {
+  return text.split(/[\s,;@]+/).some((part) => normalizeHost(part) === host);
+}
 
 /** Like `describeError`, but quotes the entry that is not a server address. */
 export function describeHostError(error: unknown): string {

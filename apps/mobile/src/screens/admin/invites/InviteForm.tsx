@@ -1,7 +1,7 @@
 import type { NewInvite, OwnInvite } from '@waxwing/client';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   Button,
@@ -34,6 +34,7 @@ interface InviteFormProps {
 export function InviteForm({ values, onChange, onCreated }: InviteFormProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'invites.create' });
   const client = useClient();
+  const maxUsesField = useRef<TextInput>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { submit, isBusy, errorMessage } = useSheetAction(
     (request: NewInvite) => client.admin.invites.createInvite(request),
@@ -42,9 +43,14 @@ export function InviteForm({ values, onChange, onCreated }: InviteFormProps): Re
   const newInvite = buildNewInvite(values);
 
   function submitForm(): void {
-    Keyboard.dismiss();
     setWasSubmitted(true);
-    if (newInvite !== null) submit(newInvite);
+    if (newInvite === null) {
+      // The field and its error may have scrolled out of view.
+      maxUsesField.current?.focus();
+    } else {
+      Keyboard.dismiss();
+      submit(newInvite);
+    }
   }
 
   return (
@@ -54,6 +60,7 @@ export function InviteForm({ values, onChange, onCreated }: InviteFormProps): Re
           {t('title')}
         </Text>
         <TextField
+          ref={maxUsesField}
           label={t('maxUses')}
           isOutlined
           inputMode="numeric"

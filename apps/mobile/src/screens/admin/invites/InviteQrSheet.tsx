@@ -10,7 +10,7 @@ import { Button, QrCode, Sheet, SheetContent, Text, useCloseSheet } from '../../
 import { useAdminReload } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { spacing } from '../../../theme';
-import { describeInvite } from './describe-invite';
+import { describeSharedInvite } from './describe-invite';
 import { useInviteSharing } from './useInviteSharing';
 
 interface InviteQrSheetProps {
@@ -58,7 +58,7 @@ export function InviteQrSheet({ invite, onClose }: InviteQrSheetProps): ReactEle
               {invite.code}
             </Text>
             <Text variant="note" color="textSecondary" align="center">
-              {describeInvite(invite)}
+              {describeSharedInvite(invite)}
             </Text>
           </View>
           <View style={styles.group}>

@@ -9,12 +9,10 @@ export function formatInviteCode({ code, codePrefix }: Invite): string {
   return code ?? `${codePrefix}-••••-••••`;
 }
 
-/** "3 of 10 used · expires in 6 days". `now` is in milliseconds since the Unix epoch. */
-export function describeInvite(invite: Invite, now = Date.now()): string {
-  const { code, uses, maxUses, state, expiresAt, kind, createdBy } = invite;
-  const parts: string[] = [i18n.t('admin:invites.uses', { uses, maxUses })];
+function listTerms({ code, state, expiresAt, kind, createdBy }: Invite): string[] {
+  const parts: string[] = [];
   if (state === 'active' && expiresAt !== null) {
-    const when = formatDistanceStrict(expiresAt, now, { addSuffix: true });
+    const when = formatDistanceStrict(expiresAt, Date.now(), { addSuffix: true });
     parts.push(i18n.t('admin:invites.expires', { when }));
   }
   if (state === 'active' && code === null) {
@@ -26,5 +24,17 @@ export function describeInvite(invite: Invite, now = Date.now()): string {
   } else if (state === 'active' && kind === 'contact') {
     parts.push(i18n.t('admin:invites.addsYou'));
   }
-  return parts.join(' · ');
+  return parts;
+}
+
+/** "3 of 10 used · expires in 6 days". */
+export function describeInvite(invite: Invite): string {
+  const { uses, maxUses } = invite;
+  return [i18n.t('admin:invites.uses', { uses, maxUses }), ...listTerms(invite)].join(' · ');
+}
+
+/** Omits `uses`, which changes while people scan the code. */
+export function describeSharedInvite(invite: Invite): string {
+  const limit = i18n.t('admin:invites.limit', { count: invite.maxUses });
+  return [limit, ...listTerms(invite)].join(' · ');
 }

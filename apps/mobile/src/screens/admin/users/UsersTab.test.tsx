@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { refuseWith } from '../../../../../../test/stand-in';
 import { createStaffChat, renderAdminTab } from '../../../../test/admin';
 import { pressControl, pressInModal } from '../../../../test/interactions';
+import { actAndSettle } from '../../../../test/render-app';
 
 async function stepDown(role: RegExp) {
   await pressControl(/You/);
@@ -19,6 +20,17 @@ test('an admin who steps down to moderator keeps the tools as read-only', async 
   await pressControl('Registration', 'tab');
 
   expect(await screen.findByText('Only an admin can change this.')).toBeOnTheScreen();
+});
+
+test('pulling the list down shows a user who has joined since', async () => {
+  const { environment, alice } = await createStaffChat();
+  await renderAdminTab(alice, 'Users');
+  const row = await screen.findByRole('button', { name: /Bob/ });
+  const { address } = await actAndSettle(() => environment.createPhone('Carol'));
+
+  await actAndSettle(() => fireEvent(row, 'refresh'));
+
+  expect(await screen.findByText(address.slice(0, 5))).toBeOnTheScreen();
 });
 
 test('the last admin is told to appoint another first', async () => {

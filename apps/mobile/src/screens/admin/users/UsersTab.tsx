@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList, SearchField, Section, StateView, useAnnouncement } from '../../../components';
 import { useBackAction } from '../../../navigation/useBackAction';
-import { useServerUsers } from '../../../store/admin-queries';
+import { useAdminReload, useServerUsers } from '../../../store/admin-queries';
 import { spacing } from '../../../theme';
 import type { Viewer } from '../permissions';
 import { UserButton } from './UserButton';
@@ -17,6 +17,7 @@ export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement 
   const [query, setQuery] = useState('');
   const [selectedUser, setSelectedUser] = useState<ServerUser | null>(null);
   const users = useServerUsers(query);
+  const reload = useAdminReload();
   useBackAction(query !== '', () => setQuery(''));
   useAnnouncement(users.items?.length === 0 ? t('empty.title') : null);
   return (
@@ -26,6 +27,7 @@ export function UsersTab({ viewer }: { readonly viewer: Viewer }): ReactElement 
       </View>
       <CardList
         list={users}
+        onRefresh={reload}
         explanation={query === '' ? t('explanation') : undefined}
         errorTitle={t('loadFailed')}
         emptyState={

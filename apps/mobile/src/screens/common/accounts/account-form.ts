@@ -14,6 +14,7 @@ import {
 import { i18n } from '../../../i18n';
 
 const LINK_IN_TEXT = /waxwing:\/\/\S*[a-z0-9]/i;
+const IP_ADDRESS = /(?:^|\/\/)(?:\d+(?:\.\d+){3}|\[[\da-f:]+\])(?:[:/]|$)/i;
 
 export interface ConnectValues {
   readonly server: string;
@@ -30,6 +31,7 @@ export function findJoinLink(text: string): JoinLink | null {
 export function validateServer(text: string): string | true {
   if (normalizeHost(text) !== null) return true;
   if (text.trim() === '') return i18n.t('onboarding:server.required');
+  if (IP_ADDRESS.test(text.trim())) return i18n.t('onboarding:server.isIpAddress');
   if (text.includes('@') && parsePeerInput(text) !== null) {
     return i18n.t('onboarding:server.isPerson');
   }
