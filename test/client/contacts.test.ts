@@ -7,7 +7,7 @@ import { corruptEnvelope, deliverEnvelopes } from './support/actions';
 import { createScriptedChat } from './support/chats';
 import { countRows, getProfile } from './support/inspection';
 
-async function createStrangers() {
+async function createUnconnectedAccounts() {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   const bob = await env.createPhone('Bob');
@@ -15,7 +15,7 @@ async function createStrangers() {
 }
 
 test('an address, alias or link finds the same person however it is pasted', async () => {
-  const { alice, bob } = await createStrangers();
+  const { alice, bob } = await createUnconnectedAccounts();
   const { address } = bob;
   const inputs = [
     address.toUpperCase(),
@@ -34,7 +34,7 @@ test('an address, alias or link finds the same person however it is pasted', asy
 });
 
 test('a lookup and the chat that follows it use one prekey', async () => {
-  const { env, alice, bob } = await createStrangers();
+  const { env, alice, bob } = await createUnconnectedAccounts();
   await alice.client.peers.lookUpPeer(bob.address);
   await alice.sendText(bob, 'Hi');
 
@@ -43,7 +43,7 @@ test('a lookup and the chat that follows it use one prekey', async () => {
 });
 
 test('a failed lookup names its cause', async () => {
-  const { env, alice } = await createStrangers();
+  const { env, alice } = await createUnconnectedAccounts();
   env.remote.state.federation = { mode: 'allowlist', domains: [] };
   alice.connection.intercept('GET /resolve/bbbbb', refuseWith('alias_ambiguous'));
   const accountId = 'a'.repeat(26);
@@ -64,7 +64,7 @@ test('a failed lookup names its cause', async () => {
 });
 
 test('both phones show the same safety number', async () => {
-  const { alice, bob } = await createStrangers();
+  const { alice, bob } = await createUnconnectedAccounts();
   const { safetyNumber } = await alice.client.peers.lookUpPeer(bob.address);
   await alice.sendText(bob, 'Hi');
 

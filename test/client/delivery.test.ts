@@ -126,20 +126,23 @@ test('a server that never answers delays no other chat', async () => {
 test.each([
   ['succeeds', false],
   ['fails', true],
-])('a receipt that overtakes its POST stays delivered when the POST %s', async (_name, fails) => {
-  const { env, alice, bob } = await createChat();
-  const hold = createHold('response');
-  alice.connection.intercept('POST /messages', async (request, forward) => {
-    const response = await hold.interceptor(request, forward);
-    return fails ? refuseWith('not_found')(request, forward) : response;
-  });
-  await alice.sendText(bob, 'Hi');
-  expect(await listStates(alice, bob)).toEqual(['delivered']);
+])(
+  'a receipt that precedes the response to its POST stays delivered when that %s',
+  async (_name, fails) => {
+    const { env, alice, bob } = await createChat();
+    const hold = createHold('response');
+    alice.connection.intercept('POST /messages', async (request, forward) => {
+      const response = await hold.interceptor(request, forward);
+      return fails ? refuseWith('not_found')(request, forward) : response;
+    });
+    await alice.sendText(bob, 'Hi');
+    expect(await listStates(alice, bob)).toEqual(['delivered']);
 
-  hold.release();
-  await env.clock.advance(MINUTE);
-  expect(await listStates(alice, bob)).toEqual(['delivered']);
-});
+    hold.release();
+    await env.clock.advance(MINUTE);
+    expect(await listStates(alice, bob)).toEqual(['delivered']);
+  },
+);
 
 test('order and previews follow arrival when the clock is two hours ahead, then corrected', async () => {
   const { env, alice, bob } = await createChat();
@@ -184,7 +187,7 @@ test('sending needs no report of a network, and contacts only the two users’ s
   ]);
 });
 
-test('a socket envelope that overtakes an earlier one is shown in mailbox order', async () => {
+test('a socket envelope that arrives before an earlier one is shown in mailbox order', async () => {
   const { env, alice, bob } = await createChat();
   const [first, second] = await withholdEnvelopes(env.remote, bob, () =>
     sendTexts(alice, bob, ['1', '2']),

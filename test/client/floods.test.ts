@@ -1,3 +1,4 @@
+import type { AccountCounts } from '@waxwing/client';
 import { expect, test } from 'vitest';
 
 import { MINUTE } from '../support/fake-clock';
@@ -37,6 +38,26 @@ test('a flood from 300 accounts leaves a conversation working, and gets no answe
   expect(await alice.client.chats.getCounts()).toMatchObject({ requestCount: 300, unreadCount: 1 });
   expect(alice.connection.listContactedHosts()).toEqual([env.home.host]);
   expect(await countRows(alice, 'outbox')).toBe(0);
+});
+
+test('a read waits for at most ten key agreements of a page of first messages', async () => {
+  const env = createTestEnvironment();
+  const alice = await env.createPhone('Alice');
+  await alice.goOffline();
+  const flood = createTexts(25).map((text) =>
+    new ScriptedPeer(env, alice).createTextEnvelope(text),
+  );
+  await deliverEnvelopes(env.home, alice, flood);
+  let countsRead: Promise<AccountCounts> | undefined;
+  alice.beforeOperation = ({ description }) => {
+    if (description.includes('INTO contacts')) countsRead ??= alice.client.chats.getCounts();
+  };
+
+  await alice.goOnline();
+
+  expect(await countsRead).toMatchObject({ requestCount: 10 });
+  expect(await alice.client.chats.getCounts()).toMatchObject({ requestCount: 25 });
+  expect(alice.connection.findRequests('POST /messages/ack')).toHaveLength(1);
 });
 
 test('a message that a flooded mailbox refuses stays queued, and arrives later', async () => {

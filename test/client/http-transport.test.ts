@@ -48,7 +48,7 @@ async function expectNoAccount(host: string, http: HttpTransport, code: string) 
   expect(readStoredAccounts(phone)).toEqual(NO_STORED_ACCOUNTS);
 }
 
-test('the body travels byte for byte, and any status resolves with its Retry-After', async () => {
+test('the body is sent byte for byte, and any status resolves with its Retry-After', async () => {
   const server = createServer(async (request, response) => {
     response.writeHead(503, { 'Retry-After': '7' }).end(await text(request));
   });

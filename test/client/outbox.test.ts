@@ -130,7 +130,7 @@ test('an envelope from the contact causes an attempt at once', async () => {
   expect(await bob.listBodies(alice)).toEqual(['Are you there?', 'Hi']);
 });
 
-test('queued messages travel in batches of at most 20', async () => {
+test('queued messages are sent in batches of at most 20', async () => {
   const { alice, bob, restoreNetwork } = await createFailingSend();
   await sendTexts(alice, bob, createTexts(44));
   restoreNetwork();

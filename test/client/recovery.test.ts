@@ -114,7 +114,7 @@ test('the recovered text takes the position of its placeholder, and is announced
   expect(bob.announcedContactIds).toHaveLength(2);
 });
 
-test('the resend request travels in a new session without a one-time prekey', async () => {
+test('the resend request is sent in a new session without a one-time prekey', async () => {
   const { alice, peer, deliverCorrupted } = await createBackgroundChat();
   const id = await deliverCorrupted();
 

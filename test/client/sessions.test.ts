@@ -22,7 +22,7 @@ import {
   readKeyState,
 } from './support/inspection';
 
-async function createStrangers() {
+async function createUnconnectedAccounts() {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   const bob = await env.createPhone('Bob', env.remote);
@@ -30,7 +30,7 @@ async function createStrangers() {
 }
 
 test('a corrupted first message changes no key, and the intact copy then shows once', async () => {
-  const { env, alice, bob } = await createStrangers();
+  const { env, alice, bob } = await createUnconnectedAccounts();
   const [intact] = await withholdEnvelopes(env.remote, bob, () => alice.sendText(bob, 'Hi'));
   const keyState = await readKeyState(bob);
 
@@ -42,7 +42,7 @@ test('a corrupted first message changes no key, and the intact copy then shows o
 });
 
 test('simultaneous first messages all show once, in one chat and with no request', async () => {
-  const { alice, bob } = await createStrangers();
+  const { alice, bob } = await createUnconnectedAccounts();
   for (const phone of [alice, bob]) await phone.restart({ isInForeground: false });
   await sendTexts(alice, bob, ['a1', 'a2', 'a3']);
   await sendTexts(bob, alice, ['b1', 'b2', 'b3']);
@@ -58,7 +58,7 @@ test('simultaneous first messages all show once, in one chat and with no request
 });
 
 test('a second message written after a failed first send decrypts with the first', async () => {
-  const { env, alice, bob } = await createStrangers();
+  const { env, alice, bob } = await createUnconnectedAccounts();
   alice.connection.intercept('POST /messages', dropRequest, 2);
   await alice.sendText(bob, 'first');
   await alice.sendText(bob, 'second');
@@ -115,7 +115,7 @@ test('a wake, socket events and a send at the same time store each envelope once
 });
 
 test('the prekey header is sent until the initiator has decrypted something', async () => {
-  const { alice, bob } = await createStrangers();
+  const { alice, bob } = await createUnconnectedAccounts();
   await alice.sendText(bob, 'first');
   await alice.sendText(bob, 'second');
   await bob.acceptRequest(alice);
@@ -127,7 +127,7 @@ test('the prekey header is sent until the initiator has decrypted something', as
 });
 
 test('envelopes that arrive in reverse all decrypt', async () => {
-  const { env, alice, bob } = await createStrangers();
+  const { env, alice, bob } = await createUnconnectedAccounts();
   const envelopes = await withholdEnvelopes(env.remote, bob, () =>
     sendTexts(alice, bob, ['1', '2', '3']),
   );

@@ -9,7 +9,7 @@ export function createTexts(count: number, prefix = 'message') {
   return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
 }
 
-/** Queues all of `texts` before the first is sent, so that they travel in batches. */
+/** Queues all of `texts` before the first is sent, so that they are sent in batches. */
 export async function sendTexts(phone: TestPhone, peer: Addressee, texts: string[]) {
   const contactId = await phone.client.peers.openChat(peer.address);
   const sequences = await Promise.all(

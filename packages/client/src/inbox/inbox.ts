@@ -5,6 +5,7 @@ import { canSendTo } from '../contacts/contact';
 import type { ClientContext } from '../context';
 import { ClientError } from '../errors';
 import type { Outbox } from '../outbox/outbox';
+import { parseEntry, splitIntoBatches, type ParsedEntry } from './parse-entries';
 import { processEntries, type EntrySource } from './process-entries';
 
 /** Takes envelopes from the mailbox and the socket, one batch at a time, and acknowledges them. */
@@ -13,7 +14,7 @@ export class Inbox {
   private socketEntries: MailboxEntry[] = [];
   /** Whether the mailbox may hold an envelope that the socket will not deliver. */
   private needsFetch = true;
-  /** The senders of the current run's envelopes, who may be owed a receipt or a resend. */
+  /** The senders of the current run's envelopes, for whom a receipt or a resend may be queued. */
   private readonly senderIds = new Set<number>();
 
   constructor(
@@ -27,7 +28,7 @@ export class Inbox {
     return this.task.run();
   }
 
-  /** A new socket skips what is already in the mailbox, which its envelopes must not overtake. */
+  /** A new socket skips what is already in the mailbox, which must be processed first. */
   requireFetch(): void {
     this.needsFetch = true;
   }
@@ -44,7 +45,7 @@ export class Inbox {
     this.socketEntries = [];
     this.needsFetch = false;
     try {
-      const isComplete = !needsFetch && (await this.processBatch(socketEntries, 'socket'));
+      const isComplete = !needsFetch && (await this.receiveEntries(socketEntries, 'socket'));
       if (!isComplete) await this.emptyMailbox();
     } catch (error) {
       this.needsFetch = true;
@@ -69,7 +70,7 @@ export class Inbox {
       // A server that ignores acknowledgements would otherwise keep this loop running.
       if (firstId === previousFirstId) throw new ClientError('invalid_response');
       previousFirstId = firstId;
-      await this.processBatch(envelopes, 'mailbox');
+      await this.receiveEntries(envelopes, 'mailbox');
       if (!hasMore) break;
     }
     if (unblockIds.length > 0) {
@@ -78,17 +79,29 @@ export class Inbox {
   }
 
   /** Commits, then acknowledges. Returns whether every entry was processed. */
-  private async processBatch(entries: MailboxEntry[], source: EntrySource): Promise<boolean> {
-    const { api, database, events } = this.context;
-    const { processedEntries, receivers } = await database.runTransaction((transaction) =>
-      processEntries(this.context, transaction, entries, source),
+  private async receiveEntries(entries: MailboxEntry[], source: EntrySource): Promise<boolean> {
+    const { api, platform } = this.context;
+    const parsedEntries = entries.map((entry) => parseEntry(platform.crypto, entry));
+    const serverMsgIds: string[] = [];
+    for (const batch of splitIntoBatches(parsedEntries)) {
+      const processedCount = await this.commitBatch(batch, source);
+      serverMsgIds.push(...batch.slice(0, processedCount).map(({ serverMsgId }) => serverMsgId));
+      if (processedCount < batch.length) break;
+    }
+    if (serverMsgIds.length > 0) await api.acknowledgeEnvelopes({ serverMsgIds });
+    return serverMsgIds.length === entries.length;
+  }
+
+  /** Returns how many leading entries of `batch` were processed. */
+  private async commitBatch(batch: ParsedEntry[], source: EntrySource): Promise<number> {
+    const { database, events } = this.context;
+    const { processedCount, receivers } = await database.runTransaction((transaction) =>
+      processEntries(this.context, transaction, batch, source),
     );
     for (const { contact, needsAnnouncement } of receivers) {
       if (needsAnnouncement) events.emit('incomingMessage', { contactId: contact.id });
       if (canSendTo(contact)) this.senderIds.add(contact.id);
     }
-    const serverMsgIds = processedEntries.map(({ serverMsgId }) => serverMsgId);
-    if (serverMsgIds.length > 0) await api.acknowledgeEnvelopes({ serverMsgIds });
-    return processedEntries.length === entries.length;
+    return processedCount;
   }
 }

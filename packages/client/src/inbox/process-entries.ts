@@ -1,11 +1,3 @@
-import {
-  checkIdentityKey,
-  decodeBase64,
-  parseCiphertext,
-  type CryptoPrimitives,
-  type ParsedCiphertext,
-} from '@waxwing/protocol';
-import { envelopeSchema, type Envelope, type MailboxEntry } from '../api/schemas';
 import { canSendTo } from '../contacts/contact';
 import { findContacts, getOrCreateContact, recordActivity } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
@@ -13,27 +5,16 @@ import { SessionCache } from '../sessions/session-cache';
 import type { Transaction } from '../storage/database';
 import { BatchWriter } from './batch-writer';
 import { ContactReceiver } from './contact-receiver';
+import type { ParsedEntry } from './parse-entries';
 import { queuePendingReceipts } from './receipts';
 
-/** The mailbox is in order. The socket may overtake an envelope that another process accepted. */
+/** The mailbox is in order. The socket can skip an envelope that another server process accepted. */
 export type EntrySource = 'mailbox' | 'socket';
 
 export interface ProcessingResult {
-  /** The leading entries, which can now be acknowledged. From the mailbox, that is all of them. */
-  readonly processedEntries: readonly MailboxEntry[];
+  /** How many leading entries can now be acknowledged. From the mailbox, that is all of them. */
+  readonly processedCount: number;
   readonly receivers: readonly ContactReceiver[];
-}
-
-/** Returns null if the ciphertext is malformed, or carries a key that is not the sender's. */
-function readCiphertext(crypto: CryptoPrimitives, envelope: Envelope): ParsedCiphertext | null {
-  try {
-    const ciphertext = parseCiphertext(crypto, decodeBase64(envelope.ciphertext));
-    const { prekey } = ciphertext.header;
-    if (prekey !== null) checkIdentityKey(crypto, envelope.sender, prekey.identityKey);
-    return ciphertext;
-  } catch {
-    return null;
-  }
 }
 
 async function saveReceivers(
@@ -56,16 +37,15 @@ async function saveReceivers(
 export async function processEntries(
   context: ClientContext,
   transaction: Transaction,
-  entries: readonly MailboxEntry[],
+  entries: readonly ParsedEntry[],
   source: EntrySource,
 ): Promise<ProcessingResult> {
-  const envelopes = entries.map((entry) => envelopeSchema.safeParse(entry).data);
-  const validEnvelopes = envelopes.filter((envelope) => envelope !== undefined);
+  const envelopes = entries.flatMap(({ envelope }) => envelope ?? []);
   const contactBySender = await findContacts(
     transaction,
-    validEnvelopes.map(({ sender }) => sender),
+    envelopes.map(({ sender }) => sender),
   );
-  const writer = await BatchWriter.open(transaction, validEnvelopes);
+  const writer = await BatchWriter.open(transaction, envelopes);
   const contactIds = [...contactBySender.values()].map(({ id }) => id);
   const sessions = await SessionCache.open(transaction, contactIds);
   // In the order of each sender's last envelope, which becomes the order of the chat list.
@@ -88,9 +68,8 @@ export async function processEntries(
   }
 
   /** Returns false, and changes nothing, if an earlier envelope may still be in the mailbox. */
-  async function processEnvelope(envelope: Envelope | undefined): Promise<boolean> {
-    if (envelope === undefined || envelope.sender === context.identity.address) return true;
-    const ciphertext = readCiphertext(context.platform.crypto, envelope);
+  async function processEntry({ envelope, ciphertext }: ParsedEntry): Promise<boolean> {
+    if (envelope === null || envelope.sender === context.identity.address) return true;
     const canOpenRequest = envelope.kind === 'message' && ciphertext !== null;
     const receiver = await findReceiver(envelope.sender, canOpenRequest);
     if (receiver === null) return true;
@@ -103,13 +82,13 @@ export async function processEntries(
   }
 
   let processedCount = 0;
-  for (const envelope of envelopes) {
-    if (!(await processEnvelope(envelope))) break;
+  for (const entry of entries) {
+    if (!(await processEntry(entry))) break;
     processedCount += 1;
   }
   await writer.flushWrites();
   await sessions.saveChanges();
   const receivers = [...receiverBySender.values()];
   await saveReceivers(context, transaction, receivers);
-  return { processedEntries: entries.slice(0, processedCount), receivers };
+  return { processedCount, receivers };
 }

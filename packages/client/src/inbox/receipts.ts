@@ -1,4 +1,4 @@
-// The receipts that this account owes for processed envelopes.
+// The receipts that this account sends for processed envelopes.
 import { MAX_IDS_PER_LIST } from '@waxwing/protocol';
 import type { ClientContext } from '../context';
 import { queueEnvelope } from '../outbox/outbox-table';
@@ -32,7 +32,7 @@ export function dropPendingReceipts(
   );
 }
 
-/** Queues a receipt for each contact who is owed one, unless a queued receipt can still take its ids. */
+/** Queues a receipt for each contact with pending ids, unless a queued one can still take them. */
 export async function queuePendingReceipts(
   { platform }: ClientContext,
   transaction: Transaction,
