@@ -6,7 +6,7 @@ import { createChat } from './support/chats';
 
 /** The tables that grow with the history. A partial index holds only rows with pending work. */
 const HISTORY_SCAN =
-  /^SCAN (messages|latest|quoted|candidate|previous|processed_envelopes|processed|sessions)\b(?!.* (queued_messages|placeholders)$)/;
+  /^SCAN (messages|message_tokens|chat_search|latest|quoted|candidate|previous|processed_envelopes|processed|sessions)\b(?!.* (queued_messages|placeholders)$)/;
 
 /** Uses each of the client's local features once, and returns the statements that ran. */
 async function recordStatements() {

@@ -9,10 +9,11 @@ export const FIRST_CURSOR = Number.MAX_SAFE_INTEGER;
 
 export const PAGE_SIZE = 50;
 
-/** Builds a page from the result of a query with `LIMIT PAGE_SIZE`. */
+/** Builds a page from the result of a query whose limit is `pageSize`. */
 export function buildPage<Row extends { cursor: number }, Item>(
   rows: Row[],
   convertRow: (row: Row) => Item,
+  pageSize = PAGE_SIZE,
 ): Page<Item> {
-  return { items: rows.map(convertRow), nextCursor: rows[PAGE_SIZE - 1]?.cursor ?? null };
+  return { items: rows.map(convertRow), nextCursor: rows[pageSize - 1]?.cursor ?? null };
 }

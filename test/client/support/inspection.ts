@@ -26,6 +26,10 @@ export async function listRequestAddresses(phone: TestPhone) {
   return (await phone.client.requests.listRequests()).items.map(({ contact }) => contact.address);
 }
 
+export async function searchBodies(phone: TestPhone, query: string) {
+  return (await phone.client.search.searchMessages(query)).items.map(({ body }) => body);
+}
+
 export async function getProfile(phone: TestPhone, peer: Addressee) {
   return phone.client.contacts.getProfile(await phone.getContactId(peer));
 }

@@ -3,7 +3,7 @@ import { IS_NOT_BLOCKED, IS_OPEN_REQUEST } from '../contacts/contact';
 import { getContact } from '../contacts/contact-table';
 import { declineContacts } from '../contacts/transitions';
 import type { ClientContext } from '../context';
-import { deleteConversations } from '../messages/deletion';
+import { deleteConversations, runDeletion } from '../messages/deletion';
 import { FIRST_CURSOR, type Page } from '../page';
 import { getConversation, listConversations, type Conversation } from './conversation-queries';
 
@@ -22,7 +22,7 @@ export class ChatService {
   /** The conversations with accepted contacts, most recently active first. */
   listChats(cursor: number = FIRST_CURSOR): Promise<Page<Conversation>> {
     return this.context.database.runQueries((queries) =>
-      listConversations(queries, cursor, `contacts.status = 'accepted'`),
+      listConversations(queries, cursor, { condition: `contacts.status = 'accepted'` }),
     );
   }
 
@@ -73,7 +73,7 @@ export class ChatService {
 
   /** Deletes the messages from this phone. The contact and a block stay; a request is declined. */
   deleteChat(contactId: number): Promise<void> {
-    return this.context.database.runTransaction(async (transaction) => {
+    return runDeletion(this.context, async (transaction) => {
       const { status } = await getContact(transaction, contactId);
       if (status === 'request') await declineContacts(transaction, [contactId]);
       else await deleteConversations(transaction, [contactId]);

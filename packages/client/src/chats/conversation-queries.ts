@@ -85,18 +85,24 @@ export async function getConversation(queries: Queries, contactId: number): Prom
   return convertConversationRow(await queries.getRow<ConversationRow>(sql, contactId));
 }
 
-/** Lists the conversations that meet the SQL `condition`, whose parameters start at `?2`. */
+export interface ConversationFilter {
+  /** SQL whose parameters start at `?2`. */
+  readonly condition: string;
+  readonly parameters?: readonly SqlValue[];
+}
+
+/** Most recently active first. */
 export async function listConversations(
   queries: Queries,
   cursor: number,
-  condition: string,
-  ...parameters: SqlValue[]
+  { condition, parameters = [] }: ConversationFilter,
+  pageSize = PAGE_SIZE,
 ): Promise<Page<Conversation>> {
   const rows = await queries.getRows<ConversationRow>(
     `${SELECT_CONVERSATIONS} WHERE activity_order < ?1 AND ${condition}
-     ORDER BY activity_order DESC LIMIT ${PAGE_SIZE}`,
+     ORDER BY activity_order DESC LIMIT ${pageSize}`,
     cursor,
     ...parameters,
   );
-  return buildPage(rows, convertConversationRow);
+  return buildPage(rows, convertConversationRow, pageSize);
 }

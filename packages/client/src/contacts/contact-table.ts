@@ -1,4 +1,5 @@
 import { getAccountId } from '@waxwing/protocol';
+import { indexContact } from '../search/chat-index';
 import { foldText } from '../search/tokens';
 import type { Queries, Transaction } from '../storage/database';
 import {
@@ -73,12 +74,13 @@ export async function setContactName(
   column: 'nickname' | 'received_name',
   name: string | null,
 ): Promise<void> {
-  await transaction.runStatement(
-    `UPDATE contacts SET ${column} = ?, folded_${column} = ? WHERE id = ?`,
+  const { status } = await transaction.getRow<{ status: ContactStatus }>(
+    `UPDATE contacts SET ${column} = ?, folded_${column} = ? WHERE id = ? RETURNING status`,
     name,
     name === null ? null : foldText(name),
     contactId,
   );
+  if (status === 'accepted') await indexContact(transaction, contactId);
   transaction.markContactChanged(contactId);
 }
 

@@ -1,6 +1,7 @@
 import { listConversations, type Conversation } from '../chats/conversation-queries';
 import type { ClientContext } from '../context';
 import { ClientError } from '../errors';
+import { runDeletion } from '../messages/deletion';
 import type { Outbox } from '../outbox/outbox';
 import { FIRST_CURSOR, type Page } from '../page';
 import { IS_OPEN_REQUEST, isBlocked } from './contact';
@@ -22,7 +23,7 @@ export class RequestService {
   /** Most recent first. */
   listRequests(cursor: number = FIRST_CURSOR): Promise<Page<MessageRequest>> {
     return this.context.database.runQueries(async (queries) => {
-      const page = await listConversations(queries, cursor, IS_OPEN_REQUEST);
+      const page = await listConversations(queries, cursor, { condition: IS_OPEN_REQUEST });
       const contacts = page.items.map(({ contact }) => contact);
       const lookAlikes = await findLookAlikes(queries, contacts);
       const items = page.items.map((conversation) => ({
@@ -54,14 +55,14 @@ export class RequestService {
 
   /** Deletes the messages. The session stays, so the sender's next message opens a new request. */
   declineRequest(contactId: number): Promise<void> {
-    return this.context.database.runTransaction(async (transaction) => {
+    return runDeletion(this.context, async (transaction) => {
       const { status } = await getContact(transaction, contactId);
       if (status === 'request') await declineContacts(transaction, [contactId]);
     });
   }
 
   declineAllRequests(): Promise<void> {
-    return this.context.database.runTransaction(async (transaction) => {
+    return runDeletion(this.context, async (transaction) => {
       const sql = `SELECT id FROM contacts WHERE ${IS_OPEN_REQUEST}`;
       const rows = await transaction.getRows<{ id: number }>(sql);
       await declineContacts(

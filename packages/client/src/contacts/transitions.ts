@@ -3,6 +3,7 @@ import type { ClientContext } from '../context';
 import { dropPendingReceipts, queuePendingReceipts } from '../inbox/receipts';
 import { deleteConversations, deletePlaceholders } from '../messages/deletion';
 import { failAllOutboxItems } from '../outbox/outbox-table';
+import { indexContact } from '../search/chat-index';
 import type { Transaction } from '../storage/database';
 import { setContactStatus } from './contact-table';
 
@@ -13,6 +14,7 @@ export async function acceptContact(
   contactId: number,
 ): Promise<void> {
   await setContactStatus(transaction, [contactId], 'accepted');
+  await indexContact(transaction, contactId);
   await queuePendingReceipts(context, transaction, [contactId]);
 }
 

@@ -1,5 +1,6 @@
+import type { ClientContext } from '../context';
 import type { SqlValue } from '../platform/interfaces';
-import { eraseFromSearchIndex } from '../search/search-index';
+import { completeMessageIndex, eraseFromMessageIndex } from '../search/message-index';
 import type { Transaction } from '../storage/database';
 
 const IS_PLACEHOLDER = `type IN ('placeholder', 'unrecoverable')`;
@@ -21,7 +22,7 @@ async function deleteMessages(
      SELECT contact_id, id FROM ${source} AND ${IS_PLACEHOLDER}`,
     ...parameters,
   );
-  await eraseFromSearchIndex(
+  await eraseFromMessageIndex(
     transaction,
     `SELECT sequence FROM ${source} AND type = 'text'`,
     ...parameters,
@@ -44,6 +45,15 @@ export function deletePlaceholders(
   contactIds: readonly number[],
 ): Promise<void> {
   return deleteMessages(transaction, contactIds, IS_PLACEHOLDER);
+}
+
+/** Runs a transaction that can delete many messages, then rebuilds the index in the background. */
+export async function runDeletion(
+  { database, scheduler }: ClientContext,
+  operation: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  await database.runTransaction(operation);
+  scheduler.runInBackground(completeMessageIndex(database));
 }
 
 /** Takes the conversations off their lists. Contacts, sessions and processed ids stay. */

@@ -1,4 +1,4 @@
-import { MAX_BODY_LENGTH, replaceInvalidCharacters } from '@waxwing/protocol';
+import { isInvisibleText, MAX_BODY_LENGTH, replaceInvalidCharacters } from '@waxwing/protocol';
 import { isBlocked } from '../contacts/contact';
 import { getContact, recordActivity } from '../contacts/contact-table';
 import type { ClientContext } from '../context';
@@ -32,7 +32,7 @@ export class MessageService {
   async sendMessage(contactId: number, text: string, replyToSequence?: number): Promise<number> {
     const { database, platform } = this.context;
     const body = replaceInvalidCharacters(text).trim();
-    if (body === '') throw new ClientError('text_empty');
+    if (isInvisibleText(body)) throw new ClientError('text_empty');
     checkTextLength(body, MAX_BODY_LENGTH);
 
     const sequence = await database.runTransaction(async (transaction) => {

@@ -1,5 +1,5 @@
 import type { SqlValue } from '../platform/interfaces';
-import { addToSearchIndex } from '../search/search-index';
+import { indexMessages } from '../search/message-index';
 import type { Queries, Transaction } from '../storage/database';
 import {
   convertMessageRow,
@@ -50,7 +50,7 @@ export async function insertMessages(
      RETURNING sequence, type, body`,
     JSON.stringify(messages),
   );
-  await addToSearchIndex(
+  await indexMessages(
     transaction,
     rows.filter(({ type }) => type === 'text'),
   );

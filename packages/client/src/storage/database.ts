@@ -22,7 +22,7 @@ export interface Change {
 
 /** Runs statements. `Row` is the caller's statement of what its SQL returns. */
 export class Queries {
-  constructor(private readonly connection: SqlConnection) {}
+  constructor(private readonly connection: Pick<SqlConnection, 'execute'>) {}
 
   async getRows<Row>(sql: string, ...parameters: SqlValue[]): Promise<Row[]> {
     return (await this.connection.execute(sql, parameters)) as Row[];

@@ -11,7 +11,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       role TEXT NOT NULL DEFAULT 'member' CHECK (role IN ('member', 'moderator', 'admin')),
       open_report_count INTEGER NOT NULL DEFAULT 0,
       highest_one_time_prekey_id INTEGER NOT NULL DEFAULT 0,
-      prekeys_replaced_at INTEGER NOT NULL DEFAULT 0
+      prekeys_replaced_at INTEGER NOT NULL DEFAULT 0,
+      last_unindexed_sequence INTEGER NOT NULL DEFAULT 0
     ) STRICT`,
 
     `CREATE TABLE signed_prekeys (
@@ -56,9 +57,17 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX contacts_by_account_id ON contacts (account_id)',
     'CREATE INDEX contacts_by_activity ON contacts (activity_order)',
     'CREATE INDEX contacts_by_status ON contacts (status, activity_order)',
-    'CREATE INDEX unread_contacts ON contacts (status) WHERE unread_count > 0',
+    `CREATE INDEX unread_contacts ON contacts (status, unread_count, account_id)
+      WHERE unread_count > 0`,
     'CREATE INDEX contacts_by_received_name ON contacts (folded_received_name, status)',
     'CREATE INDEX contacts_by_nickname ON contacts (folded_nickname, status)',
+
+    `CREATE TABLE chat_search (
+      term TEXT NOT NULL,
+      contact_id INTEGER NOT NULL REFERENCES contacts,
+      PRIMARY KEY (term, contact_id)
+    ) STRICT, WITHOUT ROWID`,
+    'CREATE INDEX chat_search_by_contact ON chat_search (contact_id)',
 
     `CREATE TABLE blocks (
       id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -116,16 +125,25 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       UPDATE contacts SET unread_count = unread_count - 1 WHERE id = old.contact_id;
     END`,
 
+    `CREATE TABLE message_tokens (
+      sequence INTEGER PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
+      tokens TEXT NOT NULL
+    ) STRICT`,
+
     // The rowid is the message's sequence. `secure-delete` removes a deleted message's tokens from
     // the index at once, instead of at a later merge. Without `prefix`, a short query would merge
     // the entries of every word that starts with it.
     `CREATE VIRTUAL TABLE message_search USING fts5 (
       tokens,
+      content = message_tokens,
+      content_rowid = sequence,
       prefix = '1 2 3',
       columnsize = 0,
       tokenize = "unicode61 remove_diacritics 0 categories 'L* M* N* P* S* Co'"
     )`,
     `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', 1)`,
+    // SQLCipher reserves 80 bytes of each page, so a leaf of the default 4,050 would take two pages.
+    `INSERT INTO message_search (message_search, rank) VALUES ('pgsz', 3900)`,
 
     // `receipt_state` is null for an envelope that gets no receipt.
     `CREATE TABLE processed_envelopes (
