@@ -12,14 +12,15 @@ import typer
 
 from waxwing_server import __version__, diagnostics, operations
 from waxwing_server.accounts.models import Role
+from waxwing_server.admin.schemas import MAX_INVITE_USES
 from waxwing_server.database import DATABASE_ERRORS
+from waxwing_server.invites.service import is_blocked_by_policy
 from waxwing_server.migrations import create_alembic_config
 from waxwing_server.policy.models import RegistrationPolicy
 from waxwing_server.serving import run_server
 from waxwing_server.settings import ConfigurationError, describe_settings, load_settings
 from waxwing_server.startup import convert_database_error, record_host, verify_database
 
-MAX_INVITE_USES = 1_000_000
 MAX_INVITE_DAYS = 3650
 
 cli = typer.Typer(
@@ -103,9 +104,10 @@ def check_server() -> None:
 
 @cli.command()
 def create_invite(
-    role: Annotated[Role, typer.Option(help="An admin invite works on a closed server too.")] = (
-        Role.MEMBER
-    ),
+    role: Annotated[
+        Role,
+        typer.Option(case_sensitive=False, help="An admin invite works on a closed server too."),
+    ] = Role.MEMBER,
     max_uses: Annotated[
         int, typer.Option(min=1, max=MAX_INVITE_USES, help="How many accounts it admits.")
     ] = 1,
@@ -114,8 +116,15 @@ def create_invite(
     ] = 7,
 ) -> None:
     """Print a new invite as a QR code, then as a link."""
+    settings = load_settings()
+    if is_blocked_by_policy(asyncio.run(operations.load_registration_policy(settings)), role):
+        typer.echo(
+            "Warning: registration is closed, so this invite does not work yet. "
+            "Run: waxwing-server set-policy invite_only",
+            err=True,
+        )
     lifetime = timedelta(days=expires_in_days)
-    link = asyncio.run(operations.create_invite(load_settings(), role, max_uses, lifetime))
+    link = asyncio.run(operations.create_invite(settings, role, max_uses, lifetime))
     qr_code = qrcode.QRCode(border=2)
     qr_code.add_data(link)
     # On a terminal, explicit colours make the code scannable with a light or a dark theme.
@@ -123,7 +132,11 @@ def create_invite(
     typer.echo(link)
 
 
-@cli.command()
+def _normalize_choice(text: str) -> str:
+    return text.lower().replace("-", "_")
+
+
+@cli.command(context_settings={"token_normalize_func": _normalize_choice})
 def set_policy(policy: RegistrationPolicy) -> None:
     """Set who may register."""
     asyncio.run(operations.set_registration_policy(load_settings(), policy))
@@ -131,10 +144,16 @@ def set_policy(policy: RegistrationPolicy) -> None:
 
 
 @cli.command()
-def set_role(address: str, role: Role) -> None:
+def set_role(address: str, role: Annotated[Role, typer.Argument(case_sensitive=False)]) -> None:
     """Give the account with this full address a role."""
-    asyncio.run(operations.set_role(load_settings(), address, role))
+    account = asyncio.run(operations.set_role(load_settings(), address, role))
     typer.echo(f"The account's role is now {role}.")
+    if account.suspended:
+        typer.echo(
+            "Warning: the account is suspended until an admin restores it in the app. "
+            "For a new admin, run: waxwing-server create-invite --role admin",
+            err=True,
+        )
 
 
 @cli.command()

@@ -29,13 +29,18 @@ async def create_invite(settings: Settings, role: Role, max_uses: int, lifetime:
     return build_join_link(settings.host, invite.code)
 
 
+async def load_registration_policy(settings: Settings) -> RegistrationPolicy:
+    async with open_verified_session(settings) as session:
+        return (await load_policy(session)).registration_policy
+
+
 async def set_registration_policy(settings: Settings, policy: RegistrationPolicy) -> None:
     async with open_verified_session(settings) as session:
         (await load_policy(session)).registration_policy = policy
         await publish_event(session, EventType.POLICY_CHANGED)
 
 
-async def set_role(settings: Settings, typed_address: str, role: Role) -> None:
+async def set_role(settings: Settings, typed_address: str, role: Role) -> Account:
     address = typed_address.strip().lower().removeprefix("waxwing://contact/")
     account_id = get_local_account_id(address, settings.host)
     async with open_verified_session(settings) as session:
@@ -46,7 +51,7 @@ async def set_role(settings: Settings, typed_address: str, role: Role) -> None:
                 f"@{settings.host}."
             )
         try:
-            await change_role(session, account.id, role)
+            return await change_role(session, account.id, role)
         except ApiError as error:
             raise ConfigurationError(error.detail or error.code) from None
 

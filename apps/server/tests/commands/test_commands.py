@@ -101,10 +101,22 @@ async def test_command_with_a_mistyped_host_does_not_record_it(server, run_on_se
     assert (await run_on_server("check")).exit_code == 0
 
 
-async def test_policy_applies_to_the_running_server(server, run_on_server):
-    await run_on_server("set-policy", "closed")
+@pytest.mark.parametrize("typed_policy", ["invite_only", "Invite-Only"])
+async def test_policy_applies_to_the_running_server(server, run_on_server, typed_policy):
+    await run_on_server("set-policy", typed_policy)
 
-    assert (await server.http.get("/server-info")).json()["registrationPolicy"] == "closed"
+    assert (await server.http.get("/server-info")).json()["registrationPolicy"] == "invite_only"
+
+
+@pytest.mark.parametrize(("role", "has_warning"), [("member", True), ("Admin", False)])
+async def test_create_invite_warns_if_closed_registration_refuses_it(
+    server, run_on_server, role, has_warning
+):
+    await server.update_policy(registration_policy="closed")
+
+    result = await run_on_server("create-invite", "--role", role)
+
+    assert (result.exit_code, "registration is closed" in result.stderr) == (0, has_warning)
 
 
 async def test_last_line_of_create_invite_is_a_link_that_admits_one_admin(server, run_on_server):
@@ -118,7 +130,7 @@ async def test_last_line_of_create_invite_is_a_link_that_admits_one_admin(server
 
 
 async def test_set_role_accepts_a_pasted_address(run_on_server, bob):
-    await run_on_server("set-role", f" {bob.address.upper()}\n", "moderator")
+    await run_on_server("set-role", f" {bob.address.upper()}\n", "Moderator")
 
     assert (await bob.get("/account")).json()["role"] == "moderator"
 
@@ -128,6 +140,14 @@ async def test_set_role_reaches_an_open_socket(run_on_server, bob):
         await run_on_server("set-role", bob.address, "moderator")
 
         assert await socket.receive_event() == {"type": "account-changed"}
+
+
+async def test_set_role_warns_if_the_account_is_suspended(server, run_on_server):
+    client = await server.register_account(suspended=True)
+
+    result = await run_on_server("set-role", client.address, "admin")
+
+    assert "the account is suspended" in result.stderr
 
 
 async def test_set_role_asks_for_the_full_address(run_on_server, bob):

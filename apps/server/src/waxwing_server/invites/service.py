@@ -15,6 +15,11 @@ from waxwing_server.policy.service import load_policy
 _ESTIMATE_ACCOUNT_COUNT = text("SELECT reltuples FROM pg_class WHERE oid = 'account'::regclass")
 
 
+def is_blocked_by_policy(policy: RegistrationPolicy, role: Role) -> bool:
+    """Returns whether even a valid invite for `role` is refused."""
+    return policy is RegistrationPolicy.CLOSED and role is not Role.ADMIN
+
+
 async def admit_registration(
     session: AsyncSession, typed_code: str | None, max_open_accounts: int
 ) -> Role:
@@ -26,7 +31,7 @@ async def admit_registration(
     policy = (await load_policy(session)).registration_policy
     code = normalize_code(typed_code or "")
     invite = (await session.exec(select(Invite).where(Invite.code == code))).first()
-    if policy is RegistrationPolicy.CLOSED and (invite is None or invite.role is not Role.ADMIN):
+    if is_blocked_by_policy(policy, Role.MEMBER if invite is None else invite.role):
         raise ApiError(ErrorCode.REGISTRATION_CLOSED)
     if invite is not None:
         await _consume_invite(session, invite)
