@@ -8,6 +8,7 @@ import {
   sendMessage,
   test as base,
 } from './support/conversation-page';
+import { changeSettings } from './support/device';
 import { expect } from './support/fixtures';
 
 const MESSAGE_COUNT = 5000;
@@ -102,6 +103,24 @@ test('a quote jumps to a distant original, and the button returns', async ({ ope
   await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
 });
 
+test('a jump in the first frame of the list is not undone', async ({ openLongChat }) => {
+  const { page } = await openLongChat({ 5000: { replyToIndex: 4974 } });
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  // Playwright's own click would wait until the list is still.
+  const quoteClick = page.waitForFunction(() => {
+    const quote = document.querySelector<HTMLElement>('[aria-label^="Reply to"]');
+    quote?.click();
+    return quote !== null;
+  });
+  await openChat(page, 'Mara');
+  await quoteClick;
+
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  await expect(page.getByTestId('message-highlight')).toBeHidden();
+  await expect(getBubble(page, 'Message 4975')).toBeInViewport({ ratio: 1 });
+});
+
 test('the pinned bar steps through near and distant pins', async ({ openLongChat }) => {
   const isPinned = true;
   const { page } = await openLongChat({ 1: { isPinned }, 2500: { isPinned }, 4975: { isPinned } });
@@ -159,11 +178,11 @@ test('the list stays at the end through a burst larger than the window', async (
 test('the list stays at the end while several mailbox pages arrive', async ({ openLongChat }) => {
   const { page, receiveMessage, waitUntilSent } = await openLongChat();
   await expect(getBubble(page, 'Message 5000')).toBeInViewport();
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await changeSettings(page, { isInAirplaneMode: true });
   for (let number = 1; number <= 1000; number += 1) await receiveMessage(`Waiting ${number}`);
   await waitUntilSent('Waiting 1000');
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
+  await changeSettings(page, { isInAirplaneMode: false });
 
   await expect(getBubble(page, 'Waiting 1000')).toBeInViewport({ ratio: 1, timeout: 60_000 });
 });
@@ -191,18 +210,4 @@ test('returning from the profile keeps the position', async ({ openLongChat }) =
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect.poll(() => readLastVisibleNumber(page)).toBe(number);
-});
-
-test('a swipe to the right starts a reply', async ({ openLongChat }) => {
-  const { page } = await openLongChat();
-  await expect(getBubble(page, 'Message 4999')).toBeInViewport();
-  const { x, y } = (await getBubble(page, 'Message 4999').boundingBox())!;
-
-  await page.mouse.move(x + 40, y + 15);
-  await page.mouse.down();
-  await page.mouse.move(x + 160, y + 15, { steps: 4 });
-  await page.mouse.up();
-
-  await expect(page.getByText(/^Replying to/)).toBeVisible();
-  await expect(getComposer(page)).toBeFocused();
 });

@@ -7,6 +7,7 @@ import {
   sendMessage,
   test,
 } from './support/conversation-page';
+import { changeSettings } from './support/device';
 import { expect } from './support/fixtures';
 
 test('a message to another server goes only to that server, and is delivered', async ({
@@ -63,13 +64,13 @@ test('messages written in airplane mode are queued, and go out on reconnecting',
   await openChat(page, 'Mara');
   const texts = ['One', 'Two'];
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await changeSettings(page, { isInAirplaneMode: true });
   for (const text of texts) await sendMessage(page, text);
 
   await expect(page.getByRole('alert')).toHaveText('You’re offline. 2 messages will send later.');
   for (const text of texts) await expect(getBubble(page, text)).toHaveAccessibleName(/Queued$/);
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: false }));
+  await changeSettings(page, { isInAirplaneMode: false });
 
   for (const text of texts) await expect(getBubble(page, text)).toHaveAccessibleName(/Sent$/);
   await expect(page.getByRole('alert')).toBeHidden();

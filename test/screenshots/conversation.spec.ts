@@ -6,6 +6,7 @@ import {
   sendMessage,
   test,
 } from '../e2e/support/conversation-page';
+import { changeSettings } from '../e2e/support/device';
 import { expect } from '../e2e/support/fixtures';
 import { DAY, MINUTE } from '../support/fake-clock';
 import { buildHistory, type SeededMessage, seedMessages } from '../support/seed-messages';
@@ -75,7 +76,7 @@ test('an empty chat, offline and past the limit', async ({ chat: { alex }, openP
   await page.getByText('End-to-end encrypted').waitFor();
   await captureScreen(page, 'empty');
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await changeSettings(page, { isInAirplaneMode: true });
   await sendMessage(page, 'Bringing the good coffee');
   await page.getByText('1 message will send later').last().waitFor();
   await getComposer(page).fill('A very long story. '.repeat(215));
@@ -83,12 +84,27 @@ test('an empty chat, offline and past the limit', async ({ chat: { alex }, openP
 });
 
 test('a long backlog', async ({ chat: { alex, mara }, openPhone }) => {
-  const unreadMessages = buildHistory(60).map(({ body }) => ({ body, isUnread: true }));
-  await seedMessages(alex, mara, [...buildHistory(60), ...unreadMessages]);
+  const history = buildHistory(120).map((message, index) =>
+    index < 60 ? message : { body: message.body, isUnread: true },
+  );
+  await seedMessages(alex, mara, history);
   const page = await openPhone({ from: alex });
   await openChat(page, 'Mara Lindqvist');
   await page.getByRole('button', { name: /^Jump to latest, 4/ }).waitFor();
   await captureScreen(page, 'backlog');
+});
+
+test('the longest name and message', async ({ chat: { alex, mara, contactId }, openPhone }) => {
+  const name = 'Maria-Magdalena Lindqvist-Oyelaran-Weiss';
+  await alex.client.contacts.setNickname(contactId, name);
+  await seedMessages(alex, mara, [
+    { body: 'A very long story. '.repeat(210), isPinned: true },
+    { body: 'Wow'.repeat(40), direction: 'out', replyToIndex: 0 },
+  ]);
+  const page = await openPhone({ from: alex });
+  await openChat(page, name);
+  await runMessageAction(page, 'Wow'.repeat(40), 'Reply');
+  await captureScreen(page, 'longest-content');
 });
 
 test('a blocked contact', async ({ chat: { alex, mara, contactId }, openPhone }) => {
@@ -98,7 +114,7 @@ test('a blocked contact', async ({ chat: { alex, mara, contactId }, openPhone })
   await openChat(page, 'Mara Lindqvist');
   await captureScreen(page, 'blocked');
 
-  await page.evaluate(() => window.phone.changeSettings({ isInAirplaneMode: true }));
+  await changeSettings(page, { isInAirplaneMode: true });
   await page.getByRole('button', { name: 'Unblock' }).click();
   await captureScreen(page, 'unblock-pending');
 });

@@ -15,6 +15,17 @@ describeOnAndroid('the back button', () => {
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   });
 
+  it('leaves the chat if the reply has text, and keeps both as the draft', async () => {
+    const { alice, contactId } = await renderConversation([{ body: 'Question' }]);
+    await runMessageAction('Question', 'Reply');
+    await enterText('Message', 'Answer');
+    await pressBackButton();
+    expect(await alice.client.chats.getConversation(contactId)).toMatchObject({
+      draft: 'Answer',
+      draftOriginal: { body: 'Question' },
+    });
+  });
+
   it('clears the search of the chat list', async () => {
     await renderConversation([{ body: 'Question' }]);
     await pressBackButton();

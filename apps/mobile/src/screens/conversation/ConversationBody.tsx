@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { isBlocked, type Conversation } from '@waxwing/client';
+import { isBlocked } from '@waxwing/client';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorView, LoadingView, StateView } from '../../components';
 import { describeError, isolateText } from '../../i18n';
-import { usePinnedMessages } from '../../store/conversation-queries';
+import type { ConversationWithPins } from '../../store/conversation-queries';
 import { useIsInForeground } from '../../store/useIsInForeground';
 import { usePendingMessages } from '../../store/usePendingMessages';
 import { spacing } from '../../theme';
@@ -23,8 +23,8 @@ import { useTimeline, type OpeningParameters } from './useTimeline';
 
 interface ConversationBodyProps {
   /** After a failed read it keeps its last data, so that the composer keeps its text. */
-  readonly query: UseQueryResult<Conversation>;
-  readonly conversation: Conversation;
+  readonly query: UseQueryResult<ConversationWithPins>;
+  readonly conversation: ConversationWithPins;
   readonly parameters: OpeningParameters;
 }
 
@@ -35,12 +35,11 @@ export function ConversationBody({
   parameters,
 }: ConversationBodyProps): ReactElement {
   const { t } = useTranslation('conversation');
-  const { contact } = conversation;
+  const { contact, pins } = conversation;
   const isFocused = useIsFocused();
   const isActive = useIsInForeground() && isFocused;
   const timeline = useTimeline(conversation, parameters);
   const { window } = timeline;
-  const pins = usePinnedMessages(contact.id);
   const { pendingEntries, sendMessage } = usePendingMessages(
     contact.id,
     window?.entries.at(-1)?.sequence ?? 0,
@@ -54,16 +53,15 @@ export function ConversationBody({
   }
 
   function renderMessages(): ReactElement {
-    const error = query.error ?? timeline.error ?? pins.error;
+    const error = query.error ?? timeline.error;
     if (error) {
       const reload = (): void => {
         void query.refetch();
         timeline.reload();
-        void pins.refetch();
       };
       return <ErrorView title={t('loadFailed')} message={describeError(error)} onRetry={reload} />;
     }
-    if (window === undefined || pins.isPending) return <LoadingView />;
+    if (window === undefined) return <LoadingView />;
     if (window.entries.length + pendingEntries.length === 0) {
       // The footer explains the mismatch, and no promise of privacy belongs beside it.
       if (contact.hasKeyMismatch) return <View style={styles.blank} />;
@@ -95,7 +93,7 @@ export function ConversationBody({
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
       >
-        <PinnedBar pins={pins.data ?? []} />
+        <PinnedBar pins={pins} />
         <NoticeBanner style={styles.banner} />
       </ScrollView>
       {renderMessages()}

@@ -9,7 +9,7 @@ import { describeError, isolateText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNotificationSuppression } from '../../notifications/useNotificationSuppression';
 import { useConversation } from '../../store/conversation-queries';
-import { radius } from '../../theme';
+import { radius, spacing } from '../../theme';
 import { hasClaimedName } from '../common/contacts/describe-contact';
 import { PeerTitle } from '../common/contacts/PeerTitle';
 import { ConversationBody } from './ConversationBody';
@@ -88,5 +88,5 @@ function ProfileButton({ contact, onPress }: ProfileButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  profileButton: { justifyContent: 'center', borderRadius: radius.control },
+  profileButton: { justifyContent: 'center', paddingEnd: spacing.sm, borderRadius: radius.control },
 });

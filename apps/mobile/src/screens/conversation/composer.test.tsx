@@ -6,7 +6,7 @@ import {
   runMessageAction,
   typeMessage,
 } from '../../../test/conversation';
-import { pressBackButton, pressControl } from '../../../test/interactions';
+import { pressControl } from '../../../test/interactions';
 import { actAndSettle, renderApp } from '../../../test/render-app';
 
 describe('sending', () => {
@@ -81,19 +81,6 @@ describe('drafts', () => {
     expect((await alice.listMessages(bob)).at(-1)).toMatchObject({
       body: 'Answer',
       quote: { preview: 'Question' },
-    });
-  });
-
-  test('the system’s back button leaves a reply that has text in the draft', async () => {
-    const { alice, contactId } = await renderConversation([{ body: 'Question' }]);
-    await runMessageAction('Question', 'Reply');
-    typeMessage('Answer');
-
-    await pressBackButton();
-
-    expect(await alice.client.chats.getConversation(contactId)).toMatchObject({
-      draft: 'Answer',
-      draftOriginal: { body: 'Question' },
     });
   });
 

@@ -4,6 +4,7 @@ import { buildHistory } from '../../../../../test/support/seed-messages';
 import { findBubble, renderConversation, runMessageAction } from '../../../test/conversation';
 import { pressControl, pressInModal } from '../../../test/interactions';
 import { actAndSettle } from '../../../test/render-app';
+import { PAGE_SIZE } from '../../store/window-range';
 
 describe('message actions', () => {
   test('a long press offers Copy text', async () => {
@@ -103,6 +104,19 @@ describe('opening and reading', () => {
     const { openRoute, contactId, sequences } = await renderConversation(buildHistory(1000));
     await openRoute({ name: 'Conversation', params: { contactId, sequence: sequences[299] } });
     await findBubble('Message 300');
+  });
+
+  // FlashList ignores scroll events after its data has moved, and a phone does not repeat them.
+  test('the last message of a burst larger than the window shows without a scroll event', async () => {
+    const { alice, bob } = await renderConversation(buildHistory(100));
+
+    await actAndSettle(async () => {
+      for (let number = 1; number <= PAGE_SIZE; number += 1) {
+        await bob.sendText(alice, `Burst ${number}`);
+      }
+    });
+
+    expect(await findBubble(`Burst ${PAGE_SIZE}`)).toBeOnTheScreen();
   });
 
   test.each(['background', 'profile'])(

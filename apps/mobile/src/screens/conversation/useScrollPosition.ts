@@ -42,7 +42,7 @@ export function useScrollPosition(
   const [isFollowing, setIsFollowing] = useState(target.kind === 'latest');
   // The list's events come faster than renders, so their handlers read these.
   const isFollowingNow = useRef(isFollowing);
-  const activeScrollCount = useRef(0);
+  const animatedTarget = useRef<ScrollTarget | null>(null);
   const hasCommitted = useRef(false);
   const lastEvent = useRef({ offset: 0, maxOffset: 0 });
 
@@ -70,7 +70,7 @@ export function useScrollPosition(
     const offset = nativeEvent.contentOffset.y;
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
     lastEvent.current = { offset, maxOffset };
-    if (activeScrollCount.current > 0) return;
+    if (animatedTarget.current !== null) return;
     if (maxOffset - offset <= END_TOLERANCE) {
       if (!window.hasNewer) setFollowing(true);
     } else if (offset < previous.offset && maxOffset === previous.maxOffset) {
@@ -81,18 +81,30 @@ export function useScrollPosition(
 
   /** For a list that has reached its end without a scroll event. */
   function followIfAtEnd(): void {
-    if (list.current === null || window.hasNewer || activeScrollCount.current > 0) return;
+    if (list.current === null || window.hasNewer || animatedTarget.current !== null) return;
     const bottom = list.current.getAbsoluteLastScrollOffset() + list.current.getWindowSize().height;
     const { height } = list.current.getChildContainerDimensions();
     if (height - bottom <= END_TOLERANCE) setFollowing(true);
   }
 
-  async function scrollToMessage(sequence: number): Promise<void> {
-    const index = findEntryIndex(window, sequence);
-    activeScrollCount.current += 1;
-    await list.current?.scrollToIndex({ index, animated, viewOffset: VIEW_OFFSETS.message });
-    activeScrollCount.current -= 1;
+  async function animateToTarget(nextTarget: ScrollTarget): Promise<void> {
+    const index = findEntryIndex(window, nextTarget.sequence);
+    const viewOffset = VIEW_OFFSETS[nextTarget.kind];
+    animatedTarget.current = nextTarget;
+    await list.current?.scrollToIndex({ index, viewOffset, animated });
+    if (animatedTarget.current !== nextTarget) return;
+    animatedTarget.current = null;
     followIfAtEnd();
+    // Rows that were first measured during the animation have moved the target.
+    await list.current?.scrollToIndex({ index, viewOffset });
+  }
+
+  function scrollToTarget(nextTarget: ScrollTarget): void {
+    setTarget(nextTarget);
+    setFollowing(nextTarget.kind === 'latest');
+    animatedTarget.current = null;
+    if (nextTarget.kind === 'latest') keepEndVisible();
+    else void animateToTarget(nextTarget);
   }
 
   // Without an index, the list starts at its last row.
@@ -114,12 +126,7 @@ export function useScrollPosition(
     hasAppeared,
     isFollowing,
     highlightedSequence: isHighlighted ? target.sequence : null,
-    scrollToTarget: (nextTarget) => {
-      setTarget(nextTarget);
-      setFollowing(nextTarget.kind === 'latest');
-      if (nextTarget.kind === 'latest') keepEndVisible();
-      else void scrollToMessage(nextTarget.sequence);
-    },
+    scrollToTarget,
     listProps: {
       // FlashList repeats its initial scroll for 100 ms, so these follow the newest target.
       initialScrollIndex: targetIndex === -1 ? undefined : targetIndex,
