@@ -21,13 +21,8 @@ async function wakeAccount(
   if (reason === 'push' && (await push.takePendingTest(client))) {
     await notifier.showTestNotification(client.id);
   }
-  const { openReportCount } = await client.account.getProfile();
-  try {
-    // After an endpoint change, this fetches the messages whose pushes went to the old endpoint.
-    await client.synchronizeOnce();
-  } finally {
-    await notifier.announceReports(client, openReportCount);
-  }
+  // After an endpoint change, this fetches the messages whose pushes went to the old endpoint.
+  await client.synchronizeOnce();
 }
 
 /** Fetches and announces new messages. The system may suspend the app once this has resolved. */

@@ -66,15 +66,6 @@ export class Notifier {
     );
   }
 
-  /** Notifies if there are more open reports than `previousCount`. It says nothing about them. */
-  announceReports(client: Client, previousCount: number): Promise<void> {
-    return this.enqueueTask(async () => {
-      if ((await client.account.getProfile()).openReportCount <= previousCount) return;
-      const reports = { accountId: client.id, subject: 'reports' } as const;
-      await this.showUnlessDisplayed(reports, i18n.t('notifications:newReport'));
-    });
-  }
-
   clearAccount(accountId: string): Promise<void> {
     return this.enqueueTask(async () => {
       for (const target of this.listShownTargets(accountId)) await this.clearNotification(target);
@@ -100,8 +91,30 @@ export class Notifier {
       client.addListener('change', (change) => {
         void this.enqueueTask(() => this.clearHandledTargets(client, change));
       }),
+      this.watchReportCount(client),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Notifies when the count of open reports rises. It says nothing about them. */
+  private watchReportCount(client: Client): Unsubscribe {
+    let previousCount = Infinity;
+    const announceIncrease = (): void => {
+      // Read now, because the count may change again while the task is queued.
+      const profile = client.account.getProfile().catch(() => null);
+      void this.enqueueTask(async () => {
+        const count = (await profile)?.openReportCount ?? previousCount;
+        const hasRisen = count > previousCount;
+        previousCount = count;
+        if (!hasRisen) return;
+        const reports = { accountId: client.id, subject: 'reports' } as const;
+        await this.showUnlessDisplayed(reports, i18n.t('notifications:newReport'));
+      });
+    };
+    announceIncrease();
+    return client.addListener('change', ({ hasAccountChange }) => {
+      if (hasAccountChange) announceIncrease();
+    });
   }
 
   /** Notifications outlive the process that showed them. */

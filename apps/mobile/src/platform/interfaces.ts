@@ -115,7 +115,7 @@ export interface Links {
   openSystemSettings(): Promise<void>;
 }
 
-export interface NavigationBarProps {
+interface NavigationBarProps {
   /** The colour of the buttons, as for `StatusBar`. */
   readonly barStyle: 'light-content' | 'dark-content';
 }

@@ -89,6 +89,16 @@ async function wakeForReport() {
   return { ...chat, app };
 }
 
+test('a report that arrives over the socket in the background is announced', async () => {
+  const { alice, bob, priya } = await createReporter();
+  const app = await renderNotifyingApp(alice);
+  await app.setForeground(false);
+
+  await actAndSettle(() => sendReport(priya, bob));
+
+  expect(app.listNotifications()).toMatchObject([{ title: 'New report' }]);
+});
+
 test('a later wake does not announce the same report again', async () => {
   const { app } = await wakeForReport();
   await app.platform.notifications.cancelNotification(app.listNotifications()[0].id);
