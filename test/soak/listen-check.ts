@@ -3,8 +3,12 @@ import assert from 'node:assert/strict';
 import { realTransports } from '../../dev/node/real-transports';
 import { waitUntil } from '../../dev/node/wait-until';
 import type { ServerProcess } from '../../dev/servers/server-process';
+import { MINUTE } from '../support/fake-clock';
 import { createRandomEnvelope, RawAccount } from '../support/raw-account';
 import { listWorkerIds, WORKER_COUNT } from './servers';
+
+/** A worker that dies during uvicorn's health check is replaced only after that check's timeout. */
+const RESTART_TIMEOUT_MS = 3 * MINUTE;
 
 /** A stopped worker accepts no connection, so the other one gets those that `action` opens. */
 async function runWithStoppedWorker<Result>(workerId: number, action: () => Promise<Result>) {
@@ -28,10 +32,15 @@ async function sendEnvelope(sender: RawAccount, recipient: RawAccount) {
 
 /** Proves that each worker listens: its socket gets an envelope that the other worker accepted. */
 export async function checkDeliveryBetweenWorkers(server: ServerProcess) {
-  const workerIds = await waitUntil(`${server.host} has all its workers`, async () => {
+  const findAllWorkerIds = async () => {
     const ids = await listWorkerIds(server);
     return ids.length === WORKER_COUNT && ids;
-  });
+  };
+  const workerIds = await waitUntil(
+    `${server.host} has all its workers`,
+    findAllWorkerIds,
+    RESTART_TIMEOUT_MS,
+  );
   const sender = new RawAccount(realTransports, server.host);
   const recipient = new RawAccount(realTransports, server.host);
   for (const account of [sender, recipient]) assert.equal((await account.register()).status, 200);
