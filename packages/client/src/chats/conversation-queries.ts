@@ -62,8 +62,7 @@ const SELECT_CONVERSATIONS = `
     (SELECT json_object('sequence', sequence, 'direction', direction, 'body', body) FROM messages
      WHERE sequence = draft_reply_to_sequence AND contact_id = contacts.id AND type = 'text')
       AS draftOriginal
-  FROM contacts LEFT JOIN messages AS latest
-    ON latest.sequence = (SELECT max(sequence) FROM messages WHERE contact_id = contacts.id)`;
+  FROM contacts LEFT JOIN messages AS latest ON latest.sequence = last_sequence`;
 
 function convertConversationRow(row: ConversationRow): Conversation {
   const { direction, type, state, preview, draftOriginal } = row;

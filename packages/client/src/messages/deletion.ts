@@ -28,6 +28,12 @@ async function deleteMessages(
     ...parameters,
   );
   await transaction.runStatement(`DELETE FROM ${source}`, ...parameters);
+  await transaction.runStatement(
+    `UPDATE contacts
+     SET last_sequence = (SELECT max(sequence) FROM messages WHERE contact_id = contacts.id)
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(contactIds),
+  );
   transaction.hasDeletedText = true;
   for (const contactId of contactIds) transaction.markContactChanged(contactId);
 }

@@ -51,6 +51,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       activity_order INTEGER,
       activity_at INTEGER NOT NULL DEFAULT 0,
       unread_count INTEGER NOT NULL DEFAULT 0,
+      last_sequence INTEGER,
       draft TEXT NOT NULL DEFAULT '',
       draft_reply_to_sequence INTEGER
     ) STRICT`,
@@ -113,9 +114,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX unreadable_messages ON messages (contact_id)
       WHERE type IN ('placeholder', 'unrecoverable')`,
 
-    // These keep `contacts.unread_count`, so that no list has to count messages.
-    `CREATE TRIGGER count_inserted_unread AFTER INSERT ON messages WHEN new.is_unread BEGIN
-      UPDATE contacts SET unread_count = unread_count + 1 WHERE id = new.contact_id;
+    // These keep `contacts.unread_count`, so that no list has to count messages, and advance
+    // `contacts.last_sequence`, which `deleteMessages` sets back.
+    `CREATE TRIGGER record_inserted_message AFTER INSERT ON messages BEGIN
+      UPDATE contacts SET unread_count = unread_count + new.is_unread, last_sequence = new.sequence
+      WHERE id = new.contact_id;
     END`,
     `CREATE TRIGGER count_updated_unread AFTER UPDATE OF is_unread ON messages BEGIN
       UPDATE contacts SET unread_count = unread_count + new.is_unread - old.is_unread
