@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -8,7 +8,7 @@ import { createUseStyles, radius, spacing, useDuration, useLargeText } from '../
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { Text } from './Text';
-import { useCloseOnBlur } from './useCloseOnBlur';
+import { useCloseOnEvent } from './useCloseOnEvent';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useModalDismissal, type ModalProps } from './useModalDismissal';
 
@@ -44,13 +44,14 @@ export function ConfirmDialog({
   const duration = Math.max(useDuration('fade'), 1);
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
   const [isBusy, setIsBusy] = useState(false);
+  const scrollView = useRef<ScrollView>(null);
   const isGuarded = useDoubleTapGuard(isOpen && isDestructive);
 
   function cancelDialog(): void {
     if (!isBusy) closeModal();
   }
 
-  useCloseOnBlur(isOpen, cancelDialog);
+  useCloseOnEvent('blur', isOpen, cancelDialog);
 
   async function confirmDialog(): Promise<void> {
     if (beforeConfirm) {
@@ -79,12 +80,15 @@ export function ConfirmDialog({
       backdropOpacity={1}
       statusBarTranslucent
       onBackButtonPress={cancelDialog}
+      // iOS ignores `persistentScrollbar`, and the end of a warning may be out of view.
+      onModalShow={() => scrollView.current?.flashScrollIndicators()}
       onModalHide={onHide}
       onDismiss={onDismiss}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <View onAccessibilityEscape={cancelDialog} style={styles.dialog}>
         <ScrollView
+          ref={scrollView}
           alwaysBounceVertical={false}
           persistentScrollbar
           contentContainerStyle={[styles.texts, isLargeText && styles.narrowPadding]}

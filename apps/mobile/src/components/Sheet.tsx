@@ -23,7 +23,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createUseStyles, radius, spacing, useDuration } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SectionLabel } from './SectionLabel';
-import { useCloseOnBlur } from './useCloseOnBlur';
+import { useCloseOnEvent } from './useCloseOnEvent';
 import { useModalDismissal, type CloseModal, type ModalProps } from './useModalDismissal';
 
 const HANDLE_HEIGHT = 4;
@@ -56,7 +56,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const duration = useDuration('sheet');
   const { isOpen, closeModal, onHide, onDismiss } = useModalDismissal(modalProps);
-  useCloseOnBlur(isOpen, closeModal);
+  useCloseOnEvent('blur', isOpen, closeModal);
+  useCloseOnEvent('beforeRemove', isOpen, closeModal);
   const sheet = useRef<{ open(): void; close(): void }>(null);
   const wasOpen = useRef(false);
   const [contentHeight, setContentHeight] = useState(0);

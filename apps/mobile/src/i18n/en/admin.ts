@@ -140,6 +140,8 @@ export const admin = {
       blocklist: 'Talk to all but the listed servers.',
     },
     saved: 'Federation rules saved',
+    discardTitle: 'Discard these servers?',
+    discardMessage: 'The servers that you typed haven’t been added to the list.',
     switchTitles: {
       open: 'Talk to every server?',
       allowlist: 'Switch to an allowlist?',

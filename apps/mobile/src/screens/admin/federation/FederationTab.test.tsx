@@ -7,8 +7,8 @@ import { enterText, pressControl, pressInModal } from '../../../../test/interact
 async function renderBlocklist(domains = ['spam.example.com']) {
   const { server, alice } = await createStaffChat();
   server.state.federation = { mode: 'blocklist', domains };
-  await renderAdminTab(alice, 'Federation');
-  return { server, alice };
+  const app = await renderAdminTab(alice, 'Federation');
+  return { server, alice, app };
 }
 
 async function submitRefusedText(text: string, invalidEntry: string) {
@@ -36,6 +36,19 @@ test('a refused entry is quoted, and the typed text is kept', async () => {
 
   expect(await screen.findByText(/“.oops.” isn’t a server address/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Servers to block')).toHaveDisplayValue('a.example.com, oops');
+});
+
+test('a route that would remove the open form asks first, and the typed text is kept', async () => {
+  const { app } = await renderBlocklist();
+  await pressControl('Block servers');
+  await enterText('Servers to block', 'a.example.com');
+
+  await app.openRoute({ name: 'Chats' });
+  await screen.findByText('Discard these servers?');
+  await pressInModal('Keep editing');
+
+  await pressControl('Block servers');
+  expect(screen.getByLabelText('Servers to block')).toHaveDisplayValue('a.example.com');
 });
 
 test('an entry that the user did not type is never shown', async () => {

@@ -2,7 +2,7 @@ import type { FederationMode, FederationRules } from '@waxwing/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet, showToast } from '../../../components';
+import { DiscardGuard, Sheet, showToast } from '../../../components';
 import { RulesForm } from './RulesForm';
 
 export interface RulesEdit {
@@ -28,15 +28,23 @@ export function RulesSheet({ edit, onClose }: RulesSheetProps): ReactElement {
   }
 
   return (
-    <Sheet label={t('title')} isVisible={edit !== null} onClose={onClose}>
-      {edit && (
-        <RulesForm
-          {...edit}
-          text={drafts[edit.mode] ?? ''}
-          onChangeText={(text) => setDrafts({ ...drafts, [edit.mode]: text })}
-          onSaved={handleSaved}
-        />
-      )}
-    </Sheet>
+    <>
+      <Sheet label={t('title')} isVisible={edit !== null} onClose={onClose}>
+        {edit && (
+          <RulesForm
+            {...edit}
+            text={drafts[edit.mode] ?? ''}
+            onChangeText={(text) => setDrafts({ ...drafts, [edit.mode]: text })}
+            onSaved={handleSaved}
+          />
+        )}
+      </Sheet>
+      <DiscardGuard
+        hasUnsavedText={Object.values(drafts).some((text) => text.trim() !== '')}
+        isSheetVisible={edit !== null}
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+      />
+    </>
   );
 }
