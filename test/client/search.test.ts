@@ -5,7 +5,7 @@ import type { Page } from '../../packages/client/src/page';
 import { TestEnvironment } from '../support/test-environment';
 import type { TestPhone } from '../support/test-phone';
 import { createTestEnvironment } from '../support/vitest';
-import { createTexts, sendTexts } from './support/actions';
+import { blockPeer, createTexts, sendTexts } from './support/actions';
 import { createChat, createScriptedChat } from './support/chats';
 import { findTablesContaining, searchBodies } from './support/inspection';
 import { ScriptedPeer } from './support/scripted-peer';
@@ -171,6 +171,24 @@ test('a contact is found by its new name, and its old name is stored nowhere', a
 
   expect(await searchNames(alice, 'named')).toEqual(['Renamed']);
   expect(await findTablesContaining(alice, 'allory')).toEqual([]);
+});
+
+test('a contact whose chat was deleted is found after the listed chats', async () => {
+  const { env, alice, bob, contactId } = await createChat();
+  const other = await ScriptedPeer.createAccepted(env, alice);
+  await other.sendText('Hi', { displayName: 'Bobby' });
+  await bob.sendText(alice, 'Hi');
+  await alice.client.chats.deleteChat(contactId);
+
+  expect(await searchNames(alice, 'bob')).toEqual(['Bobby', 'Bob']);
+});
+
+test('a blocked contact whose chat was deleted is not found', async () => {
+  const { alice, bob, contactId } = await createChat();
+  await alice.client.chats.deleteChat(contactId);
+  await blockPeer(alice, bob);
+
+  expect(await searchNames(alice, 'bob')).toEqual([]);
 });
 
 test.each([30, 70])('%i matching chats come a page at a time, most recent first', async (count) => {

@@ -55,6 +55,7 @@ test('simultaneous first messages all show once, in one chat and with no request
   expect(await listChatAddresses(alice)).toEqual([bob.address]);
   expect(await listChatAddresses(bob)).toEqual([alice.address]);
   expect([await listRequestAddresses(alice), await listRequestAddresses(bob)]).toEqual([[], []]);
+  expect([alice, bob].flatMap((phone) => listPostedEnvelopes(phone, 'control'))).toEqual([]);
 });
 
 test('a second message written after a failed first send decrypts with the first', async () => {

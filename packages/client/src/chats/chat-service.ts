@@ -1,5 +1,5 @@
 import { replaceInvalidCharacters } from '@waxwing/protocol';
-import { IS_NOT_BLOCKED, IS_OPEN_REQUEST } from '../contacts/contact';
+import { IS_LISTED, IS_NOT_BLOCKED, IS_OPEN_REQUEST } from '../contacts/contact';
 import { getContact } from '../contacts/contact-table';
 import { declineContacts } from '../contacts/transitions';
 import type { ClientContext } from '../context';
@@ -22,7 +22,9 @@ export class ChatService {
   /** The conversations with accepted contacts, most recently active first. */
   listChats(cursor: number = FIRST_CURSOR): Promise<Page<Conversation>> {
     return this.context.database.runQueries((queries) =>
-      listConversations(queries, cursor, { condition: `contacts.status = 'accepted'` }),
+      listConversations(queries, cursor, {
+        condition: `contacts.status = 'accepted' AND ${IS_LISTED}`,
+      }),
     );
   }
 

@@ -5,6 +5,7 @@ import type { Queries, Transaction } from '../storage/database';
 import {
   CONTACT_COLUMNS,
   convertContactRow,
+  IS_LISTED,
   type Contact,
   type ContactRow,
   type ContactStatus,
@@ -106,7 +107,8 @@ export async function recordActivity(
 ): Promise<void> {
   await transaction.runStatement(
     `UPDATE contacts
-     SET activity_order = (SELECT coalesce(max(activity_order), 0) FROM contacts) + active.key + 1,
+     SET activity_order = (SELECT coalesce(max(activity_order), 0) FROM contacts WHERE ${IS_LISTED})
+           + active.key + 1,
          activity_at = ?
      FROM json_each(?) AS active WHERE contacts.id = active.value`,
     time,

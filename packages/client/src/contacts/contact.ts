@@ -41,6 +41,8 @@ export const CONTACT_COLUMNS = `
 
 // Conditions on the table `contacts`.
 export const IS_NOT_BLOCKED = 'contacts.account_id NOT IN (SELECT account_id FROM blocks)';
+/** False before the first activity, and after the conversation is deleted. */
+export const IS_LISTED = 'contacts.activity_order > 0';
 export const IS_OPEN_REQUEST = `contacts.status = 'request' AND ${IS_NOT_BLOCKED}`;
 
 function getBlockState({ isUnblockPending }: ContactRow): BlockState {

@@ -11,7 +11,7 @@ import { startSession } from '../sessions/initiation';
 import { hasSession } from '../sessions/session-store';
 import type { Queries } from '../storage/database';
 import { findBlockedContactId } from './block-table';
-import type { Contact } from './contact';
+import { IS_LISTED, type Contact } from './contact';
 import { findContact, findIdentityKey, getOrCreateContact, recordActivity } from './contact-table';
 import { acceptContact } from './transitions';
 
@@ -79,7 +79,7 @@ export class PeerService {
       if (bundle !== null) await startSession(this.context, transaction, contact, bundle);
       await acceptContact(this.context, transaction, contact.id);
       const listedContact = await transaction.findRow(
-        'SELECT 1 FROM contacts WHERE id = ? AND activity_order IS NOT NULL',
+        `SELECT 1 FROM contacts WHERE id = ? AND ${IS_LISTED}`,
         contact.id,
       );
       if (listedContact === null) {

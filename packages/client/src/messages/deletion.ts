@@ -62,14 +62,17 @@ export async function runDeletion(
   scheduler.runInBackground(completeMessageIndex(database));
 }
 
-/** Takes the conversations off their lists. Contacts, sessions and processed ids stay. */
+/**
+ * Takes the conversations off their lists. Contacts, sessions and processed ids stay. A negative
+ * `activity_order` lets a search still find an accepted contact, after every listed chat.
+ */
 export async function deleteConversations(
   transaction: Transaction,
   contactIds: readonly number[],
 ): Promise<void> {
   await deleteMessages(transaction, contactIds, 'TRUE');
   await transaction.runStatement(
-    `UPDATE contacts SET activity_order = NULL, draft = '', draft_reply_to_sequence = NULL
+    `UPDATE contacts SET activity_order = -id, draft = '', draft_reply_to_sequence = NULL
      WHERE id IN (SELECT value FROM json_each(?))`,
     JSON.stringify(contactIds),
   );

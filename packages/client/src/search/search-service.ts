@@ -7,6 +7,8 @@ import {
 import {
   CONTACT_COLUMNS,
   convertContactRow,
+  IS_LISTED,
+  IS_NOT_BLOCKED,
   type Contact,
   type ContactRow,
 } from '../contacts/contact';
@@ -22,6 +24,9 @@ import { buildMatchQuery, listQueryWords } from './tokens';
 const SEARCH_PAGE_SIZE = 20;
 /** Past this many matching chats, a scan in list order fills a page sooner than sorting them. */
 const MAX_SORTED_CHAT_COUNT = 60;
+
+/** A contact whose chat was deleted stays reachable by name, unless it is blocked. */
+const IS_SEARCHABLE = `(${IS_LISTED} OR ${IS_NOT_BLOCKED})`;
 
 const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
 
@@ -54,7 +59,7 @@ function buildChatFilter(
     candidateIds.length > MAX_SORTED_CHAT_COUNT
       ? `contacts.status = 'accepted'`
       : `contacts.id IN (${candidateIds.join(',')})`;
-  return { condition: [scope, ...wordConditions].join(' AND '), parameters: words };
+  return { condition: [scope, IS_SEARCHABLE, ...wordConditions].join(' AND '), parameters: words };
 }
 
 async function selectMatches(
