@@ -22,5 +22,9 @@ require('react-native').Dimensions.set({ window, screen: window });
 // TanStack Query defers its renders to a timer, which would fire outside React's `act`.
 require('@tanstack/react-query').notifyManager.setScheduler(queueMicrotask);
 
+// The library's own hook yields to timers before it unmounts, and a list's timer would then render
+// outside `act`. This hook is registered first, so it runs first.
+afterEach(() => require('@testing-library/react-native/pure').cleanupAsync());
+
 // The default of one second is too short for a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
