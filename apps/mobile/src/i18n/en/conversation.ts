@@ -16,6 +16,7 @@ export const conversation = {
     deleted: 'Message deleted.',
     pinned: 'Pinned',
     details: '{{state}} · {{time}}',
+    waiting: 'Waiting for {{contactHost}}. Waxwing keeps trying for 24 hours.',
     tapToRetry: 'Not sent. Tap to retry.',
   },
   state: {

@@ -33,7 +33,7 @@ interface MessageSheetProps {
 export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
-  const { actionLabels, canSend, runAction } = useMessageContext();
+  const { actionLabels, canSend, contactHost, runAction } = useMessageContext();
   return (
     <Sheet label={t('actions.title')} isVisible={message !== null} onClose={onClose}>
       {message && (
@@ -49,6 +49,11 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
                   time: formatDayAndTime(message.time),
                 })}
               </Text>
+              {message.state === 'queued' && (
+                <Text variant="caption" color="textSecondary">
+                  {t('message.waiting', { contactHost })}
+                </Text>
+              )}
             </View>
           </SheetContent>
           {listMessageActions(message, canSend).map((action) => (

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getHost } from '@waxwing/protocol';
 
 import { buildHistory } from '../../../../../test/support/seed-messages';
 import { findBubble, renderConversation, runMessageAction } from '../../../test/conversation';
@@ -12,6 +13,14 @@ describe('message actions', () => {
     fireEvent(await findBubble('The door code is 4711'), 'longPress');
     await pressControl('Copy text');
     await waitFor(() => expect(platform.clipboard.text).toBe('The door code is 4711'));
+  });
+
+  test('the sheet of a queued message names the server that it waits for', async () => {
+    const { bob } = await renderConversation([{ body: 'Soon', direction: 'out', state: 'queued' }]);
+    fireEvent(await findBubble('Soon'), 'longPress');
+    expect(await screen.findByText(/^Waiting for/)).toHaveTextContent(getHost(bob.address), {
+      exact: false,
+    });
   });
 
   test('a screen reader reaches every action, the quote and the links', async () => {
@@ -82,7 +91,7 @@ describe('unreadable messages', () => {
   test('a failed read shows an error, and a retry shows the messages', async () => {
     const { alice, bob, contactId } = await renderConversation([{ body: 'Still here' }]);
     alice.beforeOperation = ({ description }) => {
-      if (description.includes('AS quoteBody')) throw new Error('disk I/O error');
+      if (description.includes('AS previous')) throw new Error('disk I/O error');
     };
     await actAndSettle(() => alice.client.contacts.setNickname(contactId, 'Bobby'));
     await screen.findByText('Couldn’t load this chat');
