@@ -2,7 +2,7 @@ import { formatShortAddress } from '@waxwing/protocol';
 import { expect, test } from 'vitest';
 
 import { createHold, dropRequest } from '../stand-in';
-import { HOUR, MINUTE, settle } from '../support/fake-clock';
+import { HOUR, MINUTE, flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import {
   blockPeer,
@@ -156,7 +156,7 @@ test('blocking again cancels an unblock whose fetch is in progress', async () =>
   await unblockPeer(alice, bob);
   await blockPeer(alice, bob);
   hold.release();
-  await settle();
+  await flushMicrotasks();
 
   expect((await getProfile(alice, bob)).blockState).toBe('blocked');
 });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createHold, dropRequest } from '../stand-in';
-import { MINUTE, SECOND, settle } from '../support/fake-clock';
+import { MINUTE, SECOND, flushMicrotasks } from '../support/fake-clock';
 import { createTexts, sendTexts } from './support/actions';
 import { createChat } from './support/chats';
 
@@ -39,7 +39,7 @@ test('an envelope on a new socket waits for an earlier one from another session'
   await bob.queryDatabase('DELETE FROM sessions');
   await bob.sendText(alice, 'second');
   hold.release();
-  await settle();
+  await flushMicrotasks();
 
   expect(await alice.listBodies(bob)).toEqual(['first', 'second']);
 });
@@ -164,7 +164,7 @@ test('closing the clients leaves no timer or socket', async () => {
   alice.connection.intercept('POST /messages', dropRequest);
   await alice.sendText(bob, 'queued');
   await Promise.all([alice.manager.close(), bob.manager.close()]);
-  await settle();
+  await flushMicrotasks();
 
   expect(env.clock.countTimers()).toBe(0);
   expect(listOpenSockets()).toEqual([]);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createHold, dropResponse, duplicateRequest, refuseWith } from '../stand-in';
-import { HOUR, MINUTE, SECOND, settle } from '../support/fake-clock';
+import { HOUR, MINUTE, SECOND, flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import { createTexts, deliverEnvelopes, sendTexts, withholdEnvelopes } from './support/actions';
 import { createChat } from './support/chats';
@@ -204,7 +204,7 @@ test('one wake empties a mailbox of several pages and sends the receipts', async
   await sendTexts(alice, bob, createTexts(250));
   await bob.client.synchronizeOnce();
   bob.kill();
-  await settle();
+  await flushMicrotasks();
 
   expect(env.remote.getMailbox(bob.address)).toEqual([]);
   expect(await listStates(alice, bob)).toEqual(Array(250).fill('delivered'));

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { replaceResponseBody, respondWith } from '../stand-in';
-import { MINUTE, settle } from '../support/fake-clock';
+import { MINUTE, flushMicrotasks } from '../support/fake-clock';
 import { deliverEnvelopes, overwriteBytes } from './support/actions';
 import { createScriptedChat } from './support/chats';
 import { countRows } from './support/inspection';
@@ -73,7 +73,7 @@ test('no socket frame causes an unexpected error or blocks the mailbox', async (
   const property = fc.asyncProperty(text, async (value) => {
     // An error frame closes the socket, and the first attempt after it may have the wrong time.
     while (!alice.connection.sockets.at(-1)!.emitText(value)) await alice.goOnline();
-    await settle();
+    await flushMicrotasks();
     expect(alice.errors).toEqual([]);
   });
   await fc.assert(property, SETTINGS);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { settle } from '../support/fake-clock';
+import { flushMicrotasks } from '../support/fake-clock';
 import type { TestPhone } from '../support/test-phone';
 import { corruptEnvelope, createTexts, deleteMessage, deliverEnvelopes } from './support/actions';
 import { createScriptedChat } from './support/chats';
@@ -31,7 +31,7 @@ async function interruptRebuild(phone: TestPhone, deleteLongChat: () => Promise<
   phone.beforeOperation = ({ description }) =>
     description.includes('FROM message_tokens') && phone.kill();
   await deleteLongChat();
-  await settle();
+  await flushMicrotasks();
   expect(phone.isRunning).toBe(false);
   phone.beforeOperation = undefined;
   await phone.start();
@@ -69,7 +69,7 @@ test('a search during a rebuild finds the oldest and the newest of the other mes
 test('a rebuild finishes without a search', async () => {
   const { alice, deleteLongChat } = await createTwoChats();
   await deleteLongChat();
-  await settle();
+  await flushMicrotasks();
 
   await expect(checkIndexIntegrity(alice)).resolves.toEqual([]);
 });
@@ -97,7 +97,7 @@ test('one message is still erased at once after a rebuild', async () => {
   const { alice, peer, deleteLongChat } = await createTwoChats();
   await peer.sendText('timbuktu');
   await deleteLongChat();
-  await settle();
+  await flushMicrotasks();
 
   await deleteMessage(alice, peer, 'timbuktu');
 

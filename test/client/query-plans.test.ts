@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { settle } from '../support/fake-clock';
+import { flushMicrotasks } from '../support/fake-clock';
 import type { TestPhone } from '../support/test-phone';
 import { createChat } from './support/chats';
 
@@ -48,7 +48,7 @@ async function recordStatements() {
   await blocks.unblockContact(contactId);
   await chats.deleteChat(contactId);
   await alice.client.synchronizeOnce();
-  await settle();
+  await flushMicrotasks();
   return { alice, statements: [...statements] };
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { settle } from '../support/fake-clock';
+import { flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import { acceptEnvelopes, createTexts, deliverEnvelopes, sendTexts } from './support/actions';
 import { createChat, createScriptedChat } from './support/chats';
@@ -91,6 +91,6 @@ test('a gap resends its latest 100 messages, once each', async () => {
 
   await alice.sendText(peer, 'next');
   await peer.sendContent('receipt', createReceipt([peer.takeContents().at(-1).id]));
-  await settle();
+  await flushMicrotasks();
   expect(peer.takeContents()).toEqual([]);
 });

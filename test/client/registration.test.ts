@@ -2,7 +2,7 @@ import { AccountManager } from '@waxwing/client';
 import { expect, test } from 'vitest';
 
 import { dropRequest, dropResponse, replaceResponseBody, respondWith } from '../stand-in';
-import { MINUTE, settle } from '../support/fake-clock';
+import { MINUTE, flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import { createChat } from './support/chats';
 import { NO_STORED_ACCOUNTS, readStoredAccounts } from './support/inspection';
@@ -126,7 +126,7 @@ test('a kill at any step of registration leaves at most one key, which then work
       if (isStep && stepIndex++ === killIndex) phone.kill();
     };
     void phone.manager.createAccount(account);
-    await settle();
+    await flushMicrotasks();
     wasKilled = !phone.isRunning;
     phone.beforeOperation = undefined;
     await phone.restart();
@@ -143,7 +143,7 @@ test('an account that the server no longer knows keeps its data and can register
   const { env, alice, bob } = await createChat();
   await bob.sendText(alice, 'before');
   env.home.deleteAccount(alice.address);
-  await settle();
+  await flushMicrotasks();
   expect((await alice.client.account.getProfile()).status).toBe('unknown');
 
   await alice.client.account.registerAccount('');
@@ -158,7 +158,7 @@ test('a suspension reaches the profile at once', async () => {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   env.home.updateAccount(alice.address, { suspended: true });
-  await settle();
+  await flushMicrotasks();
   expect((await alice.client.account.getProfile()).status).toBe('suspended');
 });
 
@@ -166,7 +166,7 @@ test('a suspended account finds its restored status and role by polling', async 
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   env.home.updateAccount(alice.address, { suspended: true });
-  await settle();
+  await flushMicrotasks();
 
   env.home.updateAccount(alice.address, { suspended: false, role: 'moderator' });
   await env.clock.advance(MINUTE);

@@ -1,7 +1,7 @@
 import { getAlias } from '@waxwing/protocol';
 import { expect, test } from 'vitest';
 
-import { HOUR, SECOND, settle } from '../support/fake-clock';
+import { HOUR, SECOND, flushMicrotasks } from '../support/fake-clock';
 import { createRandomEnvelope } from '../support/raw-account';
 import { createTestEnvironment } from '../support/vitest';
 import {
@@ -26,7 +26,7 @@ import { ScriptedPeer } from './support/scripted-peer';
 async function createRequest() {
   const env = createTestEnvironment();
   const bob = await env.createPhone('Bob');
-  const unknownSender = await env.createPhone('Stranger', env.remote);
+  const unknownSender = await env.createPhone('Unknown', env.remote);
   await unknownSender.sendText(bob, 'zanzibar');
   return { env, bob, unknownSender };
 }
@@ -172,7 +172,7 @@ test.each(['request', 'declined'])('starting a chat accepts a %s contact', async
   const { bob, unknownSender } = await createRequest();
   if (status === 'declined') await declinePeer(bob, unknownSender);
   await bob.client.peers.openChat(unknownSender.address);
-  await settle();
+  await flushMicrotasks();
 
   expect(await listChatAddresses(bob)).toEqual([unknownSender.address]);
   expect(await listStates(unknownSender, bob)).toEqual([
@@ -198,7 +198,7 @@ test('requests are listed a page at a time, most recent first', async () => {
 });
 
 test.each([
-  ['received name', 'STRÄNGER'],
+  ['received name', 'ÜNKNOWN'],
   ['nickname', 'landlord'],
 ])('a request that claims the %s of a contact is a look-alike', async (_field, displayName) => {
   const { env, bob, unknownSender } = await createRequest();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { dropRequest } from '../stand-in';
-import { SECOND, settle } from '../support/fake-clock';
+import { SECOND, flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import {
   corruptEnvelope,
@@ -170,7 +170,7 @@ test('two accounts on one phone can write to each other', async () => {
   const phone = await env.createPhone('Alice');
   const work = await phone.createAccount({ host: env.remote.host, displayName: 'Work' });
   await phone.sendText(work, 'note');
-  await settle();
+  await flushMicrotasks();
 
   const { items } = await work.requests.listRequests();
   expect(items).toMatchObject([{ contact: { name: 'Alice' }, lastMessage: { preview: 'note' } }]);

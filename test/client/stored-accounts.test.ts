@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { refuseWith } from '../stand-in';
-import { settle } from '../support/fake-clock';
+import { flushMicrotasks } from '../support/fake-clock';
 import type { TestPhone } from '../support/test-phone';
 import { createTestEnvironment } from '../support/vitest';
 import { createChat } from './support/chats';
@@ -134,7 +134,7 @@ test('removal deletes the server’s record, the key and the files, and closes t
   const { env, alice, id } = await createAccount();
   await alice.manager.deleteServerAccount(id);
   await alice.manager.removeLocalAccount(id);
-  await settle();
+  await flushMicrotasks();
 
   expect(env.home.state.accounts).toEqual({});
   expect(readStoredAccounts(alice)).toEqual(NO_STORED_ACCOUNTS);
@@ -162,7 +162,7 @@ test.each(['close', 'removeItem', 'deleteDatabase'])(
     const { alice, id } = await createAccount();
     alice.beforeOperation = ({ description }) => description === step && alice.kill();
     void alice.manager.removeLocalAccount(id);
-    await settle();
+    await flushMicrotasks();
     expect(alice.isRunning).toBe(false);
     alice.beforeOperation = undefined;
     await alice.start();

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND, settle } from '../support/fake-clock';
+import { HOUR, MINUTE, SECOND, flushMicrotasks } from '../support/fake-clock';
 import type { WorldTemplate } from './account-templates';
 import {
   createDeviceAndNetworkSteps,
@@ -79,11 +79,11 @@ async function checkConversations(world: World) {
         findContact(phone.state, peer.address) ?? findContact(peer.state, phone.address),
     );
   for (const { phone, peer } of pairs) unblockContact(phone, peer);
-  await settle();
+  await flushMicrotasks();
   await waitForRecovery(world);
   for (const { phone, peer } of pairs) {
     sendText(world, phone, peer, 'last');
-    await settle();
+    await flushMicrotasks();
   }
   await waitForRecovery(world);
   for (const { phone, peer } of pairs) {
@@ -108,7 +108,7 @@ export async function runSeed(seed: number, template: WorldTemplate) {
     await performSteps(world);
 
     journal.addLine('faults end');
-    await settle();
+    await flushMicrotasks();
     endFaults(world);
     // Lets late requests and slow statements finish.
     await clock.jump(MINUTE);

@@ -14,7 +14,7 @@ const DEFAULT_START_TIME = Date.UTC(2026, 0, 15, 12);
  * Resolves once the microtask queue is empty. The in-memory network and SQLCipher use only
  * microtasks, so by then all work has either finished or is waiting for the fake clock.
  */
-export async function settle() {
+export async function flushMicrotasks() {
   await setImmediate();
 }
 
@@ -44,16 +44,16 @@ export class FakeClock implements Clock {
     return this.timers.countTimers();
   }
 
-  /** Fires the timers that are due within `durationMs` in order, and settles after each. */
+  /** Fires the timers due within `durationMs` in order, and flushes microtasks after each. */
   async advance(durationMs: number) {
     await this.timers.tickAsync(durationMs);
-    await settle();
+    await flushMicrotasks();
   }
 
   /** Skips `durationMs` as a suspended device does: each overdue timer fires once, at the end. */
   async jump(durationMs: number) {
     this.timers.jump(durationMs);
-    await settle();
+    await flushMicrotasks();
   }
 }
 

@@ -6,7 +6,7 @@ import type { Clock, NewAccount } from '@waxwing/client';
 import { type Addressee, HeadlessPhone } from '../../dev/node/headless-phone';
 import type { InMemoryNetwork, NetworkConnection } from '../stand-in';
 import { AppRun, type Operation } from './app-run';
-import { OffsetClock, settle } from './fake-clock';
+import { OffsetClock, flushMicrotasks } from './fake-clock';
 
 /** The contents of a phone's database files, by file name. */
 export type DatabaseSnapshot = Map<string, Uint8Array>;
@@ -40,7 +40,7 @@ export class TestPhone extends HeadlessPhone {
       client.addListener('incomingMessage', this.recordAnnouncement);
       client.setForeground(isInForeground);
     }
-    await settle();
+    await flushMicrotasks();
   }
 
   /** Ends the process at once, wherever it is. Promises of that run never settle. */
@@ -51,7 +51,7 @@ export class TestPhone extends HeadlessPhone {
 
   override async stop() {
     this.kill();
-    await settle();
+    await flushMicrotasks();
   }
 
   async restart(options?: { isInForeground?: boolean }) {
@@ -61,32 +61,32 @@ export class TestPhone extends HeadlessPhone {
 
   goOffline() {
     this.connection.goOffline();
-    return settle();
+    return flushMicrotasks();
   }
 
   /** Also tells the clients, as the app does when the system reports a network. */
   goOnline() {
     this.connection.goOnline();
     for (const client of this.clients) client.retryNow();
-    return settle();
+    return flushMicrotasks();
   }
 
   override async createAccount(account: NewAccount) {
     const client = await super.createAccount(account);
     client.addListener('incomingMessage', this.recordAnnouncement);
-    await settle();
+    await flushMicrotasks();
     return client;
   }
 
   override async sendText(peer: Addressee, text: string, replyToSequence?: number) {
     const sequence = await super.sendText(peer, text, replyToSequence);
-    await settle();
+    await flushMicrotasks();
     return sequence;
   }
 
   override async acceptRequest(peer: Addressee) {
     await super.acceptRequest(peer);
-    await settle();
+    await flushMicrotasks();
   }
 
   /** Copies the files as they are, so call it when work has settled. */

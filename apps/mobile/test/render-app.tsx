@@ -7,7 +7,7 @@ import {
   type StandInPlatform,
 } from '../../../dev/stand-ins';
 import { AppRun } from '../../../test/support/app-run';
-import { settle } from '../../../test/support/fake-clock';
+import { flushMicrotasks } from '../../../test/support/fake-clock';
 import { TestEnvironment } from '../../../test/support/test-environment';
 import type { TestPhone } from '../../../test/support/test-phone';
 import { App } from '../src/App';
@@ -48,7 +48,7 @@ export async function actAndSettle<Result>(action: () => Result | Promise<Result
   let result!: Result;
   await act(async () => {
     result = await action();
-    await settle();
+    await flushMicrotasks();
   });
   return result;
 }
@@ -71,7 +71,7 @@ export async function renderApp(phone: TestPhone, options: AppOptions = {}) {
     phone.address ||= listClients(state)[0]?.address ?? '';
   });
   if (options.route) services.routes.openRoute(options.route);
-  await settle();
+  await flushMicrotasks();
   render(<App services={services} />);
   const { unmount } = screen;
   stopCallbacks.set(phone, () => {
@@ -79,7 +79,7 @@ export async function renderApp(phone: TestPhone, options: AppOptions = {}) {
     run.kill();
     services.queryCache.clear();
   });
-  await actAndSettle(settle);
+  await actAndSettle(flushMicrotasks);
 
   return {
     services,

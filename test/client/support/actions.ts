@@ -1,7 +1,7 @@
 // What users and faulty networks do, in one call each. Every action settles before it resolves.
 import type { Addressee } from '../../../dev/node/headless-phone';
 import type { Interceptor, StandInServer } from '../../stand-in';
-import { settle } from '../../support/fake-clock';
+import { flushMicrotasks } from '../../support/fake-clock';
 import type { TestPhone } from '../../support/test-phone';
 import type { PostedEnvelope } from './inspection';
 
@@ -15,28 +15,28 @@ export async function sendTexts(phone: TestPhone, peer: Addressee, texts: string
   const sequences = await Promise.all(
     texts.map((text) => phone.client.messages.sendMessage(contactId, text)),
   );
-  await settle();
+  await flushMicrotasks();
   return sequences;
 }
 
 export async function blockPeer(phone: TestPhone, peer: Addressee) {
   await phone.client.blocks.blockContact(await phone.getContactId(peer));
-  await settle();
+  await flushMicrotasks();
 }
 
 export async function unblockPeer(phone: TestPhone, peer: Addressee) {
   await phone.client.blocks.unblockContact(await phone.getContactId(peer));
-  await settle();
+  await flushMicrotasks();
 }
 
 export async function declinePeer(phone: TestPhone, peer: Addressee) {
   await phone.client.requests.declineRequest(await phone.getContactId(peer));
-  await settle();
+  await flushMicrotasks();
 }
 
 export async function retryMessage(phone: TestPhone, peer: Addressee, sequence: number) {
   await phone.client.messages.retryMessage(await phone.getContactId(peer), sequence);
-  await settle();
+  await flushMicrotasks();
 }
 
 export async function deleteMessage(phone: TestPhone, peer: Addressee, body: string) {
@@ -67,7 +67,7 @@ export async function deliverEnvelopes(
   envelopes: (PostedEnvelope & { sender: string })[],
 ) {
   for (const envelope of envelopes) server.addEnvelope(recipient.address, envelope);
-  await settle();
+  await flushMicrotasks();
 }
 
 /** A copy of `envelope` with one bit of its tag inverted. */

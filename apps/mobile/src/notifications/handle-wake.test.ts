@@ -194,7 +194,7 @@ describe('pressing a notification', () => {
   it('opens the list of requests for a request', async () => {
     const env = createEnvironment();
     const alice = await env.createPhone('Alice');
-    const unknownSender = await env.createPhone('Stranger');
+    const unknownSender = await env.createPhone('Unknown');
     const app = await renderNotifyingApp(alice);
     await actAndSettle(() => unknownSender.sendText(alice, 'Hi'));
 

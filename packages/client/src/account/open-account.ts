@@ -7,7 +7,7 @@ type UnavailableReason =
   | 'keychain_locked'
   /** The keychain has no key for this account's database. */
   | 'key_missing'
-  /** The key exists, but its database is gone, as after reinstalling on iOS. */
+  /** The key exists, but its database is missing, as after reinstalling on iOS. */
   | 'database_missing'
   | 'database_unreadable';
 
