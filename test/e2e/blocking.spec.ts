@@ -26,7 +26,7 @@ test('a blocked sender causes no notification and no entry, until the unblock', 
   await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
   await expect(page.getByRole('switch', { name: 'Block' })).toBeChecked();
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
 
   await sendInBackground('During the block');
   expect(await fireWake(page)).toEqual([]);

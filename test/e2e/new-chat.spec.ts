@@ -53,5 +53,5 @@ test('Check again opens the chat only once the server gives the right key', asyn
 
   await expect(getComposer(page)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
 });

@@ -32,7 +32,7 @@ test('a first message to an alias is a request, and a chat after Accept', async 
   await expect(getComposer(page)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
   await expect(chatRow).toBeVisible();
   await expect(requestsEntry).toBeHidden();
 });

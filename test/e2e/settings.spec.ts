@@ -37,7 +37,7 @@ async function restartInBackground(page: Page) {
     });
   });
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
 }
 
 test('a push through FCM has no text or sender, and shows "New message"', async ({
