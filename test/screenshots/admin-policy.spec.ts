@@ -106,6 +106,9 @@ test('federation', async ({ openPhoneWithAccount, servers, startServer }) => {
   await page.getByLabel('Servers to block').fill(server.host);
   await captureText(page, 'federation-own-host', /is this server/);
   await closeModal(page);
+  await pressButton(page, 'Back');
+  await captureText(page, 'federation-discard', /^Discard .*\?$/);
+  await pressInDialog(page, 'Keep editing');
   await pressButton(page, 'Test a server');
   await pressButton(page, 'Test');
   await captureText(page, 'federation-test-refused', 'Your server refuses');

@@ -47,6 +47,16 @@ test('profile and verification', async ({ createPeer, openPhone, servers }) => {
   await changeSettings(page, { isInAirplaneMode: true });
   await blockSwitch.click();
   await captureText(page, 'unblock-pending', /^Unblock pending/);
+  await changeSettings(page, { isInAirplaneMode: false });
+  await page
+    .getByText(/^Unblock pending/)
+    .filter({ visible: true })
+    .waitFor({ state: 'hidden' });
+  await pressButton(page, 'Delete chat');
+  await pressInDialog(page, 'Delete chat');
+  await captureToast(page, 'chat-deleted', 'Chat deleted');
+  await page.getByRole('searchbox').fill('mara');
+  await captureText(page, 'search-deleted-chat', 'No messages yet');
 });
 
 test('a contact without a name or a matching key', async ({ createPeer, openPhone }) => {

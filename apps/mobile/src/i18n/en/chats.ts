@@ -28,6 +28,7 @@ export const chats = {
   },
   row: {
     draft: 'Draft:',
+    failed: 'Not sent:',
     blocked: 'Blocked',
     noMessages: 'No messages yet',
     pinned: 'Has a pinned message',

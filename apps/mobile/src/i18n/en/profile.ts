@@ -35,6 +35,7 @@ export const profile = {
     title: 'Delete the chat with {{name}}?',
     message:
       'Its messages, pins and draft are deleted from this phone, and can’t be recovered. The other person keeps their copy.',
+    messageForContact: '$t(profile:deleteChat.message) You can still search for this contact.',
     done: 'Chat deleted',
   },
 } as const;

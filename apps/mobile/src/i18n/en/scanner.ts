@@ -12,7 +12,7 @@ export const scanner = {
   verification: {
     title: 'Scan to verify',
     instruction: 'Ask them to open My identity in Waxwing, and point the camera at their code.',
-    fallback: 'Compare the numbers instead',
+    fallback: 'Compare numbers',
   },
   rejections: {
     foreignCode: 'That isn’t a Waxwing code. Try another one.',

@@ -85,7 +85,7 @@ export const settings = {
     failedTitle: 'Couldn’t remove it from the server',
     failedMessage:
       '{{reason}}\n\nYou can still remove it from this phone. That cannot be undone: your address stays on the server, and nobody can use or delete it.',
-    keyUnreadable: 'This phone can’t read the key that the server needs to see.',
+    keyUnreadable: 'This phone can’t read the key that proves the account is yours.',
     last_admin: 'You’re its only admin. Make someone else an admin first.',
     unreachable: 'Your server can’t be reached. Check your connection, or try again later.',
     removeFromPhone: 'Remove from this phone',

@@ -10,6 +10,7 @@ import { useCurrentDay } from '../../store/useCurrentDay';
 import type { PagedList } from '../../store/usePagedList';
 import { ChatRow } from './ChatRow';
 import { EmptyChats } from './EmptyChats';
+import { CHAT_LIST_PROPS } from './list-props';
 
 interface ChatListProps {
   readonly chats: PagedList<Conversation>;
@@ -41,15 +42,12 @@ export function ChatList({ chats, header }: ChatListProps): ReactElement {
   }
   return (
     <FlashList
+      {...CHAT_LIST_PROPS}
       data={chats.items}
       renderItem={({ item }) => <ChatRow conversation={item} currentDay={currentDay} />}
       keyExtractor={({ contact }) => String(contact.id)}
       ListHeaderComponent={header}
       onEndReached={chats.loadMore}
-      // Otherwise a chat that moves to the top would be inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
     />
   );

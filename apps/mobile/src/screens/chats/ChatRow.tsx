@@ -57,6 +57,9 @@ export const ChatRow = memoizeRow(function ChatRow({
         {kind === 'draft' && (
           <Text variant="preview" color="accentText">{`${t('row.draft')} `}</Text>
         )}
+        {state === 'failed' && (
+          <Text variant="preview" color="danger">{`${t('row.failed')} `}</Text>
+        )}
         {text}
       </Text>
     </RowFrame>

@@ -48,7 +48,7 @@ describe('a row', () => {
     await alice.sendText(bob, 'Hi');
     await alice.client.chats.saveDraft(contactId, 'about next week');
     await renderApp(alice);
-    expect(getRow().getByText('Not sent. Tap to retry.')).toBeOnTheScreen();
+    expect(getRow().getByText(/^Not sent: .Hi.$/)).toBeOnTheScreen();
   });
 
   it('shows a blocked contact without text or an unread count', async () => {
@@ -128,6 +128,16 @@ describe('search', () => {
     await renderApp((await createChat()).alice);
     await enterText('Search', 'BO');
     expect(screen.getByRole('button', { name: /Bob/ })).toBeOnTheScreen();
+  });
+
+  it('finds a contact after the only chat was deleted', async () => {
+    const { alice, contactId } = await createChat();
+    await alice.client.chats.deleteChat(contactId);
+    await renderApp(alice);
+
+    await enterText('Search', 'bob');
+
+    expect(getRow().getByText('No messages yet')).toBeOnTheScreen();
   });
 
   it('highlights the match in a message, and opens the chat at that message', async () => {

@@ -54,11 +54,10 @@ export function ChatsScreen(): ReactElement {
         />
       }
     >
-      {(hasChats || searchText !== '') && (
-        <View style={styles.search}>
-          <SearchField value={searchText} onChangeText={setSearchText} />
-        </View>
-      )}
+      {/* Also with an empty list, because it finds contacts whose chat was deleted. */}
+      <View style={styles.search}>
+        <SearchField value={searchText} onChangeText={setSearchText} />
+      </View>
       {query === '' ? (
         <>
           <ChatList

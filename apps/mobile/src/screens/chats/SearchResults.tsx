@@ -18,6 +18,7 @@ import { useChatMatches, useMessageMatches } from '../../store/chat-queries';
 import { useCurrentDay } from '../../store/useCurrentDay';
 import { spacing } from '../../theme';
 import { ChatRow } from './ChatRow';
+import { CHAT_LIST_PROPS } from './list-props';
 import { MessageMatchRow } from './MessageMatchRow';
 
 type SectionName = 'chats' | 'messages';
@@ -82,14 +83,12 @@ export function SearchResults({ query }: { readonly query: string }): ReactEleme
 
   return (
     <FlashList
+      {...CHAT_LIST_PROPS}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       onEndReached={chats.hasMore ? chats.loadMore : messages.loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
     />
   );

@@ -18,9 +18,7 @@ export function getChatPreview({
 }: Conversation): ChatPreview {
   if (isBlocked(contact))
     return { kind: 'blocked', text: i18n.t('chats:row.blocked'), state: null };
-  if (lastMessage?.state === 'failed')
-    return { kind: 'notice', text: i18n.t('conversation:message.tapToRetry'), state: 'failed' };
-  if (draft.trim() !== '' && unreadCount === 0)
+  if (draft.trim() !== '' && unreadCount === 0 && lastMessage?.state !== 'failed')
     return { kind: 'draft', text: formatSingleLine(draft), state: null };
   if (lastMessage === null)
     return { kind: 'notice', text: i18n.t('chats:row.noMessages'), state: null };

@@ -34,16 +34,25 @@ export function IdentityScreen(): ReactElement {
     showToast(t('copied'));
   }
 
-  const actions = (
-    <View style={styles.actions}>
-      <Button variant="secondary" icon={Copy} label={t('copyAddress')} onPress={copyAddress} />
-      <Button icon={Share} label={t('share')} isLoading={share.isPending} onPress={share.mutate} />
-    </View>
+  const copyButton = (
+    <Button variant="secondary" icon={Copy} label={t('copyAddress')} onPress={copyAddress} />
   );
 
-  // With large text, a footer would cover part of the QR code, so the actions scroll instead.
+  // With large text, a second button in the footer would cover part of the QR code.
   return (
-    <BrandScreen footer={!isLargeText && actions}>
+    <BrandScreen
+      footer={
+        <>
+          {!isLargeText && copyButton}
+          <Button
+            icon={Share}
+            label={t('share')}
+            isLoading={share.isPending}
+            onPress={share.mutate}
+          />
+        </>
+      }
+    >
       <View style={styles.heading}>
         {!isLargeText && <Avatar accountId={getAccountId(address)} size={72} />}
         <View style={styles.names}>
@@ -60,13 +69,12 @@ export function IdentityScreen(): ReactElement {
       </View>
       <QrCode value={link} label={t('qrCode')} />
       <AddressText address={address} align="center" />
-      {isLargeText && actions}
+      {isLargeText && copyButton}
     </BrandScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
   heading: { alignItems: 'center', gap: spacing.md },
   names: { alignSelf: 'stretch', gap: 2 },
 });

@@ -40,6 +40,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
     },
     onError: showErrorToast,
   });
+  const isFoundBySearch = contact.status === 'accepted' && contact.blockState === 'none';
   const blockNotes = {
     none: undefined,
     blocked: t('blocked'),
@@ -82,7 +83,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
         isVisible={openDialog === 'delete'}
         isDestructive
         title={t('deleteChat.title', { name: formatContactName(contact) })}
-        message={t('deleteChat.message')}
+        message={t(isFoundBySearch ? 'deleteChat.messageForContact' : 'deleteChat.message')}
         confirmLabel={t('deleteChat.action')}
         onClose={closeDialog}
         onConfirm={deleteChat.mutate}
