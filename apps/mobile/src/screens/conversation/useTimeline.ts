@@ -15,7 +15,7 @@ export interface OpeningParameters {
   readonly sequence?: number;
 }
 
-export interface MessageListHandle {
+interface MessageListHandle {
   /** `target` must be in the list's window. */
   readonly scrollToTarget: (target: ScrollTarget) => void;
 }
