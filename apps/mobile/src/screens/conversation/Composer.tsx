@@ -1,5 +1,5 @@
 import { buildQuotePreview, type Conversation, type DraftOriginal } from '@waxwing/client';
-import { countCharacters, MAX_BODY_LENGTH } from '@waxwing/protocol';
+import { countCharacters, isInvisibleText, MAX_BODY_LENGTH } from '@waxwing/protocol';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -82,7 +82,7 @@ export function Composer({ ref, conversation, isActive, onSend }: ComposerProps)
 
   const length = countCharacters(body);
   const isTooLong = length > MAX_BODY_LENGTH;
-  const canSend = length > 0 && !isTooLong;
+  const canSend = !isInvisibleText(body) && !isTooLong;
   return (
     <View style={styles.composer}>
       {original && <ReplyPreview original={original} onCancel={cancelReply} />}

@@ -45,6 +45,12 @@ describe('sending', () => {
     expect(screen.queryByLabelText(/^You: Answer/)).toBeNull();
   });
 
+  test('text that draws nothing is not sendable', async () => {
+    await renderConversation();
+    typeMessage(' \u200b');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   test('a paste past the limit is kept, counted and not sendable', async () => {
     await renderConversation();
     typeMessage('👋'.repeat(4001));
