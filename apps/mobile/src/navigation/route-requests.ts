@@ -1,3 +1,4 @@
+import { formatLink, type Link } from '@waxwing/protocol';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Route } from './routes';
@@ -26,6 +27,13 @@ export class RouteRequests {
   /** Switches to `accountId`, if given, and opens `route` once that account's screens exist. */
   openRoute(route: Route, accountId?: string): void {
     this.addRequest({ route, accountId });
+  }
+
+  /** Opens the screen that `link` fills in. It contacts no host. */
+  openAppLink(link: Link): void {
+    if (link.kind === 'contact')
+      this.openRoute({ name: 'NewChat', params: { input: link.address } });
+    else this.openRoute({ name: 'Connect', params: { link: formatLink(link) } });
   }
 
   /** A screen with unsaved text asks first. If the user keeps editing, the request is dropped. */

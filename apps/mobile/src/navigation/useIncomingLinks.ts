@@ -5,7 +5,7 @@ import { showToast } from '../components';
 import { i18n } from '../i18n';
 import { useServices } from '../store/useServices';
 
-/** Opens the screen that a `waxwing://` link fills in. It contacts no host. */
+/** Opens the `waxwing://` links that the system passes to the app. */
 export function useIncomingLinks(): void {
   const { platform, routes } = useServices();
   useEffect(
@@ -13,9 +13,7 @@ export function useIncomingLinks(): void {
       platform.links.onOpen((text) => {
         const link = parseLink(text);
         if (link === null) showToast(i18n.t('onboarding:invalidLink'), 'error');
-        else if (link.kind === 'join')
-          routes.openRoute({ name: 'Connect', params: { link: text } });
-        else routes.openRoute({ name: 'NewChat', params: { input: link.address } });
+        else routes.openAppLink(link);
       }),
     [platform, routes],
   );

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Contact, Message } from '@waxwing/client';
-import { getHost } from '@waxwing/protocol';
+import { getHost, parseLink } from '@waxwing/protocol';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
@@ -34,7 +34,8 @@ export function MessageProvider({
 }: MessageProviderProps): ReactElement {
   const { t } = useTranslation('conversation');
   const { address: ownAddress, messages } = useClient();
-  const { clipboard, links } = useServices().platform;
+  const { platform, routes } = useServices();
+  const { clipboard, links } = platform;
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [messageToDelete, setMessageToDelete] = useState<Message | null>(null);
   const { mutate: applyChange } = useMutation({
@@ -85,10 +86,12 @@ export function MessageProvider({
       runAction,
       jumpToMessage,
       openLink: (url) => {
-        links.openWebLink(url).catch(() => showToast(t('linkFailed'), 'error'));
+        const appLink = parseLink(url);
+        if (appLink) routes.openAppLink(appLink);
+        else links.openWebLink(url).catch(() => showToast(t('linkFailed'), 'error'));
       },
     }),
-    [name, address, status, ownAddress, canSend, runAction, jumpToMessage, links, t],
+    [name, address, status, ownAddress, canSend, runAction, jumpToMessage, links, routes, t],
   );
 
   return (

@@ -42,6 +42,13 @@ describe('message actions', () => {
     expect(platform.links.openedWebLinks).toEqual(['https://example.org/map']);
   });
 
+  test('a tap on a contact link fills in New chat', async () => {
+    const address = `${'a'.repeat(26)}@other.example`;
+    await renderConversation([{ body: `Meet Sam: waxwing://contact/${address}` }]);
+    fireEvent.press(await screen.findByRole('link'));
+    expect(await screen.findByDisplayValue(address)).toBeOnTheScreen();
+  });
+
   test('the eleventh pin says why it is refused', async () => {
     const pins = buildHistory(10).map((message) => ({ ...message, isPinned: true }));
     await renderConversation([...pins, { body: 'One more' }]);
