@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { type SeededMessage, seedMessages } from '../../../test/support/seed-messages';
-import { actAndSettle, createEnvironment, renderApp } from './render-app';
+import { actAndSettle, createEnvironment, renderApp, renderNextFrame } from './render-app';
 
 /** Starts Alice's app in her chat with Bob. `openAtIndex` is an index into `history`. */
 export async function renderConversation(history: SeededMessage[] = [], openAtIndex?: number) {
@@ -16,8 +16,7 @@ export async function renderConversation(history: SeededMessage[] = [], openAtIn
   await (history.length > 0
     ? screen.findByTestId('message-list')
     : screen.findByText(/^End-to-end/));
-  // The list renders the rows outside its viewport in the frame after its first.
-  await actAndSettle(() => new Promise(requestAnimationFrame));
+  await renderNextFrame();
   return { ...app, environment, alice, bob, contactId, sequences, route };
 }
 

@@ -53,6 +53,11 @@ export async function actAndSettle<Result>(action: () => Result | Promise<Result
   return result;
 }
 
+/** A list renders the rows outside its viewport in the frame after its first. */
+export function renderNextFrame() {
+  return actAndSettle(() => new Promise(requestAnimationFrame));
+}
+
 /**
  * Launches the app on the storage and the network connection of `phone`, after killing whatever ran
  * there. The phone's shorthand methods, such as `listBodies`, then act on the app's first account.

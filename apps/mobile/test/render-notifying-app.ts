@@ -2,7 +2,7 @@ import { type DeviceSettings, PUSH_PRESETS } from '../../../dev/stand-ins';
 import type { TestPhone } from '../../../test/support/test-phone';
 import type { Route } from '../src/navigation/routes';
 import type { LocalNotification, Wake } from '../src/platform/interfaces';
-import { actAndSettle, renderApp } from './render-app';
+import { actAndSettle, renderApp, renderNextFrame } from './render-app';
 
 interface Options {
   /** In the background no socket is opened, so only a wake fetches. */
@@ -29,6 +29,7 @@ export async function renderNotifyingApp(
       if (pressedId) platform.notifications.tapNotification(pressedId);
     },
   });
+  await renderNextFrame();
   const { lifecycle, notifications, push } = app.platform;
   const showNotification = jest.spyOn(notifications, 'showNotification');
   return {
@@ -36,7 +37,10 @@ export async function renderNotifyingApp(
     /** Also counts the notifications that were replaced or cleared. */
     countAlerts: () => showNotification.mock.calls.length,
     listNotifications: () => notifications.listNotifications(),
-    pressNotification: (id: string) => actAndSettle(() => notifications.tapNotification(id)),
+    pressNotification: async (id: string) => {
+      await actAndSettle(() => notifications.tapNotification(id));
+      await renderNextFrame();
+    },
     fireWake: (wake?: Wake) => actAndSettle(() => push.fireWake(wake)),
     setForeground: (isActive: boolean) => actAndSettle(() => lifecycle.setForeground(isActive)),
     /** Leaves the app, changes the phone, and returns to the app. */

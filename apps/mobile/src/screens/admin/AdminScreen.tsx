@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useOwnServerInfo } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
 import { FederationTab } from './federation/FederationTab';
+import { RulesEditor } from './federation/RulesEditor';
 import { ServerTest } from './federation/ServerTest';
 import { InviteCreation } from './invites/InviteCreation';
 import { InvitesTab } from './invites/InvitesTab';
@@ -49,7 +50,13 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
       }
       footer={MainAction && <MainAction />}
     >
-      <StaffOnly>{(viewer) => <Body viewer={viewer} />}</StaffOnly>
+      <StaffOnly>
+        {(viewer) => (
+          <RulesEditor>
+            <Body viewer={viewer} />
+          </RulesEditor>
+        )}
+      </StaffOnly>
     </Screen>
   );
 }

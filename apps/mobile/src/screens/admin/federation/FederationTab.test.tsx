@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWith } from '../../../../../../test/stand-in';
 import { createStaffChat, renderAdminTab } from '../../../../test/admin';
@@ -46,6 +46,20 @@ test('a route that would remove the open form asks first, and the typed text is 
   await app.openRoute({ name: 'Chats' });
   await screen.findByText('Discard these servers?');
   await pressInModal('Keep editing');
+
+  await pressControl('Block servers');
+  expect(screen.getByLabelText('Servers to block')).toHaveDisplayValue('a.example.com');
+});
+
+test('the typed text is kept while another tab is open', async () => {
+  await renderBlocklist();
+  await pressControl('Block servers');
+  await enterText('Servers to block', 'a.example.com');
+  fireEvent(screen.getByRole('button', { name: 'Close' }), 'accessibilityTap');
+  await waitFor(() => expect(screen.queryByTestId('modal')).toBeNull());
+
+  await pressControl('Users', 'tab');
+  await pressControl('Federation', 'tab');
 
   await pressControl('Block servers');
   expect(screen.getByLabelText('Servers to block')).toHaveDisplayValue('a.example.com');

@@ -11,8 +11,8 @@ import { ActionDialog } from '../ActionDialog';
 import type { Viewer } from '../permissions';
 import { QueryView } from '../QueryView';
 import { DomainRow } from './DomainRow';
+import { useOpenRulesEditor } from './RulesEditor';
 import { RulesHeader } from './RulesHeader';
-import { RulesSheet, type RulesEdit } from './RulesSheet';
 
 /** Anchoring to the first row would scroll the header away when a domain is added above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -30,7 +30,7 @@ interface Removal {
 function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'federation' });
   const { policy } = useClient().admin;
-  const [edit, setEdit] = useState<RulesEdit | null>(null);
+  const openEditor = useOpenRulesEditor();
   const [removal, setRemoval] = useState<Removal | null>(null);
   const { mode } = rules;
   const domains = mode === 'open' ? [] : rules.domains;
@@ -55,13 +55,12 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
           <RulesHeader
             rules={rules}
             isEditable={isEditable}
-            onEdit={(newMode) => setEdit({ rules, mode: newMode })}
+            onEdit={(newMode) => openEditor({ rules, mode: newMode })}
           />
         }
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />
-      <RulesSheet edit={edit} onClose={() => setEdit(null)} />
       <ActionDialog
         input={removal}
         buildConfirmation={(entry) => ({

@@ -1,24 +1,30 @@
 import type { FederationMode, FederationRules } from '@waxwing/client';
-import { useState, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, Sheet, showToast } from '../../../components';
 import { RulesForm } from './RulesForm';
 
-export interface RulesEdit {
-  /** The rules that the user saw. They stay fixed, so that a reload cannot change what the user confirms. */
+interface RulesEdit {
+  /** The rules that the user saw. A reload must not change what the user confirms. */
   readonly rules: FederationRules;
   readonly mode: FederationMode;
 }
 
-interface RulesSheetProps {
-  /** The sheet is visible while this is not null. */
-  readonly edit: RulesEdit | null;
-  readonly onClose: () => void;
+type OpenRulesEditor = (edit: RulesEdit) => void;
+
+const RulesEditorContext = createContext<OpenRulesEditor | null>(null);
+
+export function useOpenRulesEditor(): OpenRulesEditor {
+  const openEditor = use(RulesEditorContext);
+  if (openEditor === null) throw new Error('useOpenRulesEditor needs a RulesEditor above it.');
+  return openEditor;
 }
 
-export function RulesSheet({ edit, onClose }: RulesSheetProps): ReactElement {
+/** The sheet that changes the rules. It wraps all tabs, so that its drafts survive a tab change. */
+export function RulesEditor({ children }: { readonly children: ReactNode }): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'federation' });
+  const [edit, setEdit] = useState<RulesEdit | null>(null);
   // One draft for each mode, so that servers typed to be blocked are never offered to be allowed.
   const [drafts, setDrafts] = useState<Partial<Record<FederationMode, string>>>({});
 
@@ -28,8 +34,9 @@ export function RulesSheet({ edit, onClose }: RulesSheetProps): ReactElement {
   }
 
   return (
-    <>
-      <Sheet label={t('title')} isVisible={edit !== null} onClose={onClose}>
+    <RulesEditorContext value={setEdit}>
+      {children}
+      <Sheet label={t('title')} isVisible={edit !== null} onClose={() => setEdit(null)}>
         {edit && (
           <RulesForm
             {...edit}
@@ -45,6 +52,6 @@ export function RulesSheet({ edit, onClose }: RulesSheetProps): ReactElement {
         title={t('discardTitle')}
         message={t('discardMessage')}
       />
-    </>
+    </RulesEditorContext>
   );
 }
