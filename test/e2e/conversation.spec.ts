@@ -140,3 +140,21 @@ test('a draft in an empty chat returns only there, after an account switch and a
   await openChat(page, 'Mara');
   await expect(getComposer(page)).toHaveValue('About next week');
 });
+
+test('a contact link in a message leads to a chat with that person', async ({
+  chat: { alex, mara },
+  createPeer,
+  openPhone,
+}) => {
+  const sam = await createPeer('Sam');
+  await mara.sendText(alex, `This is Sam: waxwing://contact/${sam.address}`);
+  const page = await openPhone({ from: alex });
+  await openChat(page, 'Mara');
+
+  await page.getByRole('link').click();
+  await page.getByRole('button', { name: 'Find' }).click();
+  await page.getByRole('button', { name: 'Open chat' }).click();
+  await sendMessage(page, 'Hi Sam');
+
+  await sam.waitForMessage(alex, 'Hi Sam');
+});

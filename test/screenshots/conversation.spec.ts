@@ -83,6 +83,15 @@ test('an empty chat, offline and past the limit', async ({ chat: { alex }, openP
   await captureScreen(page, 'offline-and-too-long');
 });
 
+test('a message that waits for its server', async ({ chat: { alex, mara }, openPhone }) => {
+  await seedMessages(alex, mara, [{ body: 'On my way', direction: 'out', state: 'queued' }]);
+  const page = await openPhone({ from: alex });
+  await openChat(page, 'Mara Lindqvist');
+  await openMessageSheet(page, 'On my way');
+  await page.getByText(/^Waiting for/).waitFor();
+  await captureScreen(page, 'queued-actions');
+});
+
 test('a long backlog', async ({ chat: { alex, mara }, openPhone }) => {
   const history = buildHistory(120).map((message, index) =>
     index < 60 ? message : { body: message.body, isUnread: true },
