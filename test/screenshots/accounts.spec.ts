@@ -23,6 +23,11 @@ test('accounts that the server refuses', async ({ createPeer, openPhone, startSe
   await refuseNextRequest(page, '**/register', 'invite_required');
   await pressButton(page, 'Register again');
   await captureText(page, 'register-again-invite-required', 'Invite required');
+  await page.getByLabel('Invite code').fill('7KQ4');
+  await pressButton(page, 'Back');
+  await captureText(page, 'register-again-discard', 'Leave without registering?');
+  await pressInDialog(page, 'Keep editing');
+  await page.getByLabel('Invite code').clear();
   await refuseNextRequest(page, '**/register', 'registration_closed');
   await pressButton(page, 'Register again');
   await captureText(page, 'register-again-refused', /^Registration is closed/);

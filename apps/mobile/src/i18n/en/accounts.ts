@@ -58,6 +58,8 @@ export const accounts = {
     inviteHint: 'Only if the server asks for one.',
     closed: 'Registration is closed. Ask the server’s admin to open it.',
     success: 'You’re registered again',
+    discardTitle: 'Leave without registering?',
+    discardMessage: 'The invite code that you typed won’t be kept.',
   },
   crash: {
     title: 'Something went wrong',

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasErrorCode } from '@waxwing/client';
 import { getHost } from '@waxwing/protocol';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -10,6 +10,7 @@ import {
   AppBar,
   Button,
   Card,
+  DiscardGuard,
   ErrorText,
   Screen,
   showToast,
@@ -28,7 +29,7 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
   const [inviteCode, setInviteCode] = useState('');
   const inviteField = useRef<TextInput>(null);
 
-  const { mutate, reset, error, isPending } = useMutation({
+  const { mutate, reset, error, isPending, isSuccess } = useMutation({
     mutationFn: () =>
       client.account.registerAccount(findJoinLink(inviteCode)?.inviteCode ?? inviteCode),
     onSuccess: () => {
@@ -39,8 +40,13 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
     onError: (cause) => isInviteError(cause) && inviteField.current?.focus(),
   });
   const submitForm = (): void => {
-    if (!isPending) mutate(undefined, { onSuccess: () => navigation.popToTop() });
+    if (!isPending) mutate();
   };
+
+  // After the render that turns the discard guard off.
+  useEffect(() => {
+    if (isSuccess) navigation.popToTop();
+  }, [isSuccess, navigation]);
 
   const errorMessage = hasErrorCode(error, 'registration_closed')
     ? t('registerAgain.closed')
@@ -73,6 +79,11 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
           setInviteCode(text);
           reset();
         }}
+      />
+      <DiscardGuard
+        hasUnsavedText={inviteCode.trim() !== '' && !isSuccess}
+        title={t('registerAgain.discardTitle')}
+        message={t('registerAgain.discardMessage')}
       />
     </Screen>
   );

@@ -38,6 +38,16 @@ it('registers the same key again, with an invite code if the server needs one', 
   expect(screen.queryByText(/no longer knows/)).toBeNull();
 });
 
+it('asks before leaving Register again with a typed invite code', async () => {
+  const { environment, alice } = await createChat();
+  environment.home.deleteAccount(alice.address);
+  await renderApp(alice);
+  await pressControl('Register again');
+  await enterText('Invite code', '7KQ4');
+  await pressControl('Back');
+  expect(screen.getByText('Leave without registering?')).toBeOnTheScreen();
+});
+
 describe('a locked keychain', () => {
   const LOCKED = { settings: { isKeychainLocked: true } };
 

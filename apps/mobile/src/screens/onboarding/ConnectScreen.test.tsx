@@ -167,11 +167,22 @@ describe('registration', () => {
     expect(listStoredKeys(phone)).toHaveLength(1);
   });
 
-  it('asks before leaving with a typed name', async () => {
-    await renderForm();
-    await enterText('Your name', 'Alex');
+  it.each(['Server address', 'Invite code', 'Your name'])(
+    'asks before leaving with text in %s',
+    async (label) => {
+      await renderForm();
+      await enterText(label, 'Alex');
+      await pressControl('Back');
+      expect(screen.getByText('Leave without an identity?')).toBeOnTheScreen();
+    },
+  );
+
+  it('does not ask before leaving a form that only a link has filled in', async () => {
+    const { app } = await renderForm();
+    await app.openRoute({ name: 'Connect', params: { link: `waxwing://join/${HOME}` } });
+    expect(screen.getByDisplayValue(HOME)).toBeOnTheScreen();
     await pressControl('Back');
-    expect(screen.getByText('Leave without an identity?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Server address')).toBeNull();
   });
 
   it('says that leaving does not cancel a registration in progress', async () => {

@@ -107,7 +107,8 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
         </Text>
       </View>
       <DiscardGuard
-        hasUnsavedText={dirtyFields.displayName === true}
+        // A field that a link has filled in is not dirty.
+        hasUnsavedText={Object.values(dirtyFields).includes(true)}
         title={t(`${discardKey}.title`)}
         message={t(`${discardKey}.message`)}
       />

@@ -78,7 +78,7 @@ export function useConnectForm(): ConnectForm {
       if (!currentLookup?.isSuccess) await lookup.mutateAsync(host);
       const contactAddress = invite?.contactAddress ?? null;
       await createAccount(services, { host, inviteCode, displayName }, contactAddress, () =>
-        form.resetField('displayName', { defaultValue: displayName }),
+        form.reset(form.getValues()),
       );
     } catch (error) {
       form.setError(
