@@ -33,6 +33,12 @@ const LAYER_ZONES = [
   },
   { target: './apps/mobile/src/components', from: SCREENS },
   {
+    target: './apps/mobile/src/components',
+    from: './apps/mobile/src/store',
+    // For the type that `CardList` takes.
+    except: ['./usePagedList.ts'],
+  },
+  {
     target: './apps/mobile/src/{*.ts,*.tsx,!(platform)/**}',
     from: './apps/mobile/src/platform/native',
   },

@@ -13,7 +13,7 @@ export function App({ services }: { readonly services: Services }): ReactElement
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryCache}>
-        <UiProvider appearance={appearance}>
+        <UiProvider appearance={appearance} platform={services.platform}>
           <RootNavigator />
         </UiProvider>
       </QueryClientProvider>

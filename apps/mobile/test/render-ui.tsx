@@ -6,6 +6,10 @@ import { UiProvider } from '../src/components';
 /** Renders `element` under the providers that the shared components need. */
 export function renderUi(element: ReactElement) {
   return render(element, {
-    wrapper: ({ children }) => <UiProvider appearance="light">{children}</UiProvider>,
+    wrapper: ({ children }) => (
+      <UiProvider appearance="light" platform={{ NavigationBar: () => null }}>
+        {children}
+      </UiProvider>
+    ),
   });
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -7,8 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../store/useServices';
 import { BrandScope, createUseStyles, spacing, useTheme } from '../theme';
+import { NavigationBarContext } from './navigation-bar-context';
 import { BottomInsetContext, useBottomInset } from './useBottomInset';
 
 /** The space kept under a focused field, so that its error stays visible above the keyboard. */
@@ -41,7 +41,7 @@ export function Screen({ isBrand = false, ...props }: ScreenProps): ReactElement
 
 function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { NavigationBar } = useServices().platform;
+  const { NavigationBar } = useContext(NavigationBarContext);
   const barStyle = useTheme().isDark ? 'light-content' : 'dark-content';
   const { top, left, right, bottom } = useSafeAreaInsets();
   const bodyInset = layout === 'fixed' || Boolean(bodyProps.footer) ? 0 : bottom;

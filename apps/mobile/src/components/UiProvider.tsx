@@ -6,22 +6,24 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '../i18n';
 import { ThemeProvider, type Appearance } from '../theme';
+import { NavigationBarContext, type NavigationBarPlatform } from './navigation-bar-context';
 import { ToastHost } from './Toast';
 
 interface UiProviderProps {
   readonly appearance: Appearance;
+  readonly platform: NavigationBarPlatform;
   readonly children: ReactNode;
 }
 
 /** Everything that the shared components need above them. */
-export function UiProvider({ appearance, children }: UiProviderProps): ReactElement {
+export function UiProvider({ appearance, platform, children }: UiProviderProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider appearance={appearance}>
-              {children}
+              <NavigationBarContext value={platform}>{children}</NavigationBarContext>
               <ToastHost />
             </ThemeProvider>
           </I18nextProvider>
