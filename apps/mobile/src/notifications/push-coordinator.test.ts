@@ -57,6 +57,21 @@ describe('push registration', () => {
     expect(getSubscription()).toEqual(pushEndpoint);
   });
 
+  it('is not ready with a new distributor before the server has the endpoint', async () => {
+    const { alice, getSubscription } = await createPhone();
+    const app = await renderNotifyingApp(alice, { settings: PUSH_PRESETS.noDistributor });
+    const subscriptionsWhenReady = [];
+    app.services.push.getStateStore(alice.client).subscribe(({ method, phase }) => {
+      if (method?.kind === 'distributor' && phase === 'ready') {
+        subscriptionsWhenReady.push(getSubscription());
+      }
+    });
+
+    await app.changeDevice(PUSH_PRESETS.onlyFcm);
+
+    expect(subscriptionsWhenReady[0]).toEqual(ENDPOINT);
+  });
+
   it('is revoked when the only distributor was uninstalled while the app was closed', async () => {
     const { alice, getSubscription } = await createPhone();
     await renderNotifyingApp(alice);

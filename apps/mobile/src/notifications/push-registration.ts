@@ -63,8 +63,12 @@ export class AccountPushRegistration {
     if (this.isClosed) return;
     try {
       const { method, distributors } = await this.readMethod();
-      this.state.setState({ method, distributors });
       const distributorId = getDistributorId(method);
+      const previous = this.state.getState();
+      // The phase of the previous distributor says nothing about a new one.
+      const isUnchanged = previous.method && getDistributorId(previous.method) === distributorId;
+      const phase = isUnchanged ? previous.phase : 'updating';
+      this.state.setState({ method, distributors, phase });
       if (distributorId === null) await this.revokeEndpoint();
       else await this.registerEndpoint(distributorId);
       this.state.setState({ phase: 'ready', error: null });
