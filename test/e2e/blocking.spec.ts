@@ -1,4 +1,4 @@
-import { getComposer } from './support/conversation-page';
+import { getBubble, getComposer } from './support/conversation-page';
 import { changeSettings, fireWake, setForeground } from './support/device';
 import { expect, test } from './support/fixtures';
 
@@ -38,6 +38,7 @@ test('a blocked sender causes no notification and no entry, until the unblock', 
   await sendInBackground('After the block');
   expect(await fireWake(page)).toMatchObject([{ title: 'New message' }]);
   await setForeground(page, true);
-  await expect(page.getByRole('article')).toContainText(['Before the block', 'After the block']);
-  await expect(page.getByText('During the block')).toHaveCount(0);
+  await expect(getBubble(page, 'After the block')).toBeVisible();
+  await expect(getBubble(page, 'Before the block')).toBeVisible();
+  await expect(page.getByRole('article')).toHaveCount(2);
 });
