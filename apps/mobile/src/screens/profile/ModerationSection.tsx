@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { Contact } from '@waxwing/client';
+import { isBlocked, type Contact } from '@waxwing/client';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -40,7 +40,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
     },
     onError: showErrorToast,
   });
-  const isFoundBySearch = contact.status === 'accepted' && contact.blockState === 'none';
+  const isFoundBySearch = contact.status === 'accepted' && !isBlocked(contact);
   const blockNotes = {
     none: undefined,
     blocked: t('blocked'),

@@ -10,18 +10,19 @@ export function formatInviteCode({ code, codePrefix }: Invite): string {
 }
 
 function listTerms({ code, state, expiresAt, kind, createdBy }: Invite): string[] {
+  if (state !== 'active') return [];
   const parts: string[] = [];
-  if (state === 'active' && expiresAt !== null) {
+  if (expiresAt !== null) {
     const when = formatDistanceStrict(expiresAt, Date.now(), { addSuffix: true });
     parts.push(i18n.t('admin:invites.expires', { when }));
   }
-  if (state === 'active' && code === null) {
+  if (code === null) {
     parts.push(
       createdBy === null
         ? i18n.t('admin:invites.createdByOperator')
         : i18n.t('admin:invites.createdByOther', { alias: getAlias(createdBy) }),
     );
-  } else if (state === 'active' && kind === 'contact') {
+  } else if (kind === 'contact') {
     parts.push(i18n.t('admin:invites.addsYou'));
   }
   return parts;
