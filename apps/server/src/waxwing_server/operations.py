@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlmodel import delete
 
 from waxwing_server.accounts.models import Account, Role
+from waxwing_server.accounts.staff import lock_account
 from waxwing_server.addresses import get_local_account_id
 from waxwing_server.admin.users import change_role
 from waxwing_server.errors import ApiError
@@ -44,16 +45,17 @@ async def set_role(settings: Settings, typed_address: str, role: Role) -> Accoun
     address = typed_address.strip().lower().removeprefix("waxwing://contact/")
     account_id = get_local_account_id(address, settings.host)
     async with open_verified_session(settings) as session:
-        account = None if account_id is None else await session.get(Account, account_id)
+        account = None if account_id is None else await lock_account(session, account_id)
         if account is None:
             raise ConfigurationError(
                 f"No account has the address {address}. Give the full address, which ends in "
                 f"@{settings.host}."
             )
         try:
-            return await change_role(session, account.id, role)
+            await change_role(session, account, role)
         except ApiError as error:
             raise ConfigurationError(error.detail or error.code) from None
+    return account
 
 
 async def clear_one_time_prekeys(settings: Settings) -> int:

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
 from waxwing_server.accounts.schemas import AccountInfo, RegisterRequest
-from waxwing_server.accounts.staff import ensure_account_deletable
+from waxwing_server.accounts.staff import LockedAccount, ensure_account_deletable
 from waxwing_server.addresses import ACCOUNT_ID_LENGTH, format_address
 from waxwing_server.auth.signatures import Caller
 from waxwing_server.errors import ApiError, ErrorCode
@@ -69,10 +69,10 @@ async def describe_account(session: AsyncSession, account: Account, host: str) -
     )
 
 
-async def remove_account(session: AsyncSession, locked_account: Account) -> None:
+async def remove_account(session: AsyncSession, account: LockedAccount) -> None:
     """Foreign keys cascade to its prekeys, mailbox and push subscription. Reports remain."""
-    account_id = locked_account.id
-    await ensure_account_deletable(session, locked_account)
+    account_id = account.id
+    await ensure_account_deletable(session, account)
     await revoke_invites_created_by(session, account_id)
     # Writers of these two rows go on to lock the account, so the opposite order could deadlock.
     await session.exec(delete(Mailbox).where(col(Mailbox.account_id) == account_id))

@@ -5,7 +5,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account
-from waxwing_server.accounts.staff import lock_account
+from waxwing_server.accounts.staff import LockedAccount, lock_target
 from waxwing_server.addresses import format_address
 from waxwing_server.admin.paging import split_page
 from waxwing_server.admin.schemas import AdminReport, AdminReportPage, ReportFilter
@@ -47,14 +47,17 @@ async def dismiss_report(session: AsyncSession, actor: Account, report_id: int) 
     await _close_reports(session, reported_id, condition, ReportStatus.DISMISSED)
 
 
-async def suspend_reported_user(session: AsyncSession, actor: Account, report_id: int) -> None:
+async def suspend_reported_user(
+    session: AsyncSession, actor: LockedAccount, report_id: int
+) -> None:
     """Also closes all other open reports about that account.
 
     If the account has been deleted, the `actioned` reports keep its key from registering again.
     """
     reported_id = await _find_reported_id(session, actor, report_id)
-    if await lock_account(session, reported_id) is not None:
-        await change_suspension(session, actor, reported_id, suspended=True)
+    account = await lock_target(session, actor, reported_id)
+    if account is not None:
+        await change_suspension(session, actor, account, suspended=True)
     # Someone else may have dismissed this report since `actor` loaded it.
     condition = IS_OPEN | (col(Report.id) == report_id)
     await _close_reports(session, reported_id, condition, ReportStatus.ACTIONED)

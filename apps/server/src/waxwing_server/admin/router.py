@@ -134,8 +134,9 @@ async def set_user_role(
     session: SessionDep,
 ) -> schemas.AdminUser:
     """Changes an account's role. Admins only. 409 for the last active admin."""
-    await lock_caller(session, admin)
-    account = await users.change_role(session, account_id, body.role)
+    actor = await lock_caller(session, admin)
+    account = await users.lock_user(session, actor, account_id)
+    await users.change_role(session, account, body.role)
     await session.commit()
     return users.describe_user(account, context.settings.host)
 
@@ -149,10 +150,9 @@ async def set_user_suspension(
     session: SessionDep,
 ) -> schemas.AdminUser:
     """Suspends or restores an account; a moderator only members. 409 for the last active admin."""
-    await lock_caller(session, moderator)
-    account = await users.change_suspension(
-        session, moderator, account_id, suspended=body.suspended
-    )
+    actor = await lock_caller(session, moderator)
+    account = await users.lock_user(session, actor, account_id)
+    await users.change_suspension(session, actor, account, suspended=body.suspended)
     await session.commit()
     return users.describe_user(account, context.settings.host)
 
@@ -186,6 +186,6 @@ async def suspend_reported_user(
     report_id: ReportIdPath, moderator: ModeratorDep, session: SessionDep
 ) -> None:
     """Suspends the reported account, even a deleted one, and closes its open reports."""
-    await lock_caller(session, moderator)
-    await reports.suspend_reported_user(session, moderator, report_id)
+    actor = await lock_caller(session, moderator)
+    await reports.suspend_reported_user(session, actor, report_id)
     await session.commit()

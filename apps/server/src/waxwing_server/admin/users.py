@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from waxwing_server.accounts.models import Account, Role
 from waxwing_server.accounts.service import build_id_prefix_filter
-from waxwing_server.accounts.staff import ensure_not_last_admin, lock_account
+from waxwing_server.accounts.staff import LockedAccount, ensure_not_last_admin, lock_target
 from waxwing_server.addresses import ACCOUNT_ID_PATTERN, ALIAS_LENGTH, format_address
 from waxwing_server.admin.paging import split_page
 from waxwing_server.admin.schemas import AdminUser, AdminUserPage
@@ -45,22 +45,27 @@ async def list_users(
     )
 
 
-async def change_role(session: AsyncSession, account_id: str, role: Role) -> Account:
-    account = await _lock_user(session, account_id)
+async def lock_user(session: AsyncSession, actor: LockedAccount, account_id: str) -> LockedAccount:
+    """Raises `not_found` if no account has `account_id`."""
+    account = await lock_target(session, actor, account_id)
+    if account is None:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return account
+
+
+async def change_role(session: AsyncSession, account: LockedAccount, role: Role) -> None:
     if role is not Role.ADMIN:
         await ensure_not_last_admin(session, account)
     if role is Role.MEMBER:
         await revoke_invites_created_by(session, account.id)
     account.role = role
     await publish_event(session, EventType.ACCOUNT_CHANGED, account.id)
-    return account
 
 
 async def change_suspension(
-    session: AsyncSession, actor: Account, account_id: str, *, suspended: bool
-) -> Account:
+    session: AsyncSession, actor: LockedAccount, account: LockedAccount, *, suspended: bool
+) -> None:
     """Suspension closes the account's socket in whichever worker holds it."""
-    account = await _lock_user(session, account_id)
     if account.role is not Role.MEMBER and actor.role is not Role.ADMIN:
         raise ApiError(ErrorCode.ROLE_REQUIRED, "Only an admin may suspend or restore this role.")
     if suspended:
@@ -68,7 +73,6 @@ async def change_suspension(
         await revoke_invites_created_by(session, account.id)
         await publish_event(session, EventType.ACCOUNT_DISABLED, account.id)
     account.suspended = suspended
-    return account
 
 
 def describe_user(account: Account, host: str) -> AdminUser:
@@ -80,13 +84,6 @@ def describe_user(account: Account, host: str) -> AdminUser:
         suspended=account.suspended,
         registered_at=account.registered_at,
     )
-
-
-async def _lock_user(session: AsyncSession, account_id: str) -> Account:
-    account = await lock_account(session, account_id)
-    if account is None:
-        raise ApiError(ErrorCode.NOT_FOUND)
-    return account
 
 
 def _build_search_filter(query: str, local_host: str) -> ColumnElement[bool]:
