@@ -81,6 +81,14 @@ test('a key that survived a reinstallation is listed with its address', async ()
   expect(alice.accounts).toEqual([{ id, status: 'database_missing', address: alice.address }]);
 });
 
+test('a keychain item that holds no credentials is not listed as an account', async () => {
+  const { alice, id } = await createAccount();
+  await alice.manager.pendingContact.saveAddress(alice.address);
+  await alice.restart();
+
+  expect(alice.accounts).toMatchObject([{ id, status: 'ready' }]);
+});
+
 test('a database of a newer schema version is refused and left as it is', async () => {
   const { alice } = await createAccount();
   await alice.queryDatabase('PRAGMA journal_mode = DELETE');

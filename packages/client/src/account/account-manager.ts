@@ -1,4 +1,4 @@
-import { encodeHex, normalizeHost } from '@waxwing/protocol';
+import { normalizeHost } from '@waxwing/protocol';
 import { Mutex } from 'async-mutex';
 import { ServerApi } from '../api/server-api';
 import { fetchServerInfo } from '../api/server-info';
@@ -8,11 +8,15 @@ import { ClientError, hasErrorCode, type ClientErrorCode } from '../errors';
 import type { ClientPlatform } from '../platform/interfaces';
 import { parseDisplayName, parseOptionalInviteCode } from '../text-input';
 import { AccountRegistry } from './account-registry';
-import { createCredentials, loadCredentials } from './credentials';
+import {
+  createCredentials,
+  deleteCredentials,
+  generateLocalId,
+  listCredentialIds,
+  loadCredentials,
+} from './credentials';
 import { openAccount, type LocalAccount } from './open-account';
-import { PENDING_CONTACT_KEY, PendingContactStore } from './pending-contact';
-
-const LOCAL_ID_LENGTH = 8;
+import { PendingContactStore } from './pending-contact';
 
 /** Each proves that the server does not hold the key, because a repeated registration succeeds. */
 const REFUSAL_CODES: readonly ClientErrorCode[] = [
@@ -144,8 +148,7 @@ export class AccountManager {
     const records = await this.registry.listRecords();
     const activeIds = records.filter(({ phase }) => phase === 'active').map(({ id }) => id);
     try {
-      const keychainKeys = await this.platform.secureStorage.listKeys();
-      const keychainIds = keychainKeys.filter((key) => key !== PENDING_CONTACT_KEY);
+      const keychainIds = await listCredentialIds(this.platform);
       for (const { id, phase } of records) {
         if (phase === 'removing') await this.wipeAccount(id);
       }
@@ -162,7 +165,7 @@ export class AccountManager {
     const records = await this.registry.listRecords();
     const id =
       records.find((record) => record.phase === 'registering' && record.host === host)?.id ??
-      encodeHex(platform.crypto.generateRandomBytes(LOCAL_ID_LENGTH));
+      generateLocalId(platform);
     await this.registry.saveRecord({ id, phase: 'registering', host });
     let credentials = await loadCredentials(platform, id);
     if (credentials === null) {
@@ -174,7 +177,7 @@ export class AccountManager {
   }
 
   private async wipeAccount(id: string): Promise<void> {
-    await this.platform.secureStorage.removeItem(id);
+    await deleteCredentials(this.platform, id);
     await this.platform.databaseFiles.deleteDatabase(id);
     await this.registry.deleteRecord(id);
   }

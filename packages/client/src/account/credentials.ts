@@ -1,8 +1,16 @@
-import { createBytesSchema, deriveIdentity, encodeBase64, type Identity } from '@waxwing/protocol';
+import {
+  createBytesSchema,
+  deriveIdentity,
+  encodeBase64,
+  encodeHex,
+  type Identity,
+} from '@waxwing/protocol';
 import { z } from 'zod/v3';
 import type { ClientPlatform } from '../platform/interfaces';
 
 const KEY_LENGTH = 32;
+const LOCAL_ID_BYTE_COUNT = 8;
+const LOCAL_ID_PATTERN = new RegExp(`^[0-9a-f]{${2 * LOCAL_ID_BYTE_COUNT}}$`);
 
 /** An account's item in the keychain, whose name is the account's local id. It is written once. */
 const storedCredentialsSchema = z.object({
@@ -14,6 +22,15 @@ const storedCredentialsSchema = z.object({
 export interface Credentials {
   readonly identity: Identity;
   readonly databaseKey: Uint8Array;
+}
+
+export function generateLocalId({ crypto }: ClientPlatform): string {
+  return encodeHex(crypto.generateRandomBytes(LOCAL_ID_BYTE_COUNT));
+}
+
+/** The local ids whose credentials are in the keychain, which also holds other items. */
+export async function listCredentialIds({ secureStorage }: ClientPlatform): Promise<string[]> {
+  return (await secureStorage.listKeys()).filter((key) => LOCAL_ID_PATTERN.test(key));
 }
 
 /** Resolves to null if the item does not exist, and rejects if the keychain cannot be read. */
@@ -41,4 +58,8 @@ export async function createCredentials(
   };
   await secureStorage.setItem(id, JSON.stringify(stored));
   return { identity: deriveIdentity(crypto, identitySeed, host), databaseKey };
+}
+
+export function deleteCredentials({ secureStorage }: ClientPlatform, id: string): Promise<void> {
+  return secureStorage.removeItem(id);
 }

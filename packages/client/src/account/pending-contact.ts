@@ -1,7 +1,6 @@
 import type { SecureStorage } from '../platform/interfaces';
 
-/** The name of the only keychain item that is not an account's credentials. */
-export const PENDING_CONTACT_KEY = 'pendingContact';
+const PENDING_CONTACT_KEY = 'pendingContact';
 
 /**
  * The address from a contact link that was opened before any account existed. It names someone whom
