@@ -25,6 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** A string, or an element such as `ContactName` or `AddressText`. */
   readonly title: ReactNode;
   readonly subtitle?: string;
+  /** Only decorates, so large text takes its room. */
   readonly icon?: LucideIcon;
   /** Drawn where the icon would be, such as an `Avatar`. */
   readonly leading?: ReactNode;
@@ -74,7 +75,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon ? <Icon icon={icon} color={iconColor} /> : leading}
+      {icon && !isLargeText ? <Icon icon={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
         {typeof title === 'string' ? <Text color={titleColor}>{title}</Text> : title}
         {Boolean(subtitle) && (

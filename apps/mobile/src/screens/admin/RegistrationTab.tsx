@@ -9,7 +9,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { RadioRow, Section, useBottomInset } from '../../components';
 import { useRegistrationPolicy } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
-import { spacing, useLargeText } from '../../theme';
+import { spacing } from '../../theme';
 import type { Viewer } from './permissions';
 import { QueryView } from './QueryView';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
@@ -21,7 +21,6 @@ const ICONS = { open: DoorOpen, invite_only: Ticket, closed: DoorClosed };
 export function RegistrationTab({ viewer }: { readonly viewer: Viewer }): ReactElement {
   const { t } = useTranslation(['admin', 'onboarding']);
   const client = useClient();
-  const isLargeText = useLargeText();
   const paddingBottom = spacing.lg + useBottomInset();
   const query = useRegistrationPolicy();
   const change = useAdminAction(
@@ -41,7 +40,7 @@ export function RegistrationTab({ viewer }: { readonly viewer: Viewer }): ReactE
             {POLICIES.map((policy) => (
               <RadioRow
                 key={policy}
-                icon={isLargeText ? undefined : ICONS[policy]}
+                icon={ICONS[policy]}
                 title={t(`onboarding:policy.${policy}`)}
                 subtitle={t(`registration.explanations.${policy}`)}
                 isSelected={policy === (change.isPending ? change.variables : savedPolicy)}

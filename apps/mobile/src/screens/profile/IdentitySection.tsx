@@ -9,14 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { AddressText, ListRow, Section, showToast, Text } from '../../components';
 import { useClient } from '../../store/useClient';
 import { useServices } from '../../store/useServices';
-import { useLargeText } from '../../theme';
 import { NicknameRow } from './NicknameRow';
 
 /** The nickname, the full address and the alias. */
 export function IdentitySection({ contact }: { readonly contact: Contact }): ReactElement {
   const { t } = useTranslation('profile');
   const { clipboard } = useServices().platform;
-  const isLargeText = useLargeText();
   const { address } = contact;
   // A bare alias is looked up on the user's own server, where it would name someone else.
   const isOnOwnServer = getHost(address) === getHost(useClient().address);
@@ -29,7 +27,7 @@ export function IdentitySection({ contact }: { readonly contact: Contact }): Rea
     <Section>
       <NicknameRow contact={contact} />
       <ListRow
-        icon={isLargeText ? undefined : AtSign}
+        icon={AtSign}
         title={<AddressText address={address} />}
         action={{
           icon: Copy,
@@ -38,7 +36,7 @@ export function IdentitySection({ contact }: { readonly contact: Contact }): Rea
         }}
       />
       <ListRow
-        icon={isLargeText ? undefined : Hash}
+        icon={Hash}
         title={t('alias')}
         trailing={<Text variant="mono">{getAlias(address)}</Text>}
         action={{

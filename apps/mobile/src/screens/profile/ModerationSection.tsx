@@ -16,7 +16,6 @@ import {
   SwitchRow,
 } from '../../components';
 import { useClient } from '../../store/useClient';
-import { useLargeText } from '../../theme';
 import { BlockDialog } from '../common/contacts/BlockDialog';
 import { formatContactName } from '../common/contacts/describe-contact';
 import { useLeaveContact } from '../common/contacts/useLeaveContact';
@@ -27,7 +26,6 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
   const { t } = useTranslation(['profile', 'blocked']);
   const client = useClient();
   const navigation = useNavigation();
-  const isLargeText = useLargeText();
   const leaveContact = useLeaveContact(contact.id);
   const [openDialog, setOpenDialog] = useState<'block' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
@@ -50,7 +48,7 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
     <>
       <Section>
         <SwitchRow
-          icon={isLargeText ? undefined : Ban}
+          icon={Ban}
           tone="danger"
           title={t('block')}
           subtitle={blockNotes[contact.blockState]}
@@ -60,14 +58,14 @@ export function ModerationSection({ contact }: { readonly contact: Contact }): R
           }
         />
         <ListRow
-          icon={isLargeText ? undefined : Flag}
+          icon={Flag}
           tone="danger"
           title={t('report')}
           onPress={() => navigation.navigate('Report', { contactId: contact.id })}
         />
         {contact.status !== 'declined' && (
           <ListRow
-            icon={isLargeText ? undefined : Trash}
+            icon={Trash}
             tone="danger"
             title={t('deleteChat.action')}
             onPress={() => setOpenDialog('delete')}
