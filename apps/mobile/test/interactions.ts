@@ -17,6 +17,12 @@ export async function pressInModal(name: string | RegExp) {
   await actAndSettle(() => undefined);
 }
 
+/** Closes the open sheet without choosing anything in it. */
+export async function dismissSheet() {
+  fireEvent(screen.getByRole('button', { name: 'Close' }), 'accessibilityTap');
+  await waitFor(() => expect(screen.queryByTestId('modal')).not.toBeOnTheScreen());
+}
+
 export async function enterText(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await actAndSettle(() => fireEvent.changeText(field, text));

@@ -5,6 +5,12 @@ export const admin = {
   outOfDateWithCause: 'This may be out of date. {{cause}}',
   readOnly: 'Only an admin can change this.',
   nameWithAddress: '{{name}} ({{address}})',
+  discard: {
+    title: 'Discard what you entered?',
+    invite: 'Your new invite hasn’t been created.',
+    domainLists: 'The servers that you typed haven’t been added to the list.',
+    serverTest: 'The server that you typed hasn’t been tested.',
+  },
   tabs: {
     registration: 'Registration',
     invites: 'Invites',
@@ -140,8 +146,6 @@ export const admin = {
       blocklist: 'Talk to all but the listed servers.',
     },
     saved: 'Federation rules saved',
-    discardTitle: 'Discard these servers?',
-    discardMessage: 'The servers that you typed haven’t been added to the list.',
     switchTitles: {
       open: 'Talk to every server?',
       allowlist: 'Switch to an allowlist?',

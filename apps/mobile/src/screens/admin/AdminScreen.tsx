@@ -2,12 +2,12 @@ import { getHost } from '@waxwing/protocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppBar, Screen, Tabs } from '../../components';
+import { AppBar, DiscardGuard, Screen, Tabs } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOwnServerInfo } from '../../store/admin-queries';
 import { useClient } from '../../store/useClient';
+import { INITIAL_DRAFTS, listUnsavedDrafts, type DraftsProps } from './drafts';
 import { FederationTab } from './federation/FederationTab';
-import { RulesEditor } from './federation/RulesEditor';
 import { ServerTest } from './federation/ServerTest';
 import { InviteCreation } from './invites/InviteCreation';
 import { InvitesTab } from './invites/InvitesTab';
@@ -31,6 +31,12 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
   const serverInfo = useOwnServerInfo();
   const [tabKey, setTabKey] = useState<keyof typeof TABS>('invites');
   const { Body, MainAction } = TABS[tabKey];
+  const [drafts, setDrafts] = useState(INITIAL_DRAFTS);
+  const draftsProps: DraftsProps = {
+    drafts,
+    onChangeDrafts: (changes) => setDrafts((current) => ({ ...current, ...changes })),
+  };
+  const unsavedDrafts = listUnsavedDrafts(drafts);
   return (
     <Screen
       layout="list"
@@ -48,13 +54,18 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
           />
         </>
       }
-      footer={MainAction && <MainAction />}
+      footer={MainAction && <MainAction {...draftsProps} />}
     >
       <StaffOnly>
         {(viewer) => (
-          <RulesEditor>
-            <Body viewer={viewer} />
-          </RulesEditor>
+          <>
+            <Body {...draftsProps} viewer={viewer} />
+            <DiscardGuard
+              hasUnsavedText={unsavedDrafts.length > 0}
+              title={t('discard.title')}
+              message={unsavedDrafts.map((name) => t(`discard.${name}`)).join(' ')}
+            />
+          </>
         )}
       </StaffOnly>
     </Screen>

@@ -8,16 +8,17 @@ import { useFederationRules } from '../../../store/admin-queries';
 import { useClient } from '../../../store/useClient';
 import { spacing } from '../../../theme';
 import { ActionDialog } from '../ActionDialog';
+import type { DraftsProps } from '../drafts';
 import type { Viewer } from '../permissions';
 import { QueryView } from '../QueryView';
 import { DomainRow } from './DomainRow';
-import { useOpenRulesEditor } from './RulesEditor';
 import { RulesHeader } from './RulesHeader';
+import { RulesSheet, type RulesEdit } from './RulesSheet';
 
 /** Anchoring to the first row would scroll the header away when a domain is added above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface RulesViewProps {
+interface RulesViewProps extends DraftsProps {
   readonly rules: FederationRules;
   readonly isEditable: boolean;
 }
@@ -27,10 +28,10 @@ interface Removal {
   readonly domain: string;
 }
 
-function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
+function RulesView({ rules, isEditable, ...draftsProps }: RulesViewProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'federation' });
   const { policy } = useClient().admin;
-  const openEditor = useOpenRulesEditor();
+  const [edit, setEdit] = useState<RulesEdit | null>(null);
   const [removal, setRemoval] = useState<Removal | null>(null);
   const { mode } = rules;
   const domains = mode === 'open' ? [] : rules.domains;
@@ -55,12 +56,13 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
           <RulesHeader
             rules={rules}
             isEditable={isEditable}
-            onEdit={(newMode) => openEditor({ rules, mode: newMode })}
+            onEdit={(newMode) => setEdit({ rules, mode: newMode })}
           />
         }
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />
+      <RulesSheet {...draftsProps} edit={edit} onClose={() => setEdit(null)} />
       <ActionDialog
         input={removal}
         buildConfirmation={(entry) => ({
@@ -77,11 +79,14 @@ function RulesView({ rules, isEditable }: RulesViewProps): ReactElement {
   );
 }
 
-export function FederationTab({ viewer }: { readonly viewer: Viewer }): ReactElement {
+export function FederationTab({
+  viewer,
+  ...draftsProps
+}: DraftsProps & { readonly viewer: Viewer }): ReactElement {
   const { t } = useTranslation('admin');
   return (
     <QueryView query={useFederationRules()} errorTitle={t('federation.loadFailed')}>
-      {(rules) => <RulesView rules={rules} isEditable={viewer.isAdmin} />}
+      {(rules) => <RulesView {...draftsProps} rules={rules} isEditable={viewer.isAdmin} />}
     </QueryView>
   );
 }

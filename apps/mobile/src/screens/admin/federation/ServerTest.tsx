@@ -7,25 +7,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet, SheetContent, Text, TextField } from '../../../components';
 import { useClient } from '../../../store/useClient';
+import type { DraftsProps } from '../drafts';
 import { describeHostError, HOST_FIELD_PROPS } from './host-input';
 
 /** The button and the sheet that say whether federation with a server works. */
-export function ServerTest(): ReactElement {
+export function ServerTest({ drafts, onChangeDrafts }: DraftsProps): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'federation' });
   const { policy } = useClient().admin;
   const [isVisible, setIsVisible] = useState(false);
-  const [text, setText] = useState('');
+  const { host } = drafts.serverTest;
   const { data, error, isPending, mutate, reset } = useMutation({
     mutationFn: (typedHost: string) => policy.testFederation(typedHost),
   });
 
   function runTest(): void {
-    if (!isPending) mutate(text);
+    if (isPending) return;
+    mutate(host, { onSuccess: () => onChangeDrafts({ serverTest: { host, isTested: true } }) });
   }
 
-  function changeText(newText: string): void {
+  function changeHost(newHost: string): void {
     reset();
-    setText(newText);
+    onChangeDrafts({ serverTest: { host: newHost, isTested: false } });
   }
 
   // The rules may change before the sheet opens again.
@@ -54,8 +56,8 @@ export function ServerTest(): ReactElement {
             placeholder={t('placeholder')}
             hint={t('test.hint')}
             error={error && describeHostError(error)}
-            value={text}
-            onChangeText={changeText}
+            value={host}
+            onChangeText={changeHost}
             onSubmitEditing={runTest}
           />
           {data && (
