@@ -14,20 +14,13 @@ interface DiscardGuardProps {
   readonly hasUnsavedText: boolean;
   readonly title: string;
   readonly message: string;
-  /** Delays the question until the screen's sheet has closed, because iOS shows one modal at a time. */
-  readonly isSheetVisible?: boolean;
 }
 
 /**
  * Asks before its screen is removed with unsaved text: by a button, a gesture, the back key, a link,
- * a notification or a switch of accounts.
+ * a notification or a switch of accounts. A screen has at most one.
  */
-export function DiscardGuard({
-  hasUnsavedText,
-  title,
-  message,
-  isSheetVisible = false,
-}: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ hasUnsavedText, title, message }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
@@ -55,7 +48,7 @@ export function DiscardGuard({
 
   return (
     <ConfirmDialog
-      isVisible={heldAction !== null && !isSheetVisible}
+      isVisible={heldAction !== null}
       isDestructive
       title={title}
       message={message}

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -19,6 +19,7 @@ import {
   useLargeText,
 } from '../theme';
 import { Icon } from './Icon';
+import { useIsModalVisible } from './modal-queue';
 import { Text } from './Text';
 
 const TONES = {
@@ -30,6 +31,8 @@ const TONES = {
 type ToastTone = keyof typeof TONES;
 
 const toastClearance = createStore(() => 0);
+/** The latest toast that `ToastHost` has not shown yet. */
+const pendingToast = createStore<{ message: string; tone: ToastTone } | null>(() => null);
 
 /** While the screen has the focus, keeps toasts `height` dp further down, clear of its controls. */
 export function useToastClearance(height: number): void {
@@ -41,18 +44,13 @@ export function useToastClearance(height: number): void {
   );
 }
 
-/** Reports the result of an action. An open sheet or dialog covers it, so close that first. */
+/** Reports the result of an action. It appears once no sheet or dialog is visible. */
 export function showToast(message: string, tone: ToastTone = 'success'): void {
-  Toast.show({ type: tone, text1: message, visibilityTime: TONES[tone].visibilityMs });
-  AccessibilityInfo.announceForAccessibility(message);
+  pendingToast.setState({ message, tone }, true);
 }
 
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');
-}
-
-export function hideToast(): void {
-  Toast.hide();
 }
 
 /** A tap dismisses it, because it may cover a control. */
@@ -66,7 +64,7 @@ function ToastCard({
   const styles = useStyles();
   const isLargeText = useLargeText();
   return (
-    <Pressable role="alert" onPress={hideToast} style={styles.toast}>
+    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.toast}>
       {!isLargeText && <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />}
       <Text variant="preview" font="medium" style={styles.message}>
         {message}
@@ -87,6 +85,21 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useDuration('fade');
   const clearance = useStore(toastClearance);
+  const toast = useStore(pendingToast);
+  const isModalVisible = useIsModalVisible();
+
+  // A modal has its own window, whose scrim would dim a toast.
+  useEffect(() => {
+    if (isModalVisible) {
+      Toast.hide();
+    } else if (toast !== null) {
+      const { message, tone } = toast;
+      Toast.show({ type: tone, text1: message, visibilityTime: TONES[tone].visibilityMs });
+      AccessibilityInfo.announceForAccessibility(message);
+      pendingToast.setState((latest) => (latest === toast ? null : latest), true);
+    }
+  }, [isModalVisible, toast]);
+
   // The brand colours stand out from the cards that a toast covers, in both themes.
   return (
     <BrandScope>

@@ -76,6 +76,26 @@ describe('Sheet', () => {
     expect(screen.queryByText('Message copied')).not.toBeOnTheScreen();
   });
 
+  it('delays a new toast until it has closed', async () => {
+    renderUi(<DeleteFlow />);
+    await pressButton('Actions');
+    act(() => showToast('Report sent'));
+    expect(screen.queryByText('Report sent')).not.toBeOnTheScreen();
+    await pressButton('Pin');
+    await waitUntilClosed();
+    expect(screen.getByText('Report sent')).toBeOnTheScreen();
+  });
+
+  it('keeps a delayed toast for after the dialog that its action opens', async () => {
+    renderUi(<DeleteFlow />);
+    await pressButton('Actions');
+    act(() => showToast('Report sent'));
+    await pressButton('Delete for me');
+    await pressButton('Cancel');
+    await waitUntilClosed();
+    expect(screen.getByText('Report sent')).toBeOnTheScreen();
+  });
+
   it('opens again after the back button has closed it', async () => {
     renderUi(<DeleteFlow />);
     await pressButton('Actions');
@@ -87,6 +107,27 @@ describe('Sheet', () => {
 });
 
 describe('ConfirmDialog', () => {
+  it('waits until an earlier modal has closed', async () => {
+    const renderFlow = (isDialogVisible) => (
+      <>
+        <DeleteFlow />
+        <ConfirmDialog
+          isVisible={isDialogVisible}
+          title="Leave?"
+          message=""
+          confirmLabel="Leave"
+          onClose={() => {}}
+        />
+      </>
+    );
+    renderUi(renderFlow(false));
+    await pressButton('Actions');
+    screen.rerender(renderFlow(true));
+    expect(screen.queryByRole('heading', { name: 'Leave?' })).not.toBeOnTheScreen();
+    await pressButton('Pin');
+    expect(await screen.findByRole('heading', { name: 'Leave?' })).toBeOnTheScreen();
+  });
+
   it('disables a destructive action as it opens, so that a double tap cannot confirm', () => {
     renderUi(
       <ConfirmDialog

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { hideToast } from './Toast';
+import { useModalQueue } from './modal-queue';
 
 export interface ModalProps {
   readonly isVisible: boolean;
@@ -27,15 +27,13 @@ interface ModalDismissal {
  * sheet before the first is dismissed, and only `onDismiss`, which Android lacks, reports that.
  */
 export function useModalDismissal({ isVisible, onClose }: ModalProps): ModalDismissal {
+  const isFirst = useModalQueue(isVisible);
   const [isClosing, setIsClosing] = useState(false);
   const closeRequest = useRef<{ action?: () => void } | null>(null);
 
   useEffect(() => {
-    if (!isVisible) return;
-    Keyboard.dismiss();
-    // A modal has its own window, whose scrim would dim a toast about an earlier action.
-    hideToast();
-  }, [isVisible]);
+    if (isFirst) Keyboard.dismiss();
+  }, [isFirst]);
 
   const closeModal = useCallback<CloseModal>((action) => {
     // The first press wins over any press during the closing animation.
@@ -53,7 +51,7 @@ export function useModalDismissal({ isVisible, onClose }: ModalProps): ModalDism
   });
 
   return {
-    isOpen: isVisible && !isClosing,
+    isOpen: isFirst && !isClosing,
     closeModal,
     ...(Platform.OS === 'ios' ? { onDismiss: finishClosing } : { onHide: finishClosing }),
   };

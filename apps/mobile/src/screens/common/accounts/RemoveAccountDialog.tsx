@@ -39,7 +39,7 @@ export function RemoveAccountDialog({
 }: RemoveAccountDialogProps): ReactElement {
   const { t } = useTranslation('settings');
   const services = useServices();
-  /** Held until the first dialog has left the screen, because iOS shows one modal at a time. */
+  /** The result of `deleteFromServer`, which `continueRemoval` reads once the dialog has closed. */
   const deletionError = useRef<unknown>(null);
   const [shownError, setShownError] = useState<unknown>(null);
   const wipe = useMutation({
