@@ -24,6 +24,8 @@ export const newChat = {
   addressNote: 'They see the same safety number on your profile. Compare it to be sure.',
   knownContact: 'You know this person as {{name}}.',
   pendingRequest: 'This person has sent you a request. Opening the chat accepts it.',
+  discardTitle: 'Leave without a chat?',
+  discardMessage: 'What you typed here won’t be kept.',
   keyMismatch: {
     message:
       '{{host}} gave a key that belongs to someone else. Nothing was sent. Check the address with this person another way.',

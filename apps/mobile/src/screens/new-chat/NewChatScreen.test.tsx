@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { refuseWith } from '../../../../../test/stand-in';
-import { enterText, pressControl } from '../../../test/interactions';
+import { enterText, pressControl, pressInModal } from '../../../test/interactions';
 import { actAndSettle, createEnvironment, renderApp } from '../../../test/render-app';
 
 const FIELD_LABEL = 'Address or alias';
@@ -65,6 +65,25 @@ test('Open chat returns to a conversation that is open already, not to a second 
   await pressControl('Back');
 
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('Back asks before it discards a typed address', async () => {
+  const { mara } = await openNewChat();
+  await enterText(FIELD_LABEL, mara.address);
+
+  await pressControl('Back');
+  await pressInModal('Keep editing');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(mara.address);
+});
+
+test('Back asks nothing about an address that a link filled in', async () => {
+  const { app, mara } = await openNewChat();
+  await app.openRoute({ name: 'NewChat', params: { input: mara.address } });
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
 });
 
 test('editing the field removes the result', async () => {
@@ -148,4 +167,16 @@ test('a key that is substituted between the lookup and Open chat withdraws the m
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(shortAddress);
   expect(screen.queryByText(KEY_MATCHES)).not.toBeOnTheScreen();
+});
+
+test('Check again opens the chat once the server gives the matching key', async () => {
+  const { environment, alex, mara } = await openNewChat();
+  const { faults } = environment.remote;
+  faults.substitutedIdentityKey = environment.home.state.accounts[alex.address]?.identityKey;
+  await findPeer(mara.address);
+  faults.substitutedIdentityKey = undefined;
+
+  await pressControl('Check again');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });

@@ -6,7 +6,15 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { AppBar, Button, ListRow, Screen, Section, TextField } from '../../components';
+import {
+  AppBar,
+  Button,
+  DiscardGuard,
+  ListRow,
+  Screen,
+  Section,
+  TextField,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useClient } from '../../store/useClient';
 import { BlockedNotice } from './BlockedNotice';
@@ -18,10 +26,9 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
   const { t } = useTranslation('newChat');
   const ownHost = getHost(useClient().address);
   const { params } = route;
-  const { text, peer, error, isPending, changeText, findPeer, openChat } = usePeerLookup(
-    navigation,
-    params?.input ?? '',
-  );
+  const { text, peer, error, isPending, isFinished, changeText, findPeer, openChat } =
+    usePeerLookup(navigation, params?.input ?? '');
+  const hasTypedText = text.trim() !== '' && text !== params?.input;
 
   // Each scan or link gives a new `params` object, so a repeated code fills the field again.
   const fillField = useEffectEvent(changeText);
@@ -72,6 +79,11 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
           />
         </Section>
       )}
+      <DiscardGuard
+        hasUnsavedText={hasTypedText && !isFinished}
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasErrorCode, type Peer } from '@waxwing/client';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { i18n } from '../../i18n';
@@ -13,6 +13,8 @@ interface PeerLookup {
   readonly peer: Peer | undefined;
   readonly error: Error | null;
   readonly isPending: boolean;
+  /** Whether `text` has led to a chat, or to the warning that takes its place. */
+  readonly isFinished: boolean;
   readonly changeText: (text: string) => void;
   readonly findPeer: () => void;
   readonly openChat: () => void;
@@ -54,20 +56,25 @@ export function usePeerLookup(
 
   const openChat = (): void => {
     if (isPending || lookup.data === undefined) return;
-    opening.mutate(lookup.data.address, {
-      // Replaces this screen, or returns to the chat if a link was opened over it.
-      onSuccess: (contactId) => navigation.popTo('Conversation', { contactId }),
-      onError: showKeyMismatch,
-    });
+    opening.mutate(lookup.data.address, { onError: showKeyMismatch });
   };
+
+  // Replaces this screen, or returns to the chat if a link was opened over it. It is an effect,
+  // because `DiscardGuard` must first render without unsaved text.
+  const contactId = opening.data;
+  useEffect(() => {
+    if (contactId !== undefined) navigation.popTo('Conversation', { contactId });
+  }, [contactId, navigation]);
 
   // "Key matches this address" must not stay on screen after the key bundle has failed the check.
   const isRefused = hasErrorCode(opening.error, 'key_mismatch', 'invalid_keys', 'blocked');
+  const error = lookup.error ?? opening.error;
   return {
     text,
     peer: isRefused ? undefined : lookup.data,
-    error: lookup.error ?? opening.error,
+    error,
     isPending,
+    isFinished: opening.isSuccess || hasErrorCode(error, 'key_mismatch'),
     changeText,
     findPeer,
     openChat,
