@@ -4,10 +4,12 @@ import { useStore } from 'zustand';
 
 import { UiProvider } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useIncomingLinks } from './navigation/useIncomingLinks';
 import type { Services } from './services';
 import { ServicesContext } from './store/useServices';
 
 export function App({ services }: { readonly services: Services }): ReactElement | null {
+  useIncomingLinks(services);
   const appearance = useStore(services.appearance.state);
   if (appearance === null) return null;
   return (

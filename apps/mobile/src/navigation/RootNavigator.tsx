@@ -32,7 +32,6 @@ import { AccountNavigationContainer } from './AccountNavigationContainer';
 import { HomeScreen } from './HomeScreen';
 import type { RouteParameters } from './routes';
 import { SwitchAccountScreen } from './SwitchAccountScreen';
-import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
@@ -98,8 +97,7 @@ function AccountNavigator(): ReactElement | null {
 
 export function RootNavigator(): ReactElement {
   const { platform } = useServices();
-  // Above the error boundary, because subscribing again would repeat the launch link or press.
-  useIncomingLinks();
+  // Above the error boundary, because subscribing again would repeat the launch press.
   useNotificationPresses();
   useNotificationPrompt();
   return (

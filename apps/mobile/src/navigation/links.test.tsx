@@ -35,6 +35,17 @@ describe.each([
   });
 });
 
+it('subscribes to links before it renders a view', async () => {
+  const { platform } = await renderApp(await createEnvironment().createEmptyPhone(), {
+    beforeStart: ({ links, settingsStorage }) => {
+      jest.spyOn(links, 'onOpen');
+      jest.spyOn(settingsStorage, 'getItem').mockReturnValue(new Promise(() => {}));
+    },
+  });
+  expect(screen.toJSON()).toBeNull();
+  expect(platform.links.onOpen).toHaveBeenCalledTimes(1);
+});
+
 describe('a contact link before any account exists', () => {
   async function launchEmptyPhone() {
     const phone = await createEnvironment().createEmptyPhone();
