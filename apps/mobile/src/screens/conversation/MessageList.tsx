@@ -55,8 +55,9 @@ function findIndexAt(list: FlashListRef<Row> | null, y: number): number {
 }
 
 /**
- * The messages of one window generation, oldest first. The list is not inverted, so screen readers
- * read it in order. The scroll state belongs to the list, so its late events cannot move the next.
+ * The messages of one window generation, oldest first. The scroll state belongs to the list, so its
+ * late events cannot move the next. TalkBack and VoiceOver order rows by position, not by their order
+ * in the view tree, which recycling changes. TalkBack reads an inverted list backwards, so this is not.
  */
 export function MessageList({
   conversation,
