@@ -162,6 +162,14 @@ class Settings(BaseSettings):
             raise ValueError("requires WAXWING_HOST to be a loopback host, such as localhost:8000")
         return is_allowed
 
+    @field_validator("smtp_username", "smtp_password")
+    @classmethod
+    def _require_ascii(cls, credential: str | None) -> str | None:
+        # smtplib encodes credentials as ASCII, and its error for any other text quotes them.
+        if credential is not None and not credential.isascii():
+            raise ValueError("must contain ASCII characters only")
+        return credential
+
     @field_validator("report_mail_from", "report_mail_to")
     @classmethod
     def _require_with_smtp_host(cls, addresses: str | None, info: ValidationInfo) -> str | None:

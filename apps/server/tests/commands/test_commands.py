@@ -44,6 +44,14 @@ async def test_all_invalid_settings_are_listed_at_once_without_the_password(run_
     assert "secret" not in result.stderr
 
 
+@pytest.mark.parametrize("name", ["smtp_username", "smtp_password"])
+async def test_non_ascii_smtp_credential_is_refused_without_being_printed(run_on_server, name):
+    result = await run_on_server("migrate", **{name: "secret-ü"})
+
+    assert f"WAXWING_{name.upper()}: must contain ASCII characters only" in result.stderr
+    assert "secret" not in result.stderr
+
+
 async def test_insecure_loopback_is_refused_for_a_public_host(run_on_server):
     result = await run_on_server("serve", host="chat.example.org")
 
