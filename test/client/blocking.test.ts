@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 
 import { createHold, dropRequest } from '../stand-in';
 import { HOUR, MINUTE, flushMicrotasks } from '../support/fake-clock';
-import { createTestEnvironment } from '../support/vitest';
 import {
   blockPeer,
   corruptEnvelope,
@@ -15,7 +14,7 @@ import {
   unblockPeer,
   withholdEnvelopes,
 } from './support/actions';
-import { createChat, createScriptedChat } from './support/chats';
+import { createChat, createScriptedChat, createUnknownSender } from './support/chats';
 import {
   countRows,
   getProfile,
@@ -162,9 +161,7 @@ test('blocking again cancels an unblock whose fetch is in progress', async () =>
 });
 
 test('a blocked request is hidden, cannot be accepted, and returns after an unblock', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const unknownSender = new ScriptedPeer(env, alice);
+  const { env, alice, unknownSender } = await createUnknownSender();
   await unknownSender.sendText('Hi');
   await blockPeer(alice, unknownSender);
   expect(await listRequestAddresses(alice)).toEqual([]);

@@ -2,20 +2,12 @@ import { formatLink, formatShortAddress, getAlias } from '@waxwing/protocol';
 import { expect, test } from 'vitest';
 
 import { refuseWith } from '../stand-in';
-import { createTestEnvironment } from '../support/vitest';
 import { corruptEnvelope, deliverEnvelopes } from './support/actions';
-import { createScriptedChat } from './support/chats';
+import { createScriptedChat, createTwoAccounts } from './support/chats';
 import { countRows, getProfile } from './support/inspection';
 
-async function createUnconnectedAccounts() {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const bob = await env.createPhone('Bob');
-  return { env, alice, bob };
-}
-
 test('an address, alias or link finds the same person however it is pasted', async () => {
-  const { alice, bob } = await createUnconnectedAccounts();
+  const { alice, bob } = await createTwoAccounts('home');
   const { address } = bob;
   const inputs = [
     address.toUpperCase(),
@@ -34,7 +26,7 @@ test('an address, alias or link finds the same person however it is pasted', asy
 });
 
 test('a lookup and the chat that follows it use one prekey', async () => {
-  const { env, alice, bob } = await createUnconnectedAccounts();
+  const { env, alice, bob } = await createTwoAccounts('home');
   await alice.client.peers.lookUpPeer(bob.address);
   await alice.sendText(bob, 'Hi');
 
@@ -43,7 +35,7 @@ test('a lookup and the chat that follows it use one prekey', async () => {
 });
 
 test('a failed lookup names its cause', async () => {
-  const { env, alice } = await createUnconnectedAccounts();
+  const { env, alice } = await createTwoAccounts('home');
   env.remote.state.federation = { mode: 'allowlist', domains: [] };
   alice.connection.intercept('GET /resolve/bbbbb', refuseWith('alias_ambiguous'));
   const accountId = 'a'.repeat(26);
@@ -64,7 +56,7 @@ test('a failed lookup names its cause', async () => {
 });
 
 test('both phones show the same safety number', async () => {
-  const { alice, bob } = await createUnconnectedAccounts();
+  const { alice, bob } = await createTwoAccounts('home');
   const { safetyNumber } = await alice.client.peers.lookUpPeer(bob.address);
   await alice.sendText(bob, 'Hi');
 

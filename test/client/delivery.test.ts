@@ -4,7 +4,7 @@ import { createHold, dropResponse, duplicateRequest, refuseWith } from '../stand
 import { HOUR, MINUTE, SECOND, flushMicrotasks } from '../support/fake-clock';
 import { createTestEnvironment } from '../support/vitest';
 import { createTexts, deliverEnvelopes, sendTexts, withholdEnvelopes } from './support/actions';
-import { createChat } from './support/chats';
+import { createChat, createTwoAccounts } from './support/chats';
 import { listChatAddresses, listStates, readKeyState } from './support/inspection';
 
 test('a message goes from queued to sent to delivered', async () => {
@@ -19,9 +19,7 @@ test('a message goes from queued to sent to delivered', async () => {
 });
 
 test('three dropped responses give one message and one announcement', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const bob = await env.createPhone('Bob', env.remote);
+  const { env, alice, bob } = await createTwoAccounts('remote');
   alice.connection.intercept('POST /messages', dropResponse, 3);
   await alice.sendText(bob, 'Hi');
   await env.clock.advance(3 * MINUTE);

@@ -6,7 +6,7 @@ import { createRandomEnvelope } from '../support/raw-account';
 import type { TestPhone } from '../support/test-phone';
 import { createTestEnvironment } from '../support/vitest';
 import { acceptEnvelopes, corruptEnvelope, createTexts, deliverEnvelopes } from './support/actions';
-import { createChat } from './support/chats';
+import { createChat, createTwoAccounts, createUnknownSender } from './support/chats';
 import { countRows, listChatAddresses, listStates, listTypes } from './support/inspection';
 import { ScriptedPeer } from './support/scripted-peer';
 
@@ -110,9 +110,7 @@ test.each([100, 2000])(
 );
 
 test('an unknown sender’s forward jumps add up to at most 100 skipped keys in a session', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const unknownSender = new ScriptedPeer(env, alice);
+  const { alice, unknownSender } = await createUnknownSender();
   for (const skippedCount of [60, 40, 0, 1]) {
     unknownSender.skipMessages(skippedCount);
     await unknownSender.sendText('Hi');
@@ -122,8 +120,7 @@ test('an unknown sender’s forward jumps add up to at most 100 skipped keys in 
 });
 
 test('an unknown sender past the limit on skipped keys is recovered after Accept', async () => {
-  const env = createTestEnvironment();
-  const [alice, bob] = [await env.createPhone('Alice'), await env.createPhone('Bob')];
+  const { alice, bob } = await createTwoAccounts('home');
   const texts = createTexts(101, 'lost');
   bob.connection.intercept('POST /messages', acceptEnvelopes(), texts.length);
   for (const text of [...texts, 'Hi']) await bob.sendText(alice, text);
@@ -134,9 +131,7 @@ test('an unknown sender past the limit on skipped keys is recovered after Accept
 });
 
 test('one unknown sender cannot store more than 40 sessions', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const unknownSender = new ScriptedPeer(env, alice);
+  const { env, alice, unknownSender } = await createUnknownSender();
   const flood = createTexts(50).map(() => {
     unknownSender.startSession();
     return unknownSender.createEnvelope('message', {});

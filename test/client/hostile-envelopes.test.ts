@@ -3,9 +3,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { crypto } from '../../dev/node/platform';
 import { createRandomEnvelope } from '../support/raw-account';
-import { createTestEnvironment } from '../support/vitest';
 import { deliverEnvelopes, overwriteBytes, withholdEnvelopes } from './support/actions';
-import { createScriptedChat } from './support/chats';
+import { createScriptedChat, createTwoAccounts } from './support/chats';
 import { listPostedEnvelopes, listStates, listTypes, readKeyState } from './support/inspection';
 import { createTextContent, ScriptedPeer } from './support/scripted-peer';
 
@@ -50,8 +49,7 @@ test('an envelope relabelled as the account’s own, or with another id or kind,
 test.each([100, 0])(
   'a replayed first message changes nothing, with %i one-time prekeys published',
   async (prekeyCount) => {
-    const env = createTestEnvironment();
-    const [alice, bob] = [await env.createPhone('Alice'), await env.createPhone('Bob')];
+    const { env, alice, bob } = await createTwoAccounts('home');
     env.home.getAccount(bob.address).oneTimePrekeys.length = prekeyCount;
     const envelopes = await withholdEnvelopes(env.home, bob, () => alice.sendText(bob, 'Hi'));
     await deliverEnvelopes(env.home, bob, envelopes);

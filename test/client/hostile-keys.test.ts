@@ -24,7 +24,7 @@ const LOW_ORDER_POINTS = [
 const KEY_OFFSETS = { identityKey: 2, ephemeralKey: 34, ratchetKey: 74 };
 
 /** Alice has not yet written to `peer`. `other` holds the key that a server substitutes. */
-async function createUnconnectedAccounts() {
+async function createPeerAndSubstitute() {
   const env = createTestEnvironment();
   const alice = await env.createPhone('Alice');
   const [peer, other] = [new ScriptedPeer(env, alice), new ScriptedPeer(env, alice)];
@@ -38,7 +38,7 @@ async function createUnconnectedAccounts() {
 }
 
 test('a consistent bundle of another key is refused, and nothing is stored or sent', async () => {
-  const { other, record, expectRefusal } = await createUnconnectedAccounts();
+  const { other, record, expectRefusal } = await createPeerAndSubstitute();
   record.identityKey = other.identityKey;
   record.signedPrekey = other.createSignedPrekey(1);
 
@@ -46,7 +46,7 @@ test('a consistent bundle of another key is refused, and nothing is stored or se
 });
 
 test('a substituted key is refused in a lookup by address and by alias', async () => {
-  const { env, alice, peer, other } = await createUnconnectedAccounts();
+  const { env, alice, peer, other } = await createPeerAndSubstitute();
   env.remote.faults.substitutedIdentityKey = other.identityKey;
 
   for (const input of [peer.address, formatShortAddress(peer.address)]) {
@@ -57,7 +57,7 @@ test('a substituted key is refused in a lookup by address and by alias', async (
 });
 
 test('an alias lookup that answers with another alias or host is refused', async () => {
-  const { env, alice, peer, other } = await createUnconnectedAccounts();
+  const { env, alice, peer, other } = await createPeerAndSubstitute();
   const moved = new ScriptedPeer(env, alice, { server: env.home, seed: peer.identity.seed });
 
   for (const { address, identityKey } of [other, moved]) {
@@ -70,7 +70,7 @@ test('an alias lookup that answers with another alias or host is refused', async
 });
 
 test('a substituted key during recovery opens no session, and flags the contact', async () => {
-  const { env, alice, other } = await createUnconnectedAccounts();
+  const { env, alice, other } = await createPeerAndSubstitute();
   const peer = await ScriptedPeer.createAccepted(env, alice);
   env.remote.faults.substitutedIdentityKey = other.identityKey;
   await deliverEnvelopes(env.home, alice, [corruptEnvelope(peer.createTextEnvelope('lost'))]);
@@ -87,7 +87,7 @@ test('a substituted key during recovery opens no session, and flags the contact'
 test.each(['key_mismatch', 'invalid_keys'])(
   'a message that needs a new session fails with %s, and is not sent',
   async (failureReason) => {
-    const { env, alice, peer, other, record } = await createUnconnectedAccounts();
+    const { env, alice, peer, other, record } = await createPeerAndSubstitute();
     await deliverEnvelopes(env.home, alice, [corruptEnvelope(peer.createTextEnvelope('lost'))]);
     if (failureReason === 'key_mismatch') record.identityKey = other.identityKey;
     record.signedPrekey = other.createSignedPrekey(1);
@@ -103,7 +103,7 @@ test.each(['key_mismatch', 'invalid_keys'])(
 );
 
 test('a first message whose header carries another key opens no request', async () => {
-  const { env, alice, peer, other } = await createUnconnectedAccounts();
+  const { env, alice, peer, other } = await createPeerAndSubstitute();
   const keyState = await readKeyState(alice);
   const envelope = { ...other.createTextEnvelope('forged'), sender: peer.address };
   await deliverEnvelopes(env.home, alice, [envelope]);
@@ -113,7 +113,7 @@ test('a first message whose header carries another key opens no request', async 
 });
 
 test('a header with another key cannot take over the session of a contact', async () => {
-  const { env, alice, other } = await createUnconnectedAccounts();
+  const { env, alice, other } = await createPeerAndSubstitute();
   const peer = await ScriptedPeer.createAccepted(env, alice);
   const { safetyNumber } = await getProfile(alice, peer);
   const envelope = { ...other.createTextEnvelope('forged'), sender: peer.address };
@@ -126,7 +126,7 @@ test('a header with another key cannot take over the session of a contact', asyn
 test.each(['id', 'publicKey', 'signature'] as const)(
   'a signed prekey with a changed %s is refused',
   async (field) => {
-    const { peer, record, expectRefusal } = await createUnconnectedAccounts();
+    const { peer, record, expectRefusal } = await createPeerAndSubstitute();
     Object.assign(record.signedPrekey, { [field]: peer.createSignedPrekey(2)[field] });
 
     await expectRefusal('invalid_keys');
@@ -134,14 +134,14 @@ test.each(['id', 'publicKey', 'signature'] as const)(
 );
 
 test.each(LOW_ORDER_POINTS)('the low-order signed prekey %s is refused', async (point) => {
-  const { peer, record, expectRefusal } = await createUnconnectedAccounts();
+  const { peer, record, expectRefusal } = await createPeerAndSubstitute();
   record.signedPrekey = peer.signPublicKey(Buffer.from(point, 'hex'));
 
   await expectRefusal('invalid_keys');
 });
 
 test.each(LOW_ORDER_POINTS)('the low-order one-time prekey %s is refused', async (point) => {
-  const { record, expectRefusal } = await createUnconnectedAccounts();
+  const { record, expectRefusal } = await createPeerAndSubstitute();
   record.oneTimePrekeys = [{ id: 1, publicKey: encodeBase64(Buffer.from(point, 'hex')) }];
 
   await expectRefusal('invalid_keys');
@@ -150,7 +150,7 @@ test.each(LOW_ORDER_POINTS)('the low-order one-time prekey %s is refused', async
 test.each(Object.entries(KEY_OFFSETS))(
   'a low-order %s in a header changes no key and blocks no later message',
   async (_name, offset) => {
-    const { env, alice, peer } = await createUnconnectedAccounts();
+    const { env, alice, peer } = await createPeerAndSubstitute();
     const keyState = await readKeyState(alice);
     const intact = peer.createTextEnvelope('Hi');
     const envelopes = LOW_ORDER_POINTS.map((point) =>

@@ -1,9 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { flushMicrotasks } from '../support/fake-clock';
-import { createTestEnvironment } from '../support/vitest';
 import { acceptEnvelopes, createTexts, deliverEnvelopes, sendTexts } from './support/actions';
-import { createChat, createScriptedChat } from './support/chats';
+import { createChat, createScriptedChat, createTwoAccounts } from './support/chats';
 import { getProfile, listPostedEnvelopes, listStates } from './support/inspection';
 import { createTextContent } from './support/scripted-peer';
 
@@ -36,8 +35,7 @@ test('the next receipt covers a lost one', async () => {
 });
 
 test('Accept confirms 250 messages in several receipts, and causes no resend', async () => {
-  const env = createTestEnvironment();
-  const [alice, bob] = [await env.createPhone('Alice'), await env.createPhone('Bob')];
+  const { alice, bob } = await createTwoAccounts('home');
   await sendTexts(alice, bob, createTexts(250));
   await bob.acceptRequest(alice);
 

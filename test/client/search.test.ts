@@ -6,7 +6,7 @@ import { TestEnvironment } from '../support/test-environment';
 import type { TestPhone } from '../support/test-phone';
 import { createTestEnvironment } from '../support/vitest';
 import { blockPeer, createTexts, sendTexts } from './support/actions';
-import { createChat, createScriptedChat } from './support/chats';
+import { createChat, createScriptedChat, createUnknownSender } from './support/chats';
 import { findTablesContaining, searchBodies } from './support/inspection';
 import { ScriptedPeer } from './support/scripted-peer';
 
@@ -117,9 +117,7 @@ test('results come a page at a time, newest first', async () => {
 });
 
 test('a request is found only after Accept', async () => {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const unknownSender = new ScriptedPeer(env, alice);
+  const { alice, unknownSender } = await createUnknownSender();
   await unknownSender.sendText('prize');
   expect(await searchBodies(alice, 'prize')).toEqual([]);
   expect((await alice.client.search.searchChats('mallory')).items).toEqual([]);

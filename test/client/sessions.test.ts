@@ -10,7 +10,7 @@ import {
   sendTexts,
   withholdEnvelopes,
 } from './support/actions';
-import { createChat, createScriptedChat } from './support/chats';
+import { createChat, createScriptedChat, createTwoAccounts } from './support/chats';
 import {
   countRows,
   listChatAddresses,
@@ -22,15 +22,8 @@ import {
   readKeyState,
 } from './support/inspection';
 
-async function createUnconnectedAccounts() {
-  const env = createTestEnvironment();
-  const alice = await env.createPhone('Alice');
-  const bob = await env.createPhone('Bob', env.remote);
-  return { env, alice, bob };
-}
-
 test('a corrupted first message changes no key, and the intact copy then shows once', async () => {
-  const { env, alice, bob } = await createUnconnectedAccounts();
+  const { env, alice, bob } = await createTwoAccounts('remote');
   const [intact] = await withholdEnvelopes(env.remote, bob, () => alice.sendText(bob, 'Hi'));
   const keyState = await readKeyState(bob);
 
@@ -42,7 +35,7 @@ test('a corrupted first message changes no key, and the intact copy then shows o
 });
 
 test('simultaneous first messages all show once, in one chat and with no request', async () => {
-  const { alice, bob } = await createUnconnectedAccounts();
+  const { alice, bob } = await createTwoAccounts('remote');
   for (const phone of [alice, bob]) await phone.restart({ isInForeground: false });
   await sendTexts(alice, bob, ['a1', 'a2', 'a3']);
   await sendTexts(bob, alice, ['b1', 'b2', 'b3']);
@@ -59,7 +52,7 @@ test('simultaneous first messages all show once, in one chat and with no request
 });
 
 test('a second message written after a failed first send decrypts with the first', async () => {
-  const { env, alice, bob } = await createUnconnectedAccounts();
+  const { env, alice, bob } = await createTwoAccounts('remote');
   alice.connection.intercept('POST /messages', dropRequest, 2);
   await alice.sendText(bob, 'first');
   await alice.sendText(bob, 'second');
@@ -116,7 +109,7 @@ test('a wake, socket events and a send at the same time store each envelope once
 });
 
 test('the prekey header is sent until the initiator has decrypted something', async () => {
-  const { alice, bob } = await createUnconnectedAccounts();
+  const { alice, bob } = await createTwoAccounts('remote');
   await alice.sendText(bob, 'first');
   await alice.sendText(bob, 'second');
   await bob.acceptRequest(alice);
@@ -128,7 +121,7 @@ test('the prekey header is sent until the initiator has decrypted something', as
 });
 
 test('envelopes that arrive in reverse all decrypt', async () => {
-  const { env, alice, bob } = await createUnconnectedAccounts();
+  const { env, alice, bob } = await createTwoAccounts('remote');
   const envelopes = await withholdEnvelopes(env.remote, bob, () =>
     sendTexts(alice, bob, ['1', '2', '3']),
   );

@@ -2,6 +2,21 @@
 import { createTestEnvironment } from '../../support/vitest';
 import { ScriptedPeer } from './scripted-peer';
 
+/** Alice on `home` and Bob on `bobServer`, who have not written to each other. */
+export async function createTwoAccounts(bobServer: 'home' | 'remote') {
+  const env = createTestEnvironment();
+  const alice = await env.createPhone('Alice');
+  const bob = await env.createPhone('Bob', env[bobServer]);
+  return { env, alice, bob };
+}
+
+/** Alice on `home`, and a scripted peer who has not written to her and is not registered. */
+export async function createUnknownSender() {
+  const env = createTestEnvironment();
+  const alice = await env.createPhone('Alice');
+  return { env, alice, unknownSender: new ScriptedPeer(env, alice) };
+}
+
 /** Alice on `home` and Bob on `remote`, with an empty accepted chat. `contactId` is Alice's. */
 export async function createChat() {
   const env = createTestEnvironment();
