@@ -28,8 +28,11 @@ async function createTwoChats() {
 
 /** Kills the app before the first step of the rebuild that `deleteLongChat` starts. */
 async function interruptRebuild(phone: TestPhone, deleteLongChat: () => Promise<void>) {
-  phone.beforeOperation = ({ description }) =>
-    description.includes('FROM message_tokens') && phone.kill();
+  let isIndexCleared = false;
+  phone.beforeOperation = ({ description }) => {
+    isIndexCleared ||= description.includes('delete-all');
+    if (isIndexCleared && description.includes('FROM message_tokens')) phone.kill();
+  };
   await deleteLongChat();
   await flushMicrotasks();
   expect(phone.isRunning).toBe(false);

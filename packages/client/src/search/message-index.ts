@@ -19,15 +19,15 @@ export async function indexMessages(
   transaction: Transaction,
   messages: readonly { sequence: number; body: string }[],
 ): Promise<void> {
-  const rows = JSON.stringify(
-    messages.map(({ sequence, body }) => [sequence, buildSearchTokens(body)]),
-  );
-  const selectRows = 'SELECT value->>0, value->>1 FROM json_each(?)';
-  await transaction.runStatement(`INSERT INTO message_tokens ${selectRows}`, rows);
   await transaction.runStatement(
-    `INSERT INTO message_search (rowid, tokens) ${selectRows}
-     WHERE value->>0 > ${LAST_UNINDEXED_SEQUENCE}`,
-    rows,
+    'INSERT INTO message_tokens SELECT value->>0, value->>1 FROM json_each(?)',
+    JSON.stringify(messages.map(({ sequence, body }) => [sequence, buildSearchTokens(body)])),
+  );
+  await transaction.runStatement(
+    `INSERT INTO message_search (rowid, tokens)
+     SELECT sequence, tokens FROM message_tokens
+     WHERE sequence IN (SELECT value FROM json_each(?)) AND sequence > ${LAST_UNINDEXED_SEQUENCE}`,
+    JSON.stringify(messages.map(({ sequence }) => sequence)),
   );
 }
 
