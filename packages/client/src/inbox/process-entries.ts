@@ -8,7 +8,7 @@ import { ContactReceiver } from './contact-receiver';
 import type { ParsedEntry } from './parse-entries';
 import { queuePendingReceipts } from './receipts';
 
-/** The mailbox is in order. The socket can skip an envelope that another server process accepted. */
+/** Only the mailbox is trusted to be in order. A socket's envelope is checked against the ratchet. */
 export type EntrySource = 'mailbox' | 'socket';
 
 export interface ProcessingResult {

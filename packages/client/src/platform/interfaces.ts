@@ -33,7 +33,7 @@ export interface SecureStorage extends KeyValueStorage {
 }
 
 export interface HttpRequest {
-  readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   readonly url: string;
   readonly headers: Readonly<Record<string, string>>;
   /** Sent byte for byte, because the signature covers it. Empty for no body. */
