@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { refuseWith } from '../../../../../../test/stand-in';
+import { createHold, refuseWith } from '../../../../../../test/stand-in';
 import { createStaffChat, renderAdminTab } from '../../../../test/admin';
-import { enterText, pressControl, pressInModal } from '../../../../test/interactions';
+import { dismissSheet, enterText, pressControl, pressInModal } from '../../../../test/interactions';
 import { actAndSettle } from '../../../../test/render-app';
 
 async function openInviteForm() {
@@ -46,6 +46,21 @@ test('a failed creation keeps the form and its values', async () => {
 
   expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Maximum uses')).toHaveDisplayValue('25');
+});
+
+test('the QR code of an invite created behind another screen opens on returning', async () => {
+  const { alice, submitButton } = await openInviteForm();
+  const hold = createHold('response');
+  alice.connection.intercept('POST /admin/invites', hold.interceptor);
+  await actAndSettle(() => fireEvent.press(submitButton));
+  await dismissSheet();
+  await pressControl(/^Reports/);
+
+  await actAndSettle(hold.release);
+  expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('QR code of this invite')).toBeOnTheScreen();
 });
 
 test('Revoke asks first, then marks the invite', async () => {
