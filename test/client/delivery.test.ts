@@ -172,13 +172,21 @@ test.each([20, -20])('registration, sending and the socket work %i minutes off',
   expect(env.home.sockets.listSockets(alice.address)).toHaveLength(1);
 });
 
-test('sending needs no report of a network, and contacts only the two users’ servers', async () => {
-  const { env, alice, bob } = await createChat();
+test('sending needs no report of a network', async () => {
+  const { alice, bob } = await createChat();
   await alice.goOffline();
   alice.connection.goOnline();
   await alice.sendText(bob, 'Hi');
 
   expect(await bob.listBodies(alice)).toEqual(['Hi']);
+});
+
+test('sending after a reconnection contacts only the two users’ servers', async () => {
+  const { env, alice, bob } = await createChat();
+  await alice.goOffline();
+  await alice.goOnline();
+  await alice.sendText(bob, 'Hi');
+
   expect(alice.connection.listContactedHosts().sort()).toEqual([env.home.host, env.remote.host]);
   expect(alice.connection.findRequests('POST /messages')).toMatchObject([
     { host: env.remote.host },

@@ -48,16 +48,24 @@ async function expectNoAccount(host: string, http: HttpTransport, code: string) 
   expect(readStoredAccounts(phone)).toEqual(NO_STORED_ACCOUNTS);
 }
 
-test('the body is sent byte for byte, and any status resolves with its Retry-After', async () => {
+test('the body is sent byte for byte', async () => {
   const server = createServer(async (request, response) => {
-    response.writeHead(503, { 'Retry-After': '7' }).end(await text(request));
+    response.end(await text(request));
   });
   const url = `http://${await listenOnLoopback(server)}/`;
   const body = ' {"text" : "é🙂"} ';
   const headers = { 'Content-Type': 'application/json' };
 
   const response = await createAxiosTransport().sendRequest({ method: 'POST', url, headers, body });
-  expect(response).toEqual({ status: 503, retryAfter: '7', body });
+  expect(response).toEqual({ status: 200, retryAfter: null, body });
+});
+
+test('an error status resolves with its body and its Retry-After', async () => {
+  const result = await requestFrom((_request, response) =>
+    response.writeHead(503, { 'Retry-After': '7' }).end('busy'),
+  );
+
+  expect(result).toEqual({ status: 503, retryAfter: '7', body: 'busy' });
 });
 
 test('a redirect is not followed', async () => {
