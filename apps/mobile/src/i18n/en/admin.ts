@@ -27,9 +27,9 @@ export const admin = {
     },
     note: 'A change applies at once. People who already have an account keep it.',
     saved: {
-      open: 'Anyone can join now.',
-      invite_only: 'Joining now needs an invite.',
-      closed: 'Registration is closed.',
+      open: 'Anyone can join now',
+      invite_only: 'Joining now needs an invite',
+      closed: 'Registration is closed',
     },
   },
   invites: {

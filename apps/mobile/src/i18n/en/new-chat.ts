@@ -4,7 +4,8 @@ export const newChat = {
   fieldHint: 'A full address, a link, a 5-character alias, or alias@server.',
   hostHint: 'Waxwing will look for this person on {{host}}.',
   mistakes: {
-    inviteLink: 'That’s an invite to a server, not a person. To use it, choose Add account.',
+    inviteLink:
+      'That’s an invite to a server, not a person. To use it, choose Add account in Settings.',
     invalidAlias: 'An alias never has an 8 or a 9. Check it and try again.',
     name: 'People can’t be found by name. Ask for their address or 5-character alias.',
     missingHost: 'The server is missing. Add the @ and everything after it.',

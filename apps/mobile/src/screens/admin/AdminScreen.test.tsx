@@ -10,7 +10,7 @@ test('an admin changes who can join', async () => {
 
   await pressControl(/^Closed/, 'radio');
 
-  expect(await screen.findByText('Registration is closed.')).toBeOnTheScreen();
+  expect(await screen.findByText('Registration is closed')).toBeOnTheScreen();
   expect(server.state.registrationPolicy).toBe('closed');
 });
 
