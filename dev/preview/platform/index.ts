@@ -15,6 +15,7 @@ import { createTransports } from './transports';
 
 export interface PreviewSettings extends DeviceSettings {
   isInAirplaneMode: boolean;
+  trustsCertificates: boolean;
   databaseState: StorageState;
   settingsStorageState: StorageState;
 }
@@ -35,13 +36,17 @@ export async function createPreviewPlatform(profile: string): Promise<PreviewPla
   const settings = createPersistentObject<PreviewSettings>(`${namespace}/device`, {
     ...DEFAULT_SETTINGS,
     isInAirplaneMode: false,
+    trustsCertificates: true,
     databaseState: 'working',
     settingsStorageState: 'working',
   });
   const databaseFiles = addDatabaseFaults(files, () => settings.databaseState);
   const platform: StandInPlatform = createStandInPlatform(
     {
-      ...createTransports(() => platform.network),
+      ...createTransports(
+        () => platform.network,
+        () => settings.trustsCertificates,
+      ),
       crypto: nobleCrypto,
       secureStorage: createLocalStorage(`${namespace}/keychain/`),
       settingsStorage: addStorageFaults(

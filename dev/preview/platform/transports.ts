@@ -1,4 +1,5 @@
 import {
+  ClientError,
   createAxiosTransport,
   createWebSocketTransport,
   type ClientPlatform,
@@ -6,9 +7,13 @@ import {
 
 import type { StandInPlatform } from '../../stand-ins';
 
-/** The real transports, which fail while the network is disconnected, as they do on a phone. */
+/**
+ * The real transports, which fail while the network is disconnected, as they do on a phone. A
+ * browser hides the cause of a failed request, so `trustsCertificates` simulates a TLS failure.
+ */
 export function createTransports(
   getNetwork: () => StandInPlatform['network'],
+  trustsCertificates: () => boolean,
 ): Pick<ClientPlatform, 'http' | 'sockets'> {
   const http = createAxiosTransport();
   const sockets = createWebSocketTransport(WebSocket);
@@ -16,6 +21,7 @@ export function createTransports(
     http: {
       async sendRequest(request) {
         if (!getNetwork().isConnected) throw new Error('The network is disconnected.');
+        if (!trustsCertificates()) throw new ClientError('untrusted_certificate');
         return http.sendRequest(request);
       },
     },
