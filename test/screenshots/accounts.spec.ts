@@ -1,4 +1,5 @@
 import { queryDatabase } from '../../dev/servers/postgres';
+import { chooseInSwitcher } from '../e2e/support/account-page';
 import { closeModal, pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
@@ -68,4 +69,29 @@ test('accounts that cannot be opened', async ({ createPeer, openPhone, servers }
   await captureScreen(page, 'key-missing-removal');
   await pressInDialog(page, 'Remove account');
   await captureToast(page, 'removed', 'Account removed');
+});
+
+test('other accounts that the server refuses', async ({ createPeer, openPhone, startServer }) => {
+  const { host, databaseUrl } = await startServer();
+  const alex = await createPeer('Alex');
+  await alex.createAccount({ host, displayName: 'Alex (club)' });
+  await queryDatabase(databaseUrl, 'TRUNCATE account CASCADE');
+  await alex.createAccount({ host, displayName: 'Alex (work)' });
+  await queryDatabase(databaseUrl, 'UPDATE account SET suspended = true');
+  const page = await openPhone({ from: alex });
+
+  await pressButton(page, /needs your attention$/);
+  await page.getByText(/Not registered$/).waitFor();
+  await captureText(page, 'switcher-with-refused-accounts', /Suspended$/);
+});
+
+test('the removal of the only admin', async ({ createPeer, openPhoneWithAccount, startServer }) => {
+  const server = await startServer();
+  await createPeer('Mara', { server });
+  const { page } = await openPhoneWithAccount('Alex', { server, role: 'admin' });
+
+  await chooseInSwitcher(page, /^Settings/);
+  await pressButton(page, 'Remove account');
+  await pressInDialog(page, 'Remove account');
+  await captureText(page, 'last-admin-removal', /^You’re its only admin/);
 });

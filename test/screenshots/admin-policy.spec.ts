@@ -1,12 +1,12 @@
+import { queryDatabase } from '../../dev/servers/postgres';
 import { openAdminTab, selectTab } from '../e2e/support/admin-page';
-import { closeModal, pressButton, pressInDialog } from '../e2e/support/controls';
+import { pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings } from '../e2e/support/device';
 import { createInvite, test } from '../e2e/support/fixtures';
 import { captureScreen, captureText, captureToast } from './support/capture-screen';
 import { holdRequests, refuseNextRequest } from './support/network-faults';
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
-const LONG_HOST = 'messages.international-prize-notification-desk.example.com:8443';
 
 test('invites and registration', async ({ createPeer, openPhone, startServer }) => {
   const server = await startServer({ name: 'Harbour Street', registrationPolicy: 'invite_only' });
@@ -33,7 +33,8 @@ test('invites and registration', async ({ createPeer, openPhone, startServer }) 
   await captureScreen(page, 'invite-menu');
   await pressInDialog(page, 'Revoke');
   await captureText(page, 'invite-revoke', 'Revoke this invite?');
-  await closeModal(page);
+  await pressInDialog(page, 'Revoke');
+  await captureToast(page, 'invite-revoked', 'Invite revoked');
 
   await pressButton(page, 'Create invite');
   await captureScreen(page, 'invite-form');
@@ -53,11 +54,15 @@ test('invites and registration', async ({ createPeer, openPhone, startServer }) 
 
   await selectTab(page, 'Registration');
   await captureText(page, 'registration', 'Who can join');
+  await page.getByRole('radio', { name: /^Open/ }).click();
+  await captureToast(page, 'registration-saved-open', 'Anyone can join now');
+  await page.getByRole('radio', { name: /^Invite only/ }).click();
+  await captureToast(page, 'registration-saved-invite-only', 'Joining now needs an invite');
   const endHold = await holdRequests(page, '**/admin/policy');
   await page.getByRole('radio', { name: /^Closed/ }).click();
   await captureScreen(page, 'registration-saving');
   await endHold('continue');
-  await captureToast(page, 'registration-saved', 'Registration is closed.');
+  await captureToast(page, 'registration-saved-closed', 'Registration is closed');
   await changeSettings(page, { isInAirplaneMode: true });
   await page.getByRole('radio', { name: /^Open/ }).click();
   await captureToast(page, 'registration-offline', /^Can’t reach/);
@@ -70,55 +75,30 @@ test('invites and registration', async ({ createPeer, openPhone, startServer }) 
   await captureText(page, 'invites-closed', /invites don’t work for now/);
 });
 
-test('federation', async ({ openPhoneWithAccount, servers, startServer }) => {
-  const server = await startServer({ name: 'Harbour Street Allotment and Gardening Society' });
+test('invites of another admin', async ({ createPeer, openPhoneWithAccount, startServer }) => {
+  const server = await startServer({ name: 'Harbour Street' });
+  const { invites } = (await createPeer('Noor', { server, role: 'admin' })).client.admin;
   const { page } = await openPhoneWithAccount('Alex', { server, role: 'admin' });
+  const terms = { kind: 'server', maxUses: 5, expiresInSeconds: WEEK_SECONDS } as const;
+  const { id } = await invites.createInvite(terms);
+  await queryDatabase(server.databaseUrl, 'UPDATE invite SET expires_at = now() WHERE id = $1', [
+    id,
+  ]);
+  await invites.createInvite(terms);
+
+  await openAdminTab(page, 'Invites');
+  await captureText(page, 'invites-of-other-admin', /^Expired$/);
+});
+
+test('invites and registration, as a moderator', async ({ openPhoneWithAccount, startServer }) => {
+  const server = await startServer({ name: 'Harbour Street Allotment and Gardening Society' });
+  const { page } = await openPhoneWithAccount('Noor', { server, role: 'moderator' });
 
   await openAdminTab(page, 'Invites');
   await captureText(page, 'invites-empty', 'No invites yet');
-  await selectTab(page, 'Federation');
-  await captureText(page, 'federation-open', 'Other servers');
-  await pressButton(page, 'Test a server');
-  await page.getByLabel('Server to test').fill(servers.remote.host);
-  await pressButton(page, 'Test');
-  await captureText(page, 'federation-test-passed', /^It works/);
-  await closeModal(page);
-
-  await page.getByRole('radio', { name: /^Allowlist/ }).click();
-  await pressInDialog(page, 'Switch to allowlist');
-  await captureText(page, 'federation-empty', 'The list is empty');
-  await pressButton(page, 'Allow servers');
-  const field = page.getByLabel('Servers to allow');
-  await field.fill('relay.example.net, talk example');
-  await pressButton(page, 'Add to the list');
-  await captureText(page, 'federation-invalid', 'isn’t a server address');
-  await field.fill(`https://relay.example.net/ talk.example.com ${LONG_HOST}`);
-  await pressInDialog(page, 'Add to the list');
-  await captureText(page, 'federation', LONG_HOST);
-  await pressButton(page, `Remove ${LONG_HOST}`);
-  await captureScreen(page, 'federation-remove');
-  await closeModal(page);
-  await page.getByRole('radio', { name: /^Open/ }).click();
-  await captureText(page, 'federation-switch-to-open', 'This deletes your');
-  await closeModal(page);
-  await page.getByRole('radio', { name: /^Blocklist/ }).click();
-  await captureText(page, 'federation-switch-to-blocklist', 'This deletes your');
-  await page.getByLabel('Servers to block').fill(server.host);
-  await captureText(page, 'federation-own-host', /is this server/);
-  await closeModal(page);
-  await pressButton(page, 'Back');
-  await captureText(page, 'federation-discard', /^Discard .*\?$/);
-  await pressInDialog(page, 'Keep editing');
-  await pressButton(page, 'Test a server');
-  await pressButton(page, 'Test');
-  await captureText(page, 'federation-test-refused', 'Your server refuses');
-
-  const moderator = await openPhoneWithAccount('Noor', { server, role: 'moderator' });
-  await openAdminTab(moderator.page, 'Federation');
-  await captureText(moderator.page, 'federation-read-only', 'Only an admin');
-  await selectTab(moderator.page, 'Registration');
-  await captureText(moderator.page, 'registration-read-only', 'Who can join');
+  await selectTab(page, 'Registration');
+  await captureText(page, 'registration-read-only', 'Who can join');
   await createInvite(server, 'member');
-  await selectTab(moderator.page, 'Invites');
-  await captureText(moderator.page, 'invite-of-operator', /operator can share it/);
+  await selectTab(page, 'Invites');
+  await captureText(page, 'invite-of-operator', /operator can share it/);
 });

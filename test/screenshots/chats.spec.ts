@@ -44,6 +44,11 @@ test('chats', async ({ openPhone, servers, startServer }) => {
   await captureScreen(page, 'identity');
   await pressButton(page, 'Copy address');
   await captureToast(page, 'identity-copied', 'Address copied');
+  await page.evaluate(() => {
+    window.phone.sharing.shareText = () => Promise.reject(new Error('No share sheet opened.'));
+  });
+  await pressButton(page, 'Share');
+  await captureToast(page, 'identity-share-failed', /^Sharing didn’t work/);
 });
 
 test('an empty list and the longest name', async ({ createPeer, openPhoneWithAccount }) => {
@@ -85,4 +90,5 @@ test('the longest rows', async ({ createPeer, openPhone }) => {
   await page.reload();
   await captureText(page, 'connecting', /^Connecting/);
   await endHold('abort');
+  await captureText(page, 'server-not-answering-empty-queue', /^Your server isn’t answering/);
 });

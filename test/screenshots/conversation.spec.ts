@@ -1,3 +1,4 @@
+import { closeModal, pressInDialog } from '../e2e/support/controls';
 import {
   getComposer,
   openChat,
@@ -10,7 +11,7 @@ import { changeSettings } from '../e2e/support/device';
 import { expect } from '../e2e/support/fixtures';
 import { DAY, MINUTE } from '../support/fake-clock';
 import { buildHistory, type SeededMessage, seedMessages } from '../support/seed-messages';
-import { captureScreen } from './support/capture-screen';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 
 const RIDGE_CHAT: SeededMessage[] = [
   { body: 'Are we still on for the ridge this weekend?', isPinned: true },
@@ -90,6 +91,27 @@ test('a message that waits for its server', async ({ chat: { alex, mara }, openP
   await openMessageSheet(page, 'On my way');
   await page.getByText(/^Waiting for/).waitFor();
   await captureScreen(page, 'queued-actions');
+  await pressInDialog(page, 'Delete for me');
+  await captureText(page, 'queued-delete', /If it’s still waiting/);
+});
+
+test('the actions of own messages', async ({ chat: { alex, mara }, openPhone }) => {
+  const messages = [
+    { body: 'North lot, 7:30', direction: 'out', state: 'delivered', isPinned: true },
+    { body: 'By the big map', direction: 'out', state: 'sent', replyToIndex: 0 },
+    { body: 'See you there', direction: 'out', state: 'failed', failureReason: 'expired' },
+  ] satisfies SeededMessage[];
+  await seedMessages(alex, mara, messages);
+  const page = await openPhone({ from: alex });
+  await openChat(page, 'Mara Lindqvist');
+
+  for (const { body, state } of messages) {
+    await openMessageSheet(page, body);
+    await captureScreen(page, `${state}-actions`);
+    await closeModal(page);
+  }
+  await runMessageAction(page, 'See you there', 'Copy text');
+  await captureToast(page, 'copied', 'Text copied');
 });
 
 test('a long backlog', async ({ chat: { alex, mara }, openPhone }) => {

@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { chooseInSwitcher } from '../e2e/support/account-page';
 import { selectTab } from '../e2e/support/admin-page';
 import { pressButton } from '../e2e/support/controls';
-import { changeSettings, scanCode } from '../e2e/support/device';
+import { openChat, sendMessage } from '../e2e/support/conversation-page';
+import { changeSettings, scanCode, tapNotification } from '../e2e/support/device';
 import { expect, test as base } from '../e2e/support/fixtures';
-import { captureScreen, captureText } from './support/capture-screen';
+import { captureScreen, captureText, captureToast, WITH_INSETS } from './support/capture-screen';
 import { holdRequests } from './support/network-faults';
 
 /** The app reports each injected fault to the console, as it should. */
@@ -75,8 +76,10 @@ test('slow and failed reads', async ({ createPeer, openPhone, servers }) => {
   await captureFailingRead(page, 'blocked', () => pressButton(page, /^Blocked/));
 });
 
-test('a slow and failed read of the own profile', async ({ openPhoneWithAccount }) => {
-  const { page } = await openPhoneWithAccount('Alex');
+test('a slow and failed read of the own profile', async ({ createPeer, openPhone }) => {
+  const alex = await createPeer('Alex', { role: 'admin' });
+  const notificationId = `${alex.client.id}:reports`;
+  const page = await openPhone({ from: alex });
   // The first screen reads the profile and caches it, so the stall must start before that read.
   await page.addInitScript(() => {
     new MutationObserver((_mutations, observer) => {
@@ -86,9 +89,28 @@ test('a slow and failed read of the own profile', async ({ openPhoneWithAccount 
     }).observe(document, { childList: true, subtree: true });
   });
   await page.reload();
+  await chooseInSwitcher(page, 'My identity');
+  await captureText(page, 'identity-loading', 'My identity');
+  await pressButton(page, 'Back');
   await chooseInSwitcher(page, /^Settings/);
-
   await captureFailingRead(page, 'display-name', () => pressButton(page, /Edit display name/));
+
+  await page.reload();
+  await page.getByRole('heading', { name: 'Chats' }).waitFor();
+  await captureFailingRead(page, 'admin-tools', () => tapNotification(page, notificationId));
+});
+
+test('a failed write', async ({ createPeer, openPhone }) => {
+  const alex = await createPeer('Alex');
+  const contactId = await alex.client.peers.openChat((await createPeer('Mara')).address);
+  await alex.client.contacts.setNickname(contactId, 'Mara');
+  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  await openChat(page, 'Mara');
+  await page.getByText('End-to-end encrypted').waitFor();
+
+  await changeSettings(page, { databaseState: 'failing' });
+  await sendMessage(page, 'Bringing the good coffee');
+  await captureToast(page, 'message-not-saved', /^Something went wrong/);
 });
 
 test('unreadable storage and a crash', async ({ createPeer, openPhone, servers }) => {

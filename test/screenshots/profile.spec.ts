@@ -16,6 +16,10 @@ test('profile and verification', async ({ createPeer, openPhone, servers }) => {
 
   await nickname.waitFor();
   await captureScreen(page, 'unverified');
+  await pressButton(page, 'Copy address');
+  await captureToast(page, 'address-copied', 'Address copied');
+  await pressButton(page, 'Copy alias');
+  await captureToast(page, 'alias-copied', 'Alias copied');
   await nickname.fill('Mara Lindqvist from the Saturday walking group');
   await captureText(page, 'nickname-too-long', /40 characters at most/);
   await pressButton(page, 'Back');
@@ -44,6 +48,9 @@ test('profile and verification', async ({ createPeer, openPhone, servers }) => {
   await captureScreen(page, 'block');
   await pressInDialog(page, 'Block');
   await captureText(page, 'blocked', 'Their messages are discarded.');
+  await pressButton(page, 'Delete chat');
+  await captureScreen(page, 'delete-blocked-chat');
+  await pressInDialog(page, 'Cancel');
   await changeSettings(page, { isInAirplaneMode: true });
   await blockSwitch.click();
   await captureText(page, 'unblock-pending', /^Unblock pending/);

@@ -1,7 +1,10 @@
+import { getAccountId, getAlias } from '@waxwing/protocol';
+
 import { pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
-import { captureScreen, captureText, captureToast } from './support/capture-screen';
+import { captureScreen, captureText, captureToast, WITH_INSETS } from './support/capture-screen';
+import { refuseNextRequest } from './support/network-faults';
 
 const LONG_NAME = 'International Prize Notification Desk 24';
 
@@ -70,6 +73,7 @@ test('requests, report and blocked', async ({ createPeer, openPhone, servers }) 
   await pressInDialog(page, 'Decline all');
   await captureScreen(page, 'decline-all');
   await pressInDialog(page, 'Decline all');
+  await captureToast(page, 'declined-all', 'All requests declined');
   await captureText(page, 'empty', 'No requests');
 
   await pressButton(page, 'More options');
@@ -83,4 +87,47 @@ test('requests, report and blocked', async ({ createPeer, openPhone, servers }) 
   await pressButton(page, /^Unblock .Mara/);
   await pressInDialog(page, 'Unblock');
   await captureText(page, 'blocked-empty', 'Nobody is blocked');
+});
+
+test('a request with the alias of a contact', async ({ createPeer, openPhone }) => {
+  const alex = await createPeer('Alex');
+  const mara = await createPeer('Mara');
+  const sender = await createPeer('M.');
+  const contactId = await alex.client.peers.openChat(mara.address);
+  await alex.client.contacts.setNickname(contactId, 'Mara Lindqvist');
+  await sender.sendText(alex, 'This is my new phone.');
+  await alex.waitForMessage(sender, 'This is my new phone.');
+  // Generating a key with a given alias takes about 2^25 attempts.
+  const address = mara.address.replace(getAlias(mara.address), getAlias(sender.address));
+  await alex.queryDatabase(
+    'UPDATE contacts SET address = ?, account_id = ? WHERE id = ?',
+    address,
+    getAccountId(address),
+    contactId,
+  );
+  const page = await openPhone({ from: alex });
+
+  await pressButton(page, /^Requests/);
+  await captureText(page, 'look-alike-alias', /^Same alias/);
+  await pressButton(page, /^Decline/);
+  await pressInDialog(page, 'Decline');
+  await captureToast(page, 'declined', 'Request declined');
+});
+
+test('a refused report', async ({ createPeer, openPhone }) => {
+  const alex = await createPeer('Alex');
+  const sender = await createPeer('Prize Desk');
+  await sender.sendText(alex, 'You have won.');
+  await alex.waitForMessage(sender, 'You have won.');
+  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  await pressButton(page, /^Requests/);
+  await pressButton(page, /^Report/);
+  await page.getByRole('radio', { name: 'Spam' }).click();
+
+  await refuseNextRequest(page, '**/reports', 'not_found');
+  await pressButton(page, 'Send report');
+  await captureToast(page, 'report-account-inactive', /already suspended or deleted/);
+  await page.getByRole('checkbox', { name: /Also block/ }).click();
+  await pressButton(page, 'Send report');
+  await captureToast(page, 'report-sent-and-blocked', /^Blocked, and report sent/);
 });

@@ -22,6 +22,12 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A phone scrolls by touch and by its screen reader's gestures, without keyboard focus. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
+/**
+ * The preview's `query` for a test whose first capture is a toast. Otherwise the safe-area insets
+ * start with that capture, and a toast keeps the position that it had when it appeared.
+ */
+export const WITH_INSETS = { insets: '' };
+
 interface CaptureOptions {
   /** An element to bring into view in each variant, for a screen that large text makes long. */
   scrollTo?: Locator;

@@ -22,3 +22,16 @@ export function refuseNextRequest(
   const { status, body } = createProblemResponse(...problem);
   return page.route(url, (route) => route.fulfill({ status, body }), { times: 1 });
 }
+
+/** Answers the next request that matches `url` with the status 200 and `json`. */
+export function answerNextRequest(page: Page, url: string, json: object) {
+  return page.route(url, (route) => route.fulfill({ json }), { times: 1 });
+}
+
+/** Overwrites `fields` in the real server's responses to the requests that match `url`. */
+export function alterResponses(page: Page, url: string, fields: object) {
+  return page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}

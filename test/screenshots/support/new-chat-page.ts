@@ -1,0 +1,8 @@
+import type { Page } from '@playwright/test';
+
+import { pressButton } from '../../e2e/support/controls';
+
+export async function findPeer(page: Page, text: string) {
+  await page.getByLabel('Address or alias').fill(text);
+  await pressButton(page, 'Find');
+}
