@@ -44,4 +44,5 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   headline: 1.5,
   appBar: 1.5,
+  code: 1.6,
 };

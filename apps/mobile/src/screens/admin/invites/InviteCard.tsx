@@ -53,7 +53,6 @@ export const InviteCard = memoizeRow(function InviteCard({
           variant="code"
           font={isActive ? 'monoMedium' : 'mono'}
           color={isActive ? 'textPrimary' : 'textSecondary'}
-          maxFontSizeMultiplier={1.6}
         >
           {code}
         </Text>

@@ -48,13 +48,7 @@ export function InviteQrSheet({ invite, onClose }: InviteQrSheetProps): ReactEle
         <SheetContent>
           <QrCode value={invite.link} label={t('qrCode')} />
           <View style={styles.group}>
-            <Text
-              selectable
-              variant="code"
-              font="monoMedium"
-              align="center"
-              maxFontSizeMultiplier={1.6}
-            >
+            <Text selectable variant="code" font="monoMedium" align="center">
               {invite.code}
             </Text>
             <Text variant="note" color="textSecondary" align="center">

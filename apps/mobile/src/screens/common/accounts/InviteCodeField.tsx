@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components';
+import { maxFontScales } from '../../../theme';
 
 export function InviteCodeField(
   props: Omit<ComponentProps<typeof TextField>, 'label'>,
@@ -11,6 +12,7 @@ export function InviteCodeField(
     <TextField
       isMono
       label={t('inviteCode.label')}
+      maxFontSizeMultiplier={maxFontScales.code}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
