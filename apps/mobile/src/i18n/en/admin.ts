@@ -186,6 +186,7 @@ export const admin = {
     placeholder: 'chat.example.org',
     hint: 'One or several. Links and addresses work too.',
     addToList: 'Add to the list',
+    noEntry: 'Enter at least one server, like chat.example.org.',
     invalidEntry: '“{{entry}}” isn’t a server address. It should look like chat.example.org.',
     ownHost: '{{host}} is this server. To stop one person here, suspend them under Users.',
     tooMany: 'That’s more than the list can hold. It takes up to 2,000 servers.',

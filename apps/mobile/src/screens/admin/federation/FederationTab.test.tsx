@@ -31,6 +31,15 @@ test('a switch to an allowlist says that the blocklist ends, and allows none of 
   expect(server.state.federation).toEqual({ mode: 'allowlist', domains: [] });
 });
 
+test('an empty field asks for a server', async () => {
+  await renderBlocklist();
+  await pressControl('Block servers');
+
+  await pressControl('Add to the list');
+
+  expect(await screen.findByText(/^Enter at least one server/)).toBeOnTheScreen();
+});
+
 test('a refused entry is quoted, and the typed text is kept', async () => {
   await submitRefusedText('a.example.com, oops', 'oops');
 

@@ -24,8 +24,9 @@ export function describeHostError(error: unknown): string {
   return i18n.t('admin:federation.invalidEntry', { entry: isolateText(entry) });
 }
 
-/** The server refuses a list as a whole only for its size. */
 export function describeDomainListError(error: unknown): string {
+  if (hasErrorCode(error, 'text_empty')) return i18n.t('admin:federation.noEntry');
+  // The server refuses a list as a whole only for its size.
   return hasErrorCode(error, 'invalid_request', 'payload_too_large')
     ? i18n.t('admin:federation.tooMany')
     : describeHostError(error);
