@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
   useCloseSheet,
+  useToastClearance,
 } from '../../components';
 import { formatDayAndTime } from '../../i18n';
 import { createUseStyles, spacing } from '../../theme';
@@ -31,10 +32,12 @@ export function PinnedBar({ pins }: { readonly pins: readonly Message[] }): Reac
     0,
   );
   const pin = pins[index];
+  const [height, setHeight] = useState(0);
+  useToastClearance(pin === undefined ? 0 : height);
   if (pin === undefined) return null;
 
   return (
-    <View style={styles.bar}>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.bar}>
       <Touchable
         style={styles.pin}
         onPress={() => {
