@@ -1,5 +1,5 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandScope, createUseStyles, spacing, useTheme } from '../theme';
+import { ErrorText } from './ErrorText';
 import { NavigationBarContext } from './navigation-bar-context';
 import { BottomInsetContext, useBottomInset } from './useBottomInset';
 
@@ -17,6 +18,8 @@ const FOCUSED_FIELD_MARGIN = 56;
 interface BodyProps {
   /** The screen's main actions. They stay at the bottom, above the keyboard. */
   readonly footer?: ReactNode;
+  /** Why the main action of a `scroll` layout failed, if no field is at fault. */
+  readonly error?: string | null;
   readonly contentStyle?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
@@ -67,11 +70,15 @@ function Canvas({ header, layout = 'scroll', ...bodyProps }: ScreenProps): React
   );
 }
 
-function ScrollingBody({ footer, contentStyle, children }: BodyProps): ReactElement {
+function ScrollingBody({ footer, error, contentStyle, children }: BodyProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.lg + useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The error stays behind the keyboard. Above it, large text would leave no room for the fields.
+  useEffect(() => {
+    if (error) Keyboard.dismiss();
+  }, [error]);
   return (
     <>
       <KeyboardAwareScrollView
@@ -83,6 +90,11 @@ function ScrollingBody({ footer, contentStyle, children }: BodyProps): ReactElem
       >
         {children}
       </KeyboardAwareScrollView>
+      {error ? (
+        <View style={styles.error}>
+          <ErrorText message={error} />
+        </View>
+      ) : null}
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
@@ -116,6 +128,7 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
   },
+  error: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -11,7 +11,6 @@ import {
   Button,
   Card,
   DiscardGuard,
-  ErrorText,
   Screen,
   showToast,
   Text,
@@ -55,11 +54,9 @@ export function RegisterAgainScreen({ navigation }: ScreenProps<'RegisterAgain'>
   return (
     <Screen
       header={<AppBar title={t('registerAgain.title')} onBack={navigation.goBack} />}
+      error={isInviteError(error) ? null : errorMessage}
       footer={
-        <>
-          {errorMessage !== null && !isInviteError(error) && <ErrorText message={errorMessage} />}
-          <Button label={t('registerAgain.title')} isLoading={isPending} onPress={submitForm} />
-        </>
+        <Button label={t('registerAgain.title')} isLoading={isPending} onPress={submitForm} />
       }
     >
       <Text color="textSecondary">

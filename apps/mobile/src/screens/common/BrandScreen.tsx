@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 
 interface BrandScreenProps {
   readonly footer: ReactNode;
+  readonly error?: string;
   readonly children: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, DiscardGuard, ErrorText, Icon, Text, TextField } from '../../components';
+import { Button, DiscardGuard, Icon, Text, TextField } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { validateDisplayName, validateInviteCode } from '../common/accounts/account-form';
@@ -48,12 +48,8 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
 
   return (
     <BrandScreen
-      footer={
-        <>
-          {errors.root?.message !== undefined && <ErrorText message={errors.root.message} />}
-          <Button label={t('create')} isLoading={isSubmitting} onPress={state.submitForm} />
-        </>
-      }
+      error={errors.root?.message}
+      footer={<Button label={t('create')} isLoading={isSubmitting} onPress={state.submitForm} />}
     >
       <Text role="heading" variant="title">
         {t('title')}
