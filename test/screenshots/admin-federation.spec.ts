@@ -63,7 +63,7 @@ test('a blocklist', async ({ createPeer, openPhone, startServer }) => {
   await captureText(page, 'blocklist-empty', /so no server is blocked/);
   await pressButton(page, 'Block servers');
   await pressButton(page, 'Add to the list');
-  await captureText(page, 'blocklist-nothing-typed', /^Enter some text/);
+  await captureText(page, 'blocklist-nothing-typed', /^Enter at least one server/);
   await page.getByLabel('Servers to block').fill('offers.example.com');
   await refuseNextRequest(page, '**/admin/federation', 'payload_too_large');
   await pressButton(page, 'Add to the list');

@@ -1,4 +1,5 @@
-// The README's pictures. Copy them to docs/images, reduced with pngquant.
+// The pictures of the README and the store listing. Copy them to
+// fastlane/metadata/android/en-US/images/phoneScreenshots, reduced with pngquant.
 import { seedDemo } from '../../dev/demo/seed';
 import { chooseInSwitcher } from '../e2e/support/account-page';
 import { expect, test } from '../e2e/support/fixtures';
