@@ -63,8 +63,10 @@ function ToastCard({
 }): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
+  // The library reads `topOffset` once, and a toast can outlast the screen that raised it.
+  const marginTop = useStore(toastClearance);
   return (
-    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.toast}>
+    <Pressable role="alert" onPress={() => Toast.hide()} style={[styles.toast, { marginTop }]}>
       {!isLargeText && <Icon icon={TONES[tone].icon} size={20} color={TONES[tone].color} />}
       <Text variant="preview" font="medium" style={styles.message}>
         {message}
@@ -84,7 +86,6 @@ const config: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useDuration('fade');
-  const clearance = useStore(toastClearance);
   const toast = useStore(pendingToast);
   const isModalVisible = useIsModalVisible();
 
@@ -105,7 +106,7 @@ export function ToastHost(): ReactElement {
     <BrandScope>
       <Toast
         config={config}
-        topOffset={insets.top + sizes.appBar + clearance + spacing.sm}
+        topOffset={insets.top + sizes.appBar + spacing.sm}
         animationConfig={{ type: 'timing', duration }}
       />
     </BrandScope>
