@@ -47,7 +47,9 @@ export function NicknameRow({ contact }: { readonly contact: Contact }): ReactEl
           onPress={() => input.current?.focus()}
           style={styles.label}
         >
-          <Icon icon={Pencil} color={isEditing ? 'accentText' : 'textSecondary'} />
+          {!isLargeText && (
+            <Icon icon={Pencil} color={isEditing ? 'accentText' : 'textSecondary'} />
+          )}
           <Text>{t('label')}</Text>
         </Pressable>
         <View style={styles.field}>
