@@ -61,13 +61,12 @@ export async function createPreviewPlatform(profile: string): Promise<PreviewPla
     settings,
   );
 
+  // Not `navigator.onLine`: the servers are local, so they answer on a machine without a network.
   function updateNetwork(): void {
-    const isConnected = navigator.onLine && !settings.isInAirplaneMode;
+    const isConnected = !settings.isInAirplaneMode;
     if (isConnected !== platform.network.isConnected) platform.network.setConnected(isConnected);
   }
   updateNetwork();
-  window.addEventListener('online', updateNetwork);
-  window.addEventListener('offline', updateNetwork);
   document.addEventListener('visibilitychange', () =>
     platform.lifecycle.setForeground(!document.hidden),
   );
