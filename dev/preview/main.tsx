@@ -43,7 +43,7 @@ async function startPhone(): Promise<ReactElement> {
   ignoreBackListeners();
   ignoreColorSchemeOverrides();
   const setFontScale = simulateFontScale(Number(parameters.get('fontScale') ?? 1));
-  window.display = { setFontScale, simulateInsets };
+  window.display = { setFontScale };
   if (parameters.has('insets')) simulateInsets();
   for (const link of parameters.getAll('link')) platform.links.openAppLink(link);
   for (const id of parameters.getAll('notification')) platform.notifications.tapNotification(id);

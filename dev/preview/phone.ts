@@ -8,6 +8,6 @@ declare global {
      */
     phone: PreviewPlatform;
     /** Changes the display of the running app, for screenshots. */
-    display: { setFontScale(fontScale: number): void; simulateInsets(): void };
+    display: { setFontScale(fontScale: number): void };
   }
 }

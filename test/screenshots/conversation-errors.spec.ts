@@ -2,7 +2,7 @@ import { chooseInSwitcher } from '../e2e/support/account-page';
 import { pressButton, pressInDialog } from '../e2e/support/controls';
 import { openChat, runMessageAction, test } from '../e2e/support/conversation-page';
 import { buildHistory, seedMessages } from '../support/seed-messages';
-import { captureText, captureToast, WITH_INSETS } from './support/capture-screen';
+import { captureText, captureToast } from './support/capture-screen';
 
 for (const [failureReason, text] of [
   ['refused_by_own_server', /doesn’t allow contact with/],
@@ -28,7 +28,7 @@ for (const [failureReason, text] of [
 test('too many pins', async ({ chat: { alex, mara }, openPhone }) => {
   const pins = buildHistory(10).map((message) => ({ ...message, isPinned: true }));
   await seedMessages(alex, mara, [...pins, { body: 'North lot, 7:30' }]);
-  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  const page = await openPhone({ from: alex });
   await openChat(page, 'Mara Lindqvist');
   await runMessageAction(page, 'North lot, 7:30', 'Pin');
   await captureToast(page, 'pin-limit', /^A chat can have 10/);
@@ -36,7 +36,7 @@ test('too many pins', async ({ chat: { alex, mara }, openPhone }) => {
 
 test('a link that no app opens', async ({ chat: { alex, mara }, openPhone }) => {
   await seedMessages(alex, mara, [{ body: 'The route: https://maps.example.org/ridge' }]);
-  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  const page = await openPhone({ from: alex });
   await openChat(page, 'Mara Lindqvist');
   await page.evaluate(() => {
     window.phone.links.openWebLink = () => Promise.reject(new Error('No app handles the URL.'));
@@ -47,7 +47,7 @@ test('a link that no app opens', async ({ chat: { alex, mara }, openPhone }) => 
 
 test('a key check that outlasts its account', async ({ chat: { alex }, openPhone }) => {
   await alex.queryDatabase('UPDATE contacts SET has_key_mismatch = 1');
-  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  const page = await openPhone({ from: alex });
   await openChat(page, 'Mara Lindqvist');
   await page.route('**/keys/*', async (route) => {
     const response = await route.fetch();

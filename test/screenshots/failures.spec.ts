@@ -6,7 +6,7 @@ import { pressButton } from '../e2e/support/controls';
 import { openChat, sendMessage } from '../e2e/support/conversation-page';
 import { changeSettings, scanCode, tapNotification } from '../e2e/support/device';
 import { expect, test as base } from '../e2e/support/fixtures';
-import { captureScreen, captureText, captureToast, WITH_INSETS } from './support/capture-screen';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 import { holdRequests } from './support/network-faults';
 
 /** The app reports each injected fault to the console, as it should. */
@@ -104,7 +104,7 @@ test('a failed write', async ({ createPeer, openPhone }) => {
   const alex = await createPeer('Alex');
   const contactId = await alex.client.peers.openChat((await createPeer('Mara')).address);
   await alex.client.contacts.setNickname(contactId, 'Mara');
-  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  const page = await openPhone({ from: alex });
   await openChat(page, 'Mara');
   await page.getByText('End-to-end encrypted').waitFor();
 

@@ -3,7 +3,7 @@ import { getAccountId, getAlias } from '@waxwing/protocol';
 import { pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
-import { captureScreen, captureText, captureToast, WITH_INSETS } from './support/capture-screen';
+import { captureScreen, captureText, captureToast } from './support/capture-screen';
 import { refuseNextRequest } from './support/network-faults';
 
 const LONG_NAME = 'International Prize Notification Desk 24';
@@ -119,7 +119,7 @@ test('a refused report', async ({ createPeer, openPhone }) => {
   const sender = await createPeer('Prize Desk');
   await sender.sendText(alex, 'You have won.');
   await alex.waitForMessage(sender, 'You have won.');
-  const page = await openPhone({ from: alex, query: WITH_INSETS });
+  const page = await openPhone({ from: alex });
   await pressButton(page, /^Requests/);
   await pressButton(page, /^Report/);
   await page.getByRole('radio', { name: 'Spam' }).click();

@@ -89,7 +89,7 @@ export const test = base.extend<Fixtures>({
       recordProblems(context, consoleProblems);
       return openPreviewPage(context, readEnvironment().previewUrl, {
         image: from ? await from.exportImage() : image,
-        query,
+        query: { insets: '', ...query },
       });
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -22,12 +22,6 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A phone scrolls by touch and by its screen reader's gestures, without keyboard focus. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
-/**
- * The preview's `query` for a test whose first capture is a toast. Otherwise the safe-area insets
- * start with that capture, and a toast keeps the position that it had when it appeared.
- */
-export const WITH_INSETS = { insets: '' };
-
 interface CaptureOptions {
   /** An element to bring into view in each variant, for a screen that large text makes long. */
   scrollTo?: Locator;
@@ -57,10 +51,7 @@ function waitForStableLayout(page: Page) {
 async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]) {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.setViewportSize(variant.viewport);
-  await page.evaluate((fontScale) => {
-    window.display.simulateInsets();
-    window.display.setFontScale(fontScale);
-  }, variant.fontScale);
+  await page.evaluate((fontScale) => window.display.setFontScale(fontScale), variant.fontScale);
   await waitForStableLayout(page);
 }
 
