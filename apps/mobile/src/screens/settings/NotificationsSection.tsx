@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow, Section, Text, Touchable } from '../../components';
 import { usePushState } from '../../store/usePushState';
-import { spacing } from '../../theme';
+import { spacing, useLargeText } from '../../theme';
 import { describePushMethod, getPushHint } from './describe-push';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -22,6 +22,7 @@ export function NotificationsSection(): ReactElement {
   const { isGranted, changePermission } = useNotificationPermission();
   const pushHint = getPushHint(push, isGranted);
   const hasChoice = push.method?.kind !== 'background_refresh';
+  const hintStyle = [styles.hint, !useLargeText() && styles.indented];
 
   return (
     <Section title={t('sections.notifications')}>
@@ -34,7 +35,7 @@ export function NotificationsSection(): ReactElement {
           onPress={hasChoice ? () => navigation.navigate('PushMethod') : undefined}
         />
         {pushHint !== null && (
-          <Text variant="caption" color="textSecondary" style={styles.hint}>
+          <Text variant="caption" color="textSecondary" style={hintStyle}>
             {pushHint}
           </Text>
         )}
@@ -50,7 +51,7 @@ export function NotificationsSection(): ReactElement {
           onPress={changePermission}
         />
         {isGranted === false && (
-          <Touchable feedback="fade" onPress={changePermission} style={styles.hint}>
+          <Touchable feedback="fade" onPress={changePermission} style={hintStyle}>
             <Text variant="caption" color="textSecondary">
               {t('push.closedAppHint')}
             </Text>
@@ -67,8 +68,8 @@ export function NotificationsSection(): ReactElement {
 const styles = StyleSheet.create({
   hint: {
     marginTop: -spacing.xs,
-    paddingStart: HINT_INDENT,
-    paddingEnd: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
+  indented: { paddingStart: HINT_INDENT },
 });
