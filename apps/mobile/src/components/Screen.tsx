@@ -128,7 +128,12 @@ const useStyles = createUseStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
   },
-  error: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  error: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
