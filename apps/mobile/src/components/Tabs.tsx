@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createUseStyles, maxFontScales, spacing, useLargeText } from '../theme';
 import { Text } from './Text';
-import { useToastClearance } from './Toast';
+import { ToastClearance } from './Toast';
 import { Touchable } from './Touchable';
 
 interface TabsProps<Key extends string> {
@@ -20,14 +20,8 @@ export function Tabs<Key extends string>({
 }: TabsProps<Key>): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
-  const [height, setHeight] = useState(0);
-  useToastClearance(height);
   return (
-    <View
-      role="tablist"
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={styles.bar}
-    >
+    <ToastClearance role="tablist" style={styles.bar}>
       {tabs.map(({ key, label }) => {
         const isSelected = key === selectedKey;
         return (
@@ -52,7 +46,7 @@ export function Tabs<Key extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ToastClearance>
   );
 }
 

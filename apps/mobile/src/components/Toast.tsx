@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useCallback, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
@@ -34,14 +34,25 @@ const toastClearance = createStore(() => 0);
 /** The latest toast that `ToastHost` has not shown yet. */
 const pendingToast = createStore<{ message: string; tone: ToastTone } | null>(() => null);
 
-/** While the screen has the focus, keeps toasts `height` dp further down, clear of its controls. */
-export function useToastClearance(height: number): void {
+interface ToastClearanceProps extends ViewProps {
+  /** For a header that takes the place of the app bar. Other bars lie under it. */
+  readonly replacesAppBar?: boolean;
+}
+
+/** A bar at the top of a screen. While that screen has the focus, toasts appear under the bar. */
+export function ToastClearance({
+  replacesAppBar = false,
+  ...viewProps
+}: ToastClearanceProps): ReactElement {
+  const [height, setHeight] = useState(0);
+  const clearance = replacesAppBar ? Math.max(height - sizes.appBar, 0) : height;
   useFocusEffect(
     useCallback(() => {
-      toastClearance.setState(height);
+      toastClearance.setState(clearance);
       return () => toastClearance.setState(0);
-    }, [height]),
+    }, [clearance]),
   );
+  return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} {...viewProps} />;
 }
 
 /** Reports the result of an action. It appears once no sheet or dialog is visible. */

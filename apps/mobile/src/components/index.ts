@@ -34,7 +34,7 @@ export { Tabs } from './Tabs';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { showErrorToast, showToast, useToastClearance } from './Toast';
+export { showErrorToast, showToast, ToastClearance } from './Toast';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { useAnnouncement } from './useAnnouncement';

@@ -12,9 +12,9 @@ import {
   Sheet,
   SheetAction,
   Text,
+  ToastClearance,
   Touchable,
   useCloseSheet,
-  useToastClearance,
 } from '../../components';
 import { formatDayAndTime } from '../../i18n';
 import { createUseStyles, spacing } from '../../theme';
@@ -32,12 +32,10 @@ export function PinnedBar({ pins }: { readonly pins: readonly Message[] }): Reac
     0,
   );
   const pin = pins[index];
-  const [height, setHeight] = useState(0);
-  useToastClearance(pin === undefined ? 0 : height);
   if (pin === undefined) return null;
 
   return (
-    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.bar}>
+    <ToastClearance style={styles.bar}>
       <Touchable
         style={styles.pin}
         onPress={() => {
@@ -71,7 +69,7 @@ export function PinnedBar({ pins }: { readonly pins: readonly Message[] }): Reac
           <PinRow key={message.sequence} message={message} />
         ))}
       </Sheet>
-    </View>
+    </ToastClearance>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Text, ToastClearance } from '../../../components';
 import { spacing, useLargeText, useTheme, type ColorName } from '../../../theme';
 import { AccountSwitcher } from './AccountSwitcher';
 
@@ -21,7 +21,7 @@ export function HomeHeader({ host, status, statusColor }: HomeHeaderProps): Reac
   // With large text, only one part fits the line.
   const subtitle = useLargeText() ? parts[0] : parts.join(' · ');
   return (
-    <View style={styles.header}>
+    <ToastClearance replacesAppBar style={styles.header}>
       <View style={styles.texts}>
         <Text role="heading" variant="title">
           {t('title')}
@@ -34,7 +34,7 @@ export function HomeHeader({ host, status, statusColor }: HomeHeaderProps): Reac
         </View>
       </View>
       <AccountSwitcher />
-    </View>
+    </ToastClearance>
   );
 }
 
