@@ -30,12 +30,15 @@ const TONES = {
 
 type ToastTone = keyof typeof TONES;
 
+/** From the top of the safe area to a toast, in dp, on a screen that has only an app bar. */
+const TOP_OFFSET = sizes.appBar + spacing.sm;
+
 const toastClearance = createStore(() => 0);
 /** The latest toast that `ToastHost` has not shown yet. */
 const pendingToast = createStore<{ message: string; tone: ToastTone } | null>(() => null);
 
 interface ToastClearanceProps extends ViewProps {
-  /** For a header that takes the place of the app bar. Other bars lie under it. */
+  /** For a header in place of the app bar. Its own padding is the gap above a toast. */
   readonly replacesAppBar?: boolean;
 }
 
@@ -45,7 +48,7 @@ export function ToastClearance({
   ...viewProps
 }: ToastClearanceProps): ReactElement {
   const [height, setHeight] = useState(0);
-  const clearance = replacesAppBar ? Math.max(height - sizes.appBar, 0) : height;
+  const clearance = replacesAppBar ? Math.max(height - TOP_OFFSET, 0) : height;
   useFocusEffect(
     useCallback(() => {
       toastClearance.setState(clearance);
@@ -117,7 +120,7 @@ export function ToastHost(): ReactElement {
     <BrandScope>
       <Toast
         config={config}
-        topOffset={insets.top + sizes.appBar + spacing.sm}
+        topOffset={insets.top + TOP_OFFSET}
         animationConfig={{ type: 'timing', duration }}
       />
     </BrandScope>
