@@ -4,7 +4,7 @@ import { countCharacters, getAccountId, getHost, MAX_REPORT_NOTE_LENGTH } from '
 import Ban from 'lucide-react-native/icons/ban';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   AppBar,
@@ -12,7 +12,6 @@ import {
   Button,
   CheckboxRow,
   DiscardGuard,
-  ErrorText,
   ListRow,
   RadioRow,
   Screen,
@@ -44,7 +43,8 @@ export function ReportForm({ contact }: { readonly contact: Contact }): ReactEle
 
   const submitReport = (): void => {
     setWasSubmitted(true);
-    if (reason === null) return;
+    // The keyboard may be covering the error of an earlier attempt, and the reasons.
+    if (reason === null) return Keyboard.dismiss();
     report.mutate({ reason, note, shouldBlock: isBlockChecked && !isAlreadyBlocked });
   };
 
@@ -60,16 +60,14 @@ export function ReportForm({ contact }: { readonly contact: Contact }): ReactEle
   return (
     <Screen
       header={<AppBar title={t('title')} onBack={navigation.goBack} />}
+      error={wasSubmitted && reason === null ? t('reasonRequired') : null}
       footer={
-        <>
-          {wasSubmitted && reason === null && <ErrorText message={t('reasonRequired')} />}
-          <Button
-            label={t('send')}
-            isDisabled={isNoteTooLong}
-            isLoading={report.isPending || report.isSuccess}
-            onPress={submitReport}
-          />
-        </>
+        <Button
+          label={t('send')}
+          isDisabled={isNoteTooLong}
+          isLoading={report.isPending || report.isSuccess}
+          onPress={submitReport}
+        />
       }
     >
       <View accessible style={styles.person}>
