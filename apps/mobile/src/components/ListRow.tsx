@@ -25,7 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** A string, or an element such as `ContactName` or `AddressText`. */
   readonly title: ReactNode;
   readonly subtitle?: string;
-  /** Only decorates, so large text takes its room. */
+  /** Decorative, and not drawn with large text. */
   readonly icon?: LucideIcon;
   /** Drawn where the icon would be, such as an `Avatar`. */
   readonly leading?: ReactNode;

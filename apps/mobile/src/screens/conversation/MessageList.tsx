@@ -56,8 +56,10 @@ function findIndexAt(list: FlashListRef<Row> | null, y: number): number {
 
 /**
  * The messages of one window generation, oldest first. The scroll state belongs to the list, so its
- * late events cannot move the next. TalkBack and VoiceOver order rows by position, not by their order
- * in the view tree, which recycling changes. TalkBack reads an inverted list backwards, so this is not.
+ * late events cannot move the next.
+ *
+ * It is not `inverted`, because TalkBack would read it backwards. Recycling reorders the rows in the
+ * view tree, but TalkBack and VoiceOver sort them by position.
  */
 export function MessageList({
   conversation,
