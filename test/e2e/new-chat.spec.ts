@@ -4,6 +4,7 @@ import { formatShortAddress, getAlias, getHost } from '@waxwing/protocol';
 import type { OnlinePhone } from '../../dev/node/online-phone';
 import { getComposer } from './support/conversation-page';
 import { expect, test } from './support/fixtures';
+import { findPeer } from './support/new-chat-page';
 import { substituteIdentityKey } from './support/substitute-identity-key';
 
 let page: Page;
@@ -15,19 +16,14 @@ test.beforeEach(async ({ createPeer, openPhoneWithAccount, servers }) => {
   await substituteIdentityKey(page);
 });
 
-async function findPeer(text: string) {
-  await page.getByRole('button', { name: 'Start a chat' }).click();
-  await page.getByLabel('Address or alias').fill(text);
-  await page.getByRole('button', { name: 'Find' }).click();
-}
-
 test('a key that does not match the address is refused, and nothing is sent', async () => {
   const requestLines: string[] = [];
   page.on('request', (request) => {
     const { host, pathname } = new URL(request.url());
     if (host === getHost(mara.address)) requestLines.push(`${request.method()} ${pathname}`);
   });
-  await findPeer(formatShortAddress(mara.address));
+  await page.getByRole('button', { name: 'Start a chat' }).click();
+  await findPeer(page, formatShortAddress(mara.address));
 
   await page.getByRole('button', { name: 'Open chat' }).click();
 
@@ -44,7 +40,8 @@ test('a key that does not match the address is refused, and nothing is sent', as
 });
 
 test('Check again opens the chat only once the server gives the right key', async () => {
-  await findPeer(mara.address);
+  await page.getByRole('button', { name: 'Start a chat' }).click();
+  await findPeer(page, mara.address);
 
   await page.getByRole('button', { name: 'Check again' }).click();
   await expect(page.getByText(/still doesn’t match/)).toBeVisible();

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getComposer, sendMessage } from './support/conversation-page';
 import { fireWake } from './support/device';
 import { expect, test } from './support/fixtures';
+import { findPeer } from './support/new-chat-page';
 
 /** Records the URL of every HTTP request and WebSocket, those of workers included. */
 function recordTraffic(page: Page) {
@@ -18,8 +19,7 @@ test('a first message to an alias is a request, and a chat after Accept', async 
   const { page: sender } = await openPhoneWithAccount('Priya');
   const { page, address } = await openPhoneWithAccount('Alex');
   await sender.getByRole('button', { name: 'Start a chat' }).click();
-  await sender.getByLabel('Address or alias').fill(address.slice(0, 5));
-  await sender.getByRole('button', { name: 'Find' }).click();
+  await findPeer(sender, address.slice(0, 5));
   await sender.getByRole('button', { name: 'Open chat' }).click();
   await sendMessage(sender, 'hi');
 

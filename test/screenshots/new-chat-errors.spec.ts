@@ -2,9 +2,9 @@ import { formatShortAddress, getAccountId } from '@waxwing/protocol';
 
 import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
+import { findPeer } from '../e2e/support/new-chat-page';
 import { captureText } from './support/capture-screen';
 import { alterResponses, refuseNextRequest } from './support/network-faults';
-import { findPeer } from './support/new-chat-page';
 
 test('mistakes in the field', async ({ openPhoneWithAccount, servers }) => {
   const { page, address } = await openPhoneWithAccount('Alex');

@@ -3,10 +3,10 @@ import { formatShortAddress } from '@waxwing/protocol';
 import { pressButton, pressInDialog } from '../e2e/support/controls';
 import { changeSettings, scanCode } from '../e2e/support/device';
 import { test } from '../e2e/support/fixtures';
+import { findPeer } from '../e2e/support/new-chat-page';
 import { substituteIdentityKey } from '../e2e/support/substitute-identity-key';
 import { captureScreen, captureText, captureToast } from './support/capture-screen';
 import { holdRequests } from './support/network-faults';
-import { findPeer } from './support/new-chat-page';
 
 test('lookups', async ({ createPeer, openPhone, servers }) => {
   const alex = await createPeer('Alex');

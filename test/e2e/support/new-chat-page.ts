@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../../e2e/support/controls';
+import { pressButton } from './controls';
 
 export async function findPeer(page: Page, text: string) {
   await page.getByLabel('Address or alias').fill(text);
